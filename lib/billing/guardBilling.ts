@@ -1,0 +1,52 @@
+import { createUnavailableError, type Billing, type EntitlementStatus } from './billing';
+import { createEntitlementEmitter } from './entitlementEmitter';
+import { applyQueryTimeout } from './queryTimeout';
+
+/**
+ * Adds the query timeout and error handling to `billing`, so that only `getProduct` can reject.
+ * `buy` and `restore` have no timeout because the store's sheet waits for user input.
+ */
+export function guardBilling(billing: Billing): Billing {
+  const lateStatuses = createEntitlementEmitter();
+
+  async function queryEntitlement(): Promise<EntitlementStatus> {
+    return resolveWithFallback(() => billing.getEntitlement(), { status: 'unknown' });
+  }
+
+  return {
+    async getProduct() {
+      try {
+        return await applyQueryTimeout(billing.getProduct());
+      } catch (error) {
+        throw createUnavailableError(error);
+      }
+    },
+    buy: () => resolveWithFallback(() => billing.buy(), { status: 'unavailable' }),
+    restore: () => resolveWithFallback(() => billing.restore(), { status: 'unavailable' }),
+    async getEntitlement() {
+      const query = queryEntitlement();
+      try {
+        return await applyQueryTimeout(query);
+      } catch {
+        void query.then(lateStatuses.emitStatus);
+        return { status: 'unknown' };
+      }
+    },
+    addEntitlementListener(listener) {
+      const removeStoreListener = billing.addEntitlementListener(listener);
+      const removeLateListener = lateStatuses.addListener(listener);
+      return () => {
+        removeStoreListener();
+        removeLateListener();
+      };
+    },
+  };
+}
+
+async function resolveWithFallback<T>(operation: () => Promise<T>, fallback: T): Promise<T> {
+  try {
+    return await operation();
+  } catch {
+    return fallback;
+  }
+}
