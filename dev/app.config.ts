@@ -7,8 +7,10 @@ const config: ExpoConfig = {
   slug: 'truebore-dev',
   version,
   platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: { supportsTablet: true },
+  web: { favicon: '../assets/favicon.png' },
 };
 
 export default config;
