@@ -1,7 +1,6 @@
 import {
+  createProduct,
   createPurchased,
-  createUnavailableError,
-  PRO_PRODUCT_ID,
   type Billing,
   type EntitlementStatus,
 } from '../../lib/billing/billing';
@@ -46,8 +45,7 @@ export function createFakeBilling({
   return {
     async getProduct() {
       await waitForDelay(queryDelayMs);
-      if (isOffline) throw createUnavailableError();
-      return { productId: PRO_PRODUCT_ID, priceString: '$4.99' };
+      return createProduct(isOffline ? null : '$4.99');
     },
     async buy() {
       await waitForDelay(buyDelayMs);

@@ -51,3 +51,9 @@ export function createUnavailableError(cause?: unknown): Error {
 export function createPurchased(transactionId: string): Purchased {
   return { status: 'purchased', productId: PRO_PRODUCT_ID, transactionId };
 }
+
+/** Throws `Error('unavailable')` when `priceString` is null: the store returned no product. */
+export function createProduct(priceString: string | null): Product {
+  if (!priceString) throw createUnavailableError();
+  return { productId: PRO_PRODUCT_ID, priceString };
+}

@@ -1,4 +1,4 @@
-import { createUnavailableError, type Billing, type EntitlementStatus } from './billing';
+import { createUnavailableError, type Billing } from './billing';
 import { createEntitlementEmitter } from './entitlementEmitter';
 import { applyQueryTimeout } from './queryTimeout';
 
@@ -8,10 +8,6 @@ import { applyQueryTimeout } from './queryTimeout';
  */
 export function guardBilling(billing: Billing): Billing {
   const lateStatuses = createEntitlementEmitter();
-
-  async function queryEntitlement(): Promise<EntitlementStatus> {
-    return resolveWithFallback(() => billing.getEntitlement(), { status: 'unknown' });
-  }
 
   return {
     async getProduct() {
@@ -23,15 +19,11 @@ export function guardBilling(billing: Billing): Billing {
     },
     buy: () => resolveWithFallback(() => billing.buy(), { status: 'unavailable' }),
     restore: () => resolveWithFallback(() => billing.restore(), { status: 'unavailable' }),
-    async getEntitlement() {
-      const query = queryEntitlement();
-      try {
-        return await applyQueryTimeout(query);
-      } catch {
-        void query.then(lateStatuses.emitStatus);
-        return { status: 'unknown' };
-      }
-    },
+    getEntitlement: () =>
+      resolveWithFallback(
+        () => applyQueryTimeout(billing.getEntitlement(), lateStatuses.emitStatus),
+        { status: 'unknown' },
+      ),
     addEntitlementListener(listener) {
       const removeStoreListener = billing.addEntitlementListener(listener);
       const removeLateListener = lateStatuses.addListener(listener);
