@@ -81,14 +81,21 @@ export function findMaxFlow(result: CalculationResult): MaxFlow {
   return { limit: 'pressure', flowGpm: lowerGpm };
 }
 
-/** Friction loss at evenly spaced flows from zero to `maxFlowGpm`. */
+/** Evenly spaced flows up to `maxFlowGpm`. The first is just above zero, where 64 / Re is undefined. */
+export function listCurveFlowsGpm(maxFlowGpm: number): number[] {
+  return Array.from(
+    { length: CURVE_STEP_COUNT + 1 },
+    (_, step) => (maxFlowGpm * Math.max(step, 1e-6)) / CURVE_STEP_COUNT,
+  );
+}
+
 export function calculateLossCurve(result: CalculationResult, maxFlowGpm: number): LossPoint[] {
   const designFlowGpm = getFirstSegment(result).flowGpm;
-  const points: LossPoint[] = [{ flowGpm: 0, pressureLossPsi: 0 }];
-  for (let step = 1; step <= CURVE_STEP_COUNT; step += 1) {
-    const flowGpm = (maxFlowGpm * step) / CURVE_STEP_COUNT;
-    const lossesPsi = listScaledLossesPsi(result, flowGpm / designFlowGpm);
-    points.push({ flowGpm, pressureLossPsi: sumBy(lossesPsi, (lossPsi) => lossPsi) });
-  }
-  return points;
+  return listCurveFlowsGpm(maxFlowGpm).map((flowGpm) => ({
+    flowGpm,
+    pressureLossPsi: sumBy(
+      listScaledLossesPsi(result, flowGpm / designFlowGpm),
+      (lossPsi) => lossPsi,
+    ),
+  }));
 }

@@ -1,0 +1,7 @@
+import { getLocales } from 'expo-localization';
+
+import type { DecimalSeparator } from '../units/parseNumber';
+
+export function getDecimalSeparator(): DecimalSeparator {
+  return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
+}

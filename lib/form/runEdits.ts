@@ -1,0 +1,95 @@
+import { findFixturePressure } from '../catalog/fixturePressures';
+import type { DecimalSeparator } from '../units/parseNumber';
+import { createEmptySegment, DEFAULT_TEMP_F } from './emptyForm';
+import type { CalculatorFormValues, SegmentFormValues, SupplyFormValues } from './formValues';
+import { createQuantityText } from './quantity';
+
+// Edits of the whole run that change more than one field. Each returns a new value.
+
+type Form = CalculatorFormValues;
+
+export function insertSegment(form: Form, index: number, segment: SegmentFormValues): Form {
+  const selectedIndex = Math.min(index, form.segments.length);
+  const segments = [...form.segments];
+  segments.splice(selectedIndex, 0, segment);
+  return { ...form, segments, selectedIndex };
+}
+
+/** Appends a pipe with the last one's flow, material and units. */
+export function addSegment(form: Form): Form {
+  const emptySegment = createEmptySegment();
+  const previous = form.segments.at(-1) ?? emptySegment;
+  const { flow, fixtures, fixtureDemand, materialId, pipeTypeId, jointTypeId } = previous;
+  return insertSegment(form, form.segments.length, {
+    ...emptySegment,
+    flow,
+    fixtures,
+    fixtureDemand,
+    materialId,
+    pipeTypeId,
+    jointTypeId,
+    diameter: { ...previous.diameter, text: '' },
+    length: { ...previous.length, text: '' },
+    elevation: { ...previous.elevation, text: '' },
+    extraLength: { ...previous.extraLength, text: '' },
+  });
+}
+
+export function removeSegment(form: Form, index: number): Form {
+  const segments = form.segments.filter((_, segmentIndex) => segmentIndex !== index);
+  return { ...form, segments, selectedIndex: Math.max(0, index - 1) };
+}
+
+export function moveSegment(form: Form, fromIndex: number, toIndex: number): Form {
+  const segment = form.segments[fromIndex];
+  return segment ? insertSegment(removeSegment(form, fromIndex), toIndex, segment) : form;
+}
+
+/** A new unit converts the default temperature, so that 60 °F does not turn into 60 °C. */
+export function editTemperature(
+  previous: Form['temperature'],
+  next: Form['temperature'],
+  decimalSeparator: DecimalSeparator,
+): Form['temperature'] {
+  const createDefault = ({ unit }: Form['temperature']): Form['temperature'] =>
+    createQuantityText(DEFAULT_TEMP_F, unit, decimalSeparator, 1);
+  const isDefaultInNewUnit =
+    next.unit !== previous.unit && previous.text === createDefault(previous).text;
+  return isDefaultInNewUnit ? createDefault(next) : next;
+}
+
+export function selectRequiredFixture(
+  supply: SupplyFormValues,
+  requiredFixtureId: string,
+  decimalSeparator: DecimalSeparator,
+): SupplyFormValues {
+  const pressurePsi = findFixturePressure(requiredFixtureId)?.pressurePsi ?? null;
+  return {
+    ...supply,
+    requiredFixtureId,
+    required: createQuantityText(pressurePsi, supply.required.unit, decimalSeparator, 1),
+  };
+}
+
+/** Typing deselects the fixture. A new unit converts its pressure and leaves typed text. */
+export function editRequiredPressure(
+  supply: SupplyFormValues,
+  required: SupplyFormValues['required'],
+  decimalSeparator: DecimalSeparator,
+): SupplyFormValues {
+  const isTyped = required.text !== supply.required.text;
+  if (isTyped || !supply.requiredFixtureId) return { ...supply, required, requiredFixtureId: null };
+  return selectRequiredFixture({ ...supply, required }, supply.requiredFixtureId, decimalSeparator);
+}
+
+export const DEVICE_NAMES = ['Meter', 'Backflow preventer', 'Softener', 'Filter'];
+
+/** A null `name` adds a device that the user names. */
+export function addDevice(supply: SupplyFormValues, name: string | null): SupplyFormValues {
+  const device = {
+    name: name ?? '',
+    isCustom: name === null,
+    loss: { text: '', unit: supply.pressure.unit },
+  };
+  return { ...supply, devices: [...supply.devices, device] };
+}
