@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+
+export const SCHEMA_VERSION = 1;
+
+export function encodeValue(value: object): string {
+  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...value });
+}
+
+const envelopeSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.looseObject({ schemaVersion: v.literal(SCHEMA_VERSION) }),
+);
+
+/** Null for text that is absent, corrupt or of another version. */
+export function decodeValue<Value>(
+  schema: v.GenericSchema<unknown, Value>,
+  text: string | null,
+): Value | null {
+  const envelope = v.safeParse(envelopeSchema, text);
+  if (!envelope.success) return null;
+  const parsed = v.safeParse(schema, envelope.output, { abortEarly: true });
+  return parsed.success ? parsed.output : null;
+}
