@@ -1,0 +1,129 @@
+import { findFixturePressure } from '../catalog/fixturePressures';
+import { PSI_PER_FOOT_OF_HEAD } from '../catalog/water';
+import { calculateNeededSupplyPsi } from '../hydraulics/pressure';
+import { getFirstSegment } from '../hydraulics/supplyRun';
+import type { CalculationResult } from '../hydraulics/types';
+import { exceedsLimit } from '../units/compare';
+import { formatInUnit } from '../units/formatNumber';
+import { formatQuantity } from '../units/measure';
+import type { UnitSystem } from '../units/units';
+import { describeRise } from './descriptions';
+import { hasStaticLosses } from './resultRows';
+import { createRow, type ReportRow } from './rows';
+
+export type DropKind = 'friction' | 'fittings' | 'rise' | 'device';
+
+export interface PressureDrop {
+  kind: DropKind;
+  label: string;
+  /** Negative where the run drops and gains pressure. */
+  dropPsi: number;
+}
+
+export interface PressureBudget {
+  /** What is left at the fixture or, without a supply pressure, the total drop. */
+  headline: ReportRow;
+  verdict: { isMet: boolean; text: string } | null;
+  supply: ReportRow | null;
+  drops: (PressureDrop & { row: ReportRow })[];
+  closingRows: ReportRow[];
+}
+
+export function listPressureDrops(result: CalculationResult): PressureDrop[] {
+  const { pressureLossPsi, fittingLossPsi, elevationRiseFt } = result;
+  const drops: PressureDrop[] = [
+    { kind: 'friction', label: 'Pipe friction', dropPsi: pressureLossPsi - fittingLossPsi },
+  ];
+  if (fittingLossPsi > 0)
+    drops.push({ kind: 'fittings', label: 'Fittings', dropPsi: fittingLossPsi });
+  if (exceedsLimit(Math.abs(elevationRiseFt), 0)) {
+    const { elevationUnit } =
+      result.segments.find((segment) => segment.elevationRiseFt !== 0) ?? getFirstSegment(result);
+    const label = describeRise(
+      elevationRiseFt,
+      formatInUnit(Math.abs(elevationRiseFt), elevationUnit, 2),
+    );
+    drops.push({ kind: 'rise', label, dropPsi: elevationRiseFt * PSI_PER_FOOT_OF_HEAD });
+  }
+  for (const device of result.deviceLosses)
+    drops.push({ kind: 'device', label: device.name, dropPsi: device.pressureLossPsi });
+  return drops;
+}
+
+/** A change in pressure, with its sign in both unit systems. */
+function createChangeRow(label: string, changePsi: number, unitSystem: UnitSystem): ReportRow {
+  const row = createRow(label, 'pressure', Math.abs(changePsi), unitSystem);
+  const sign = changePsi > 0 ? '+' : '−';
+  const addSign = (text: string): string =>
+    changePsi === 0 || text.startsWith('<') ? text : sign + text;
+  return { ...row, value: addSign(row.value), si: row.si && addSign(row.si) };
+}
+
+function describeVerdict(
+  result: CalculationResult,
+  unitSystem: UnitSystem,
+): PressureBudget['verdict'] {
+  const { pressureStatus, supplyPressurePsi, requiredPressurePsi } = result;
+  if (pressureStatus === null || supplyPressurePsi === null) return null;
+  const marginPsi = Math.abs(
+    supplyPressurePsi - calculateNeededSupplyPsi(result, requiredPressurePsi ?? 0),
+  );
+  const margin = formatQuantity('pressure', marginPsi, unitSystem);
+  return pressureStatus === 'met'
+    ? { isMet: true, text: `Met, ${margin} to spare` }
+    : { isMet: false, text: `${margin} short` };
+}
+
+function listClosingRows(result: CalculationResult, unitSystem: UnitSystem): ReportRow[] {
+  const { supplyPressurePsi, requiredPressurePsi, requiredFixtureId } = result;
+  if (requiredPressurePsi === null) return [];
+  const fixture = findFixturePressure(requiredFixtureId);
+  const needed = createRow(
+    fixture ? `Needed for ${fixture.noun}` : 'Needed at the fixture',
+    'pressure',
+    requiredPressurePsi,
+    unitSystem,
+  );
+  if (supplyPressurePsi !== null) return [needed];
+  return [
+    needed,
+    createRow(
+      'Supply pressure needed',
+      'pressure',
+      calculateNeededSupplyPsi(result, requiredPressurePsi),
+      unitSystem,
+    ),
+  ];
+}
+
+/** Where the pressure goes. Null for a run with nothing to account for but friction. */
+export function buildPressureBudget(
+  result: CalculationResult,
+  unitSystem: UnitSystem,
+): PressureBudget | null {
+  const { supplyPressurePsi, requiredPressurePsi, residualPressurePsi, totalDropPsi } = result;
+  if (supplyPressurePsi === null && requiredPressurePsi === null && !hasStaticLosses(result))
+    return null;
+
+  return {
+    headline:
+      residualPressurePsi === null
+        ? createRow(
+            totalDropPsi < 0 ? 'Total pressure gain' : 'Total pressure drop',
+            'pressure',
+            Math.abs(totalDropPsi),
+            unitSystem,
+          )
+        : createRow('Pressure at the fixture', 'pressure', residualPressurePsi, unitSystem),
+    verdict: describeVerdict(result, unitSystem),
+    supply:
+      supplyPressurePsi === null
+        ? null
+        : createRow('Supply', 'pressure', supplyPressurePsi, unitSystem),
+    drops: listPressureDrops(result).map((drop) => ({
+      ...drop,
+      row: createChangeRow(drop.label, -drop.dropPsi, unitSystem),
+    })),
+    closingRows: listClosingRows(result, unitSystem),
+  };
+}

@@ -1,0 +1,73 @@
+import type { TankSizing } from '../equipment/pressureTank';
+import { MAX_STATIC_PRESSURE_PSI } from '../hydraulics/pressure';
+import { exceedsLimit } from '../units/compare';
+import { formatFixed, formatInUnit } from '../units/formatNumber';
+import { formatMeasure, formatQuantity } from '../units/measure';
+import type { UnitSystem } from '../units/units';
+import type { EquipmentReport } from './equipmentReport';
+import { createRow, createTextRow, type Notice } from './rows';
+
+function listNotices(tank: TankSizing, unitSystem: UnitSystem): Notice[] {
+  const notices: Notice[] = [];
+  if (exceedsLimit(tank.neededDrawdownGal, tank.existingDrawdownGal ?? Infinity)) {
+    notices.push({
+      tone: 'warning',
+      title: 'The pump will short-cycle',
+      body: `It needs a tank of ${formatQuantity('volume', tank.minVolumeGal, unitSystem)} to run ${formatInUnit(tank.runTimeMin, 'min')} per cycle.`,
+    });
+  }
+  if (exceedsLimit(tank.cutOutPsi, MAX_STATIC_PRESSURE_PSI)) {
+    notices.push({
+      tone: 'warning',
+      title: `Cut-out is above ${MAX_STATIC_PRESSURE_PSI} psi`,
+      body: 'Fixtures at the tank’s level need a pressure reducing valve (IPC 604.8).',
+    });
+  }
+  return notices;
+}
+
+export function buildTankReport(tank: TankSizing, unitSystem: UnitSystem): EquipmentReport {
+  const { existingVolumeGal, existingDrawdownGal } = tank;
+  const minVolume = createRow('Smallest tank', 'volume', tank.minVolumeGal, unitSystem);
+  const neededDrawdown = createRow('Drawdown needed', 'volume', tank.neededDrawdownGal, unitSystem);
+  const precharge = createRow('Precharge', 'pressureSetting', tank.prechargePsi, unitSystem);
+  const shared = { kind: 'tank', notices: listNotices(tank, unitSystem) } as const;
+  const workingRows = [
+    createRow('Pump flow', 'flow', tank.pumpFlowGpm, unitSystem),
+    createTextRow('Run time', formatInUnit(tank.runTimeMin, 'min')),
+    neededDrawdown,
+    createRow('Cut-in', 'pressureSetting', tank.cutInPsi, unitSystem),
+    createRow('Cut-out', 'pressureSetting', tank.cutOutPsi, unitSystem),
+    precharge,
+    createTextRow('Usable share of the tank', `${formatFixed(tank.drawdownFraction * 100, 1)}%`),
+    minVolume,
+  ];
+
+  if (existingVolumeGal === null || existingDrawdownGal === null) {
+    return {
+      ...shared,
+      answer: minVolume,
+      summary: `At least ${formatMeasure(minVolume)}`,
+      explanation: 'Choose a tank with at least this total volume.',
+      keyRows: [neededDrawdown, precharge],
+      workingRows,
+    };
+  }
+
+  const volume = createRow('Tank volume', 'volume', existingVolumeGal, unitSystem);
+  const drawdown = createRow('Drawdown', 'volume', existingDrawdownGal, unitSystem);
+  return {
+    ...shared,
+    answer: drawdown,
+    summary: `${formatMeasure(volume)} tank delivers ${formatMeasure(drawdown)}`,
+    explanation: 'The water this tank delivers before the pump starts again.',
+    keyRows: [
+      {
+        ...createTextRow('Pump runs for', formatFixed(existingDrawdownGal / tank.pumpFlowGpm, 1)),
+        unit: 'min',
+      },
+      precharge,
+    ],
+    workingRows: [...workingRows, volume, drawdown],
+  };
+}
