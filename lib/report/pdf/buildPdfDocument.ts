@@ -1,0 +1,58 @@
+import type { PdfDocument } from '../../pdf/pdfDocument';
+import type { Preparer } from '../../storage/storedValues';
+import type { UnitSystem } from '../../units/units';
+import { formatDate } from '../dates';
+import { createDefaultTitle } from '../descriptions';
+import { DISCLAIMER, type ReportSubject } from '../reportSections';
+import { renderEquipmentSections } from './equipmentSections';
+import { buildFileName } from './fileName';
+import { renderTitleBlock } from './heading';
+import { markup } from './markup';
+import { listRunPages } from './runPages';
+import { STYLESHEET } from './stylesheet';
+
+export interface PdfOptions {
+  unitSystem: UnitSystem;
+  preparedBy: Preparer;
+  /** The date of a calculation that is not saved. */
+  now: Date;
+}
+
+/** The calculation as a US Letter report. Every page carries the title, date and disclaimer. */
+export function buildPdfDocument(
+  subject: ReportSubject,
+  { unitSystem, preparedBy, now }: PdfOptions,
+): PdfDocument {
+  const title = subject.name ?? createDefaultTitle(subject);
+  const date = subject.createdAt === null ? now : new Date(subject.createdAt);
+  const reportName =
+    subject.segments.length === 1 ? 'Pipe pressure loss report' : 'Segmented loss worksheet';
+  const equipmentSections = renderEquipmentSections(subject, unitSystem);
+
+  const pages = [
+    ...listRunPages(subject, unitSystem),
+    ...(equipmentSections.length > 0
+      ? [{ content: equipmentSections, isCompact: equipmentSections.length > 1 }]
+      : []),
+  ].map(
+    ({ content, isCompact }, index) => markup`
+<div class="${isCompact ? 'page compact' : 'page'}">
+<header><b>${reportName}</b><span>${formatDate(date)}<span class="ring"></span><strong>Truebore</strong></span></header>
+${index === 0 ? renderTitleBlock(title, subject, preparedBy) : markup`<p class="subtitle"><bdi>${title}</bdi>, continued</p>`}
+${content}
+<footer>${DISCLAIMER}</footer>
+</div>`,
+  );
+
+  const { html } = markup`<!DOCTYPE html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="format-detection" content="telephone=no, date=no, address=no, email=no">
+<title>${title}</title>
+<style>${{ html: STYLESHEET }}</style>
+</head>
+<body>${pages}</body>
+</html>`;
+  return { html, fileName: buildFileName(title, date) };
+}
