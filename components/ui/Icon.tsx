@@ -1,0 +1,95 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Copy from 'lucide-react-native/icons/copy';
+import Cylinder from 'lucide-react-native/icons/cylinder';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Fan from 'lucide-react-native/icons/fan';
+import FileText from 'lucide-react-native/icons/file-text';
+import Gauge from 'lucide-react-native/icons/gauge';
+import History from 'lucide-react-native/icons/history';
+import InfinityIcon from 'lucide-react-native/icons/infinity';
+import Info from 'lucide-react-native/icons/info';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import Lock from 'lucide-react-native/icons/lock';
+import Minus from 'lucide-react-native/icons/minus';
+import Moon from 'lucide-react-native/icons/moon';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import ShowerHead from 'lucide-react-native/icons/shower-head';
+import Sigma from 'lucide-react-native/icons/sigma';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserRound from 'lucide-react-native/icons/user-round';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+
+import type { ColorName } from '../../lib/theme/colors';
+import { useTheme } from '../../providers/ThemeProvider';
+
+// Imported one by one, because the package's index would add every icon to the bundle.
+const ICONS = {
+  'arrow-left': ArrowLeft,
+  'arrow-right': ArrowRight,
+  'badge-check': BadgeCheck,
+  bookmark: Bookmark,
+  calculator: Calculator,
+  check: Check,
+  'chevron-down': ChevronDown,
+  'chevron-right': ChevronRight,
+  'chevrons-up-down': ChevronsUpDown,
+  'circle-alert': CircleAlert,
+  'circle-check': CircleCheck,
+  'columns-2': Columns2,
+  copy: Copy,
+  cylinder: Cylinder,
+  'eye-off': EyeOff,
+  fan: Fan,
+  'file-text': FileText,
+  gauge: Gauge,
+  history: History,
+  infinity: InfinityIcon,
+  info: Info,
+  'keyboard-off': KeyboardOff,
+  lock: Lock,
+  minus: Minus,
+  moon: Moon,
+  pencil: Pencil,
+  plus: Plus,
+  'rotate-ccw': RotateCcw,
+  search: Search,
+  settings: Settings,
+  'shower-head': ShowerHead,
+  sigma: Sigma,
+  'trash-2': Trash2,
+  'triangle-alert': TriangleAlert,
+  'user-round': UserRound,
+  x: X,
+};
+
+export type IconName = keyof typeof ICONS;
+
+interface Props {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}
+
+/** Decorative: the control or text beside an icon carries its meaning. */
+export function Icon({ name, color = 'primary', size = 20 }: Props): ReactElement {
+  const { colors } = useTheme();
+  const LucideIcon = ICONS[name];
+  return <LucideIcon color={colors[color]} size={size} style={{ flexShrink: 0 }} aria-hidden />;
+}

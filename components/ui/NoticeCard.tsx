@@ -1,0 +1,87 @@
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import type { Tone } from '../../lib/report/rows';
+import type { ColorName } from '../../lib/theme/colors';
+import { RADII, SPACING } from '../../lib/theme/metrics';
+import { useTheme } from '../../providers/ThemeProvider';
+import { TextButton } from './Button';
+import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
+import { Text } from './Text';
+
+export interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface Props {
+  tone: Tone;
+  title: string;
+  body?: string;
+  action?: NoticeAction;
+}
+
+const TONES: Record<Tone, { icon: IconName; fill: ColorName; content: ColorName }> = {
+  danger: { icon: 'circle-alert', fill: 'dangerSurface', content: 'danger' },
+  warning: { icon: 'triangle-alert', fill: 'warningSurface', content: 'warning' },
+  note: { icon: 'info', fill: 'primarySurface', content: 'primary' },
+};
+
+export function NoticeCard({ tone, title, body, action }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { icon, fill, content } = TONES[tone];
+  return (
+    <View style={[styles.card, { backgroundColor: colors[fill] }]}>
+      <Icon name={icon} color={content} size={22} />
+      <View style={layout.fill}>
+        <Text variant="bodyStrong" color={tone === 'note' ? 'text' : content}>
+          {title}
+        </Text>
+        {body !== undefined && <Text variant="detail">{body}</Text>}
+        {action && <TextButton {...action} style={styles.action} />}
+      </View>
+    </View>
+  );
+}
+
+/** Reads `message` out when it appears or changes. */
+function Announcement({ message, children }: PropsWithChildren<{ message: string }>): ReactElement {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return <View role="alert">{children}</View>;
+}
+
+/** A notice about something that has just happened. */
+export function StatusNotice(props: Props): ReactElement {
+  return (
+    <Announcement message={props.title}>
+      <NoticeCard {...props} />
+    </Announcement>
+  );
+}
+
+export function FieldErrorText({ message }: { message: string | undefined }): ReactElement | null {
+  if (message === undefined) return null;
+  return (
+    <Announcement message={message}>
+      <View style={styles.fieldError}>
+        <Icon name="circle-alert" color="danger" size={17} />
+        <Text variant="caption" color="danger" style={layout.fill}>
+          {message}
+        </Text>
+      </View>
+    </Announcement>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    paddingVertical: SPACING.md + 2,
+    borderRadius: RADII.card,
+  },
+  action: { alignSelf: 'flex-start', marginBottom: -SPACING.md },
+  fieldError: { flexDirection: 'row', gap: SPACING.xs },
+});

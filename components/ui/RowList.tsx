@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ReportRow } from '../../lib/report/rows';
+import { SPACING } from '../../lib/theme/metrics';
+import { formatMeasure } from '../../lib/units/measure';
+import { MeasureText } from './MeasureText';
+import { Text } from './Text';
+
+/** Accessibility props that make a label and its value read as one item. */
+export function describeRow(row: ReportRow): {
+  accessible: true;
+  role: 'group';
+  'aria-label': string;
+} {
+  return { accessible: true, role: 'group', 'aria-label': `${row.label}: ${formatMeasure(row)}` };
+}
+
+export function ValueRow({
+  row,
+  leading,
+  isStrong,
+}: {
+  row: ReportRow;
+  leading?: ReactNode;
+  isStrong?: boolean;
+}): ReactElement {
+  return (
+    <View style={styles.row} {...describeRow(row)}>
+      {leading}
+      <Text color={isStrong ? 'text' : 'textSecondary'} style={styles.label}>
+        {row.label}
+      </Text>
+      <View style={styles.value}>
+        <MeasureText measure={row} variant={isStrong ? 'bodyStrong' : 'bodyMedium'} align="right" />
+      </View>
+    </View>
+  );
+}
+
+export function RowList({ rows }: { rows: readonly ReportRow[] }): ReactElement {
+  return (
+    <View style={styles.list}>
+      {rows.map((row, index) => (
+        <ValueRow key={index} row={row} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  label: { flex: 1 },
+  value: { maxWidth: '62%' },
+});

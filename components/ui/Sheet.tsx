@@ -1,0 +1,159 @@
+import {
+  useEffect,
+  useEffectEvent,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { RADII, SPACING } from '../../lib/theme/metrics';
+import { IconButton } from './Button';
+import { createStyleHook } from './createStyleHook';
+import { layout } from './layout';
+import { Text } from './Text';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  /** For a sheet whose content has its own title and cancel button. */
+  isHeaderHidden?: boolean;
+  onClose: () => void;
+  /** Pinned under the scrolling content. */
+  footer?: ReactNode;
+}
+
+const TRANSITION_MS = 220;
+const CLOSE_DRAG_DISTANCE = 80;
+
+function useAndroidBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+/** A bottom sheet. Render it, or the component that holds its state, inside an `Overlay`. */
+export function Sheet({ title, isHeaderHidden, onClose, footer, children }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dragDistance = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
+  const drag = Gesture.Pan()
+    .activeOffsetY(SPACING.sm)
+    .onChange((event) => dragDistance.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      if (event.translationY > CLOSE_DRAG_DISTANCE) scheduleOnRN(onClose);
+      else dragDistance.set(withTiming(0));
+    });
+
+  useAndroidBackButton(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={layout.fill}
+    >
+      <Animated.View
+        entering={FadeIn.duration(TRANSITION_MS)}
+        exiting={FadeOut.duration(TRANSITION_MS)}
+        style={styles.scrim}
+      >
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={layout.fill} />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
+      >
+        <Animated.View
+          entering={SlideInDown.duration(TRANSITION_MS)}
+          exiting={SlideOutDown.duration(TRANSITION_MS)}
+          style={[layout.contentColumn, layout.shrink]}
+        >
+          <Animated.View
+            style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }, dragStyle]}
+          >
+            <GestureDetector gesture={drag}>
+              <View collapsable={false}>
+                <View style={styles.handle} />
+                {!isHeaderHidden && (
+                  <View style={styles.header}>
+                    <Text variant="input" role="heading" style={layout.fill}>
+                      {title}
+                    </Text>
+                    <IconButton label="Close" icon="x" color="textSecondary" onPress={onClose} />
+                  </View>
+                )}
+              </View>
+            </GestureDetector>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginVertical: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.border,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.xl,
+    paddingRight: SPACING.sm,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs },
+  footer: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
+}));

@@ -1,0 +1,92 @@
+import type { ReactElement, Ref } from 'react';
+import { View, type TextInput } from 'react-native';
+
+import { RADII, SPACING } from '../../lib/theme/metrics';
+import { IconButton } from './Button';
+import { createStyleHook } from './createStyleHook';
+import { playSelectionHaptic } from './haptics';
+import { layout } from './layout';
+import { FieldErrorText } from './NoticeCard';
+import { Caption, Text } from './Text';
+import { Input } from './TextField';
+
+export interface StepperRowProps {
+  label: string;
+  caption: string;
+  /** The count as typed. */
+  text: string;
+  /** What `text` reads as: 0 while it is empty or invalid. */
+  count: number;
+  maxCount: number;
+  onChangeText: (text: string) => void;
+  onBlur?: () => void;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+/** A count that can be stepped or typed. */
+export function StepperRow({
+  label,
+  caption,
+  text,
+  count,
+  maxCount,
+  onChangeText,
+  onBlur,
+  error,
+  ref,
+}: StepperRowProps): ReactElement {
+  const styles = useStyles();
+  const setCount = (nextCount: number): void => {
+    playSelectionHaptic();
+    onChangeText(nextCount === 0 ? '' : String(nextCount));
+  };
+  return (
+    <View style={styles.row}>
+      <View style={layout.spread}>
+        <View style={styles.labels}>
+          <Text variant={count > 0 ? 'bodyStrong' : 'body'}>{label}</Text>
+          <Caption>{caption}</Caption>
+        </View>
+        <View style={[styles.stepper, count > 0 && styles.counted]}>
+          <IconButton
+            label={`Remove one ${label}`}
+            icon="minus"
+            isDisabled={count === 0}
+            onPress={() => setCount(count - 1)}
+          />
+          <Input
+            ref={ref}
+            label={label}
+            accessibilityHint={error}
+            variant="heading"
+            inputMode="numeric"
+            returnKeyType="done"
+            selectTextOnFocus
+            maxFontSizeMultiplier={1.1}
+            placeholder="0"
+            value={text}
+            onChangeText={onChangeText}
+            onBlur={onBlur}
+            style={styles.count}
+          />
+          <IconButton
+            label={`Add one ${label}`}
+            icon="plus"
+            isDisabled={count >= maxCount}
+            onPress={() => setCount(count + 1)}
+          />
+        </View>
+      </View>
+      <FieldErrorText message={error} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm + 2 },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  stepper: { flexDirection: 'row', borderRadius: RADII.control, backgroundColor: colors.field },
+  counted: { backgroundColor: colors.primarySurface },
+  count: { width: 46, textAlign: 'center' },
+}));

@@ -1,0 +1,129 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { RADII, SPACING, TYPOGRAPHY, type TextVariant } from '../../lib/theme/metrics';
+import { useTheme } from '../../providers/ThemeProvider';
+import { createStyleHook } from './createStyleHook';
+import { layout, useIsNarrow } from './layout';
+import { FieldErrorText } from './NoticeCard';
+import { Caption, Label } from './Text';
+
+export interface InputProps extends TextInputProps {
+  /** The accessible name. */
+  label: string;
+  variant?: TextVariant;
+  ref?: Ref<TextInput>;
+}
+
+/** A themed input with no frame. */
+export function Input({ label, variant = 'body', style, ...props }: InputProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  // A line height shifts single-line text off centre on iOS.
+  const { fontFamily, fontSize } = TYPOGRAPHY[variant];
+  return (
+    <TextInput
+      aria-label={label}
+      keyboardAppearance={scheme}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.primary}
+      style={[
+        styles.input,
+        { fontFamily: props.value ? fontFamily : TYPOGRAPHY.body.fontFamily, fontSize },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export interface TextFieldProps extends InputProps {
+  error?: string;
+  /** Shown under the field while it has no error. */
+  helperText?: string;
+  /** Shown opposite the label. */
+  labelAccessory?: ReactNode;
+  /** Shown inside the frame, after the text. */
+  suffix?: ReactNode;
+  /** Puts the label beside the field where there is room. */
+  isInline?: boolean;
+}
+
+export function TextField({
+  error,
+  helperText,
+  labelAccessory,
+  suffix,
+  isInline,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const isBeside = !useIsNarrow() && isInline;
+  return (
+    <View style={layout.tightStack}>
+      <View style={isBeside ? layout.row : layout.tightStack}>
+        <View style={[layout.spread, isBeside && layout.fill]}>
+          <Label aria-hidden style={layout.shrink}>
+            {props.label}
+          </Label>
+          {labelAccessory}
+        </View>
+        <View
+          style={[
+            styles.frame,
+            isBeside && styles.inlineFrame,
+            isFocused && styles.focused,
+            error !== undefined && styles.invalid,
+          ]}
+        >
+          <Input
+            accessibilityHint={error ?? helperText}
+            {...props}
+            style={[
+              styles.framedInput,
+              Boolean(suffix) && styles.inputBeforeSuffix,
+              props.multiline && styles.multiline,
+            ]}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+          />
+          {suffix}
+        </View>
+      </View>
+      <FieldErrorText message={error} />
+      {error === undefined && helperText !== undefined && <Caption>{helperText}</Caption>}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  input: { minWidth: 0, padding: 0, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.control,
+    borderWidth: 2,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+  },
+  inlineFrame: { width: 158 },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  framedInput: { flex: 1, minHeight: 46, paddingHorizontal: SPACING.md },
+  inputBeforeSuffix: { paddingRight: 0 },
+  multiline: {
+    minHeight: 88,
+    maxHeight: 160,
+    paddingVertical: SPACING.md,
+    textAlignVertical: 'top',
+  },
+}));

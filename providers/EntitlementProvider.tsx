@@ -1,0 +1,83 @@
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+
+import type {
+  Billing,
+  BuyOutcome,
+  EntitlementStatus,
+  RestoreOutcome,
+} from '../lib/billing/billing';
+import { applyEntitlementStatus, type Entitlement } from '../lib/billing/entitlement';
+import { guardBilling } from '../lib/billing/guardBilling';
+import { createLatestValueWriter } from '../lib/storage/latestValueWriter';
+import { ENTITLEMENT } from '../lib/storage/storedValues';
+import { createRequiredContext } from './requiredContext';
+import { useServices } from './ServicesProvider';
+import { useAppStateChange } from './useAppStateChange';
+
+interface EntitlementContextValue extends Pick<Billing, 'getProduct' | 'buy' | 'restore'> {
+  isPro: boolean;
+}
+
+const [EntitlementContext, useEntitlement] =
+  createRequiredContext<EntitlementContextValue>('EntitlementProvider');
+export { useEntitlement };
+
+/**
+ * Pro follows the store's definite answers, and the cache otherwise. It unlocks before the cache is
+ * written, and a failed write is tried again whenever the app changes state.
+ */
+export function EntitlementProvider({
+  initialEntitlement,
+  children,
+}: PropsWithChildren<{ initialEntitlement: Entitlement }>): ReactElement {
+  const services = useServices();
+  const [billing] = useState(() => guardBilling(services.billing));
+  const [writer] = useState(() => createLatestValueWriter(services.keyValueStore, ENTITLEMENT));
+  const [isPro, setIsPro] = useState(initialEntitlement.purchased);
+  const entitlement = useRef(initialEntitlement);
+
+  const applyStatus = useCallback(
+    (status: EntitlementStatus): void => {
+      const nextEntitlement = applyEntitlementStatus(entitlement.current, status, new Date());
+      if (nextEntitlement === entitlement.current) return;
+      entitlement.current = nextEntitlement;
+      setIsPro(nextEntitlement.purchased);
+      writer.write(nextEntitlement);
+    },
+    [writer],
+  );
+
+  useEffect(() => {
+    const removeListener = billing.addEntitlementListener(applyStatus);
+    void billing.getEntitlement().then(applyStatus);
+    return removeListener;
+  }, [billing, applyStatus]);
+
+  useAppStateChange((appState) => {
+    writer.retry();
+    if (appState === 'active') void billing.getEntitlement().then(applyStatus);
+  });
+
+  const actions = useMemo(() => {
+    function applyOutcome<Outcome extends BuyOutcome | RestoreOutcome>(outcome: Outcome): Outcome {
+      if (outcome.status === 'purchased') applyStatus(outcome);
+      return outcome;
+    }
+    return {
+      getProduct: billing.getProduct,
+      buy: () => billing.buy().then(applyOutcome),
+      restore: () => billing.restore().then(applyOutcome),
+    };
+  }, [billing, applyStatus]);
+
+  const value = useMemo(() => ({ ...actions, isPro }), [actions, isPro]);
+  return <EntitlementContext value={value}>{children}</EntitlementContext>;
+}
