@@ -1,3 +1,4 @@
+import { ATMOSPHERIC_PRESSURE_PSI } from '../../equipment/pressureTank';
 import { createConstant, createVariable, type Atom } from './terms';
 
 /** A quantity of an equation. It is an atom, so that a legend can be derived from the terms. */
@@ -11,6 +12,8 @@ function defineSymbol(name: string, meaning: string, unit = ''): SymbolDefinitio
   const [text = name, subscript] = name.split('_');
   return { ...createVariable(text, { subscript }), meaning, unit };
 }
+
+const ABSOLUTE_PSI = `psi + ${ATMOSPHERIC_PRESSURE_PSI}`;
 
 export const SYMBOLS = {
   flow: defineSymbol('Q', 'flow', 'GPM'),
@@ -47,12 +50,12 @@ export const SYMBOLS = {
 
   minSetting: defineSymbol('p_min', 'lowest setting', 'psi'),
   maxSetting: defineSymbol('p_max', 'highest setting', 'psi'),
-  falloff: defineSymbol('p_o', 'fall-off', 'psi'),
+  falloff: defineSymbol('p_r', 'fall-off', 'psi'),
   depth: defineSymbol('y', 'depth of the lowest point below the valve', 'ft'),
 
   drawdown: defineSymbol('V_d', 'drawdown', 'gal'),
   tankVolume: defineSymbol('V_t', 'tank volume', 'gal'),
-  precharge: defineSymbol('p_0', 'precharge, absolute', 'psia'),
-  cutIn: defineSymbol('p_1', 'cut-in, absolute', 'psia'),
-  cutOut: defineSymbol('p_2', 'cut-out, absolute', 'psia'),
+  precharge: defineSymbol('p_0', 'precharge, absolute', ABSOLUTE_PSI),
+  cutIn: defineSymbol('p_1', 'cut-in, absolute', ABSOLUTE_PSI),
+  cutOut: defineSymbol('p_2', 'cut-out, absolute', ABSOLUTE_PSI),
 } satisfies Record<string, SymbolDefinition>;

@@ -14,6 +14,11 @@ export function renderSection(title: string, content: Content): Markup {
   return markup`<section><h2>${title}</h2>${content}</section>`;
 }
 
+/** A titled table, which may be longer than a page and so can break between its rows. */
+export function renderTableSection(title: string, content: Content): Markup {
+  return markup`<section class="breakable"><h2>${title}</h2>${content}</section>`;
+}
+
 export function renderColumns(left: Content, right: Content): Markup {
   return markup`<div class="columns"><div>${left}</div><div>${right}</div></div>`;
 }
@@ -54,5 +59,6 @@ export function renderChart(chart: Chart, height: number): Markup {
       background: surface,
     },
   });
-  return markup`${{ html: svg }}<p class="caption">${chart.description}</p>`;
+  const legend = chart.alternative && ` The dashed line is ${chart.alternative.label} pipe.`;
+  return markup`${{ html: svg }}<p class="caption">${chart.description}${legend}</p>`;
 }

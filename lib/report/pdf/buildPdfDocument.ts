@@ -4,7 +4,7 @@ import type { UnitSystem } from '../../units/units';
 import { formatDate } from '../dates';
 import { createDefaultTitle } from '../descriptions';
 import { DISCLAIMER, type ReportSubject } from '../reportSections';
-import { renderEquipmentSections } from './equipmentSections';
+import { listEquipmentPages } from './equipmentPages';
 import { buildFileName } from './fileName';
 import { renderTitleBlock } from './heading';
 import { markup } from './markup';
@@ -18,7 +18,7 @@ export interface PdfOptions {
   now: Date;
 }
 
-/** The calculation as a US Letter report. Every page carries the title, date and disclaimer. */
+/** The calculation as a US Letter report. It shows the stored outputs; only charts are recomputed. */
 export function buildPdfDocument(
   subject: ReportSubject,
   { unitSystem, preparedBy, now }: PdfOptions,
@@ -27,16 +27,13 @@ export function buildPdfDocument(
   const date = subject.createdAt === null ? now : new Date(subject.createdAt);
   const reportName =
     subject.segments.length === 1 ? 'Pipe pressure loss report' : 'Segmented loss worksheet';
-  const equipmentSections = renderEquipmentSections(subject, unitSystem);
 
   const pages = [
     ...listRunPages(subject, unitSystem),
-    ...(equipmentSections.length > 0
-      ? [{ content: equipmentSections, isCompact: equipmentSections.length > 1 }]
-      : []),
+    ...listEquipmentPages(subject, unitSystem),
   ].map(
-    ({ content, isCompact }, index) => markup`
-<div class="${isCompact ? 'page compact' : 'page'}">
+    ({ content, density }, index) => markup`
+<div class="page ${density}">
 <header><b>${reportName}</b><span>${formatDate(date)}<span class="ring"></span><strong>Truebore</strong></span></header>
 ${index === 0 ? renderTitleBlock(title, subject, preparedBy) : markup`<p class="subtitle"><bdi>${title}</bdi>, continued</p>`}
 ${content}

@@ -1,10 +1,12 @@
+import { EQUIPMENT_KINDS } from '../../equipment/equipment';
 import { hasOverride } from '../../hydraulics/methodComparison';
-import type { CalculationResult, SegmentResult } from '../../hydraulics/types';
+import type { SegmentResult } from '../../hydraulics/types';
 import { describePipeNumbers } from '../descriptions';
+import type { ReportSubject } from '../reportSections';
 
 /** What the figure leaves out, given what was entered. */
-export function listExclusions(result: CalculationResult): string[] {
-  const { segments, deviceLosses, supplyPressurePsi, requiredPressurePsi } = result;
+export function listExclusions(subject: ReportSubject): string[] {
+  const { segments, deviceLosses, supplyPressurePsi, requiredPressurePsi, equipment } = subject;
   /** `text` if any pipe matches, with their numbers unless all do. */
   const describeForSegments = (
     text: string,
@@ -16,6 +18,8 @@ export function listExclusions(result: CalculationResult): string[] {
   };
 
   return [
+    EQUIPMENT_KINDS.some((kind) => equipment[kind]) &&
+      'The effect of the equipment sized in this report',
     describeForSegments('Fittings and valves', (segment) => segment.equivalentLengthFt === 0),
     segments.every((segment) => segment.elevationRiseFt === 0) && 'Rise or drop along the run',
     deviceLosses.length === 0
@@ -33,7 +37,7 @@ export function listExclusions(result: CalculationResult): string[] {
     segments.some((segment) => hasOverride(segment) || segment.nominalSizeIn === null)
       ? 'Scale and corrosion beyond the entered values'
       : 'Scale and corrosion: bores are for new pipe',
-    result.method === 'hw' && 'The effect of water temperature on friction',
+    subject.method === 'hw' && 'The effect of water temperature on friction',
     'Water hammer and other surges',
   ].filter((exclusion) => exclusion !== false);
 }

@@ -2,6 +2,7 @@ import { PSI_PER_FOOT_OF_HEAD } from '../../catalog/water';
 import type { CalculationResult } from '../../hydraulics/types';
 import { METHOD_NAMES } from '../descriptions';
 import { EQUATIONS, type Equation } from '../formulas/equations';
+import type { ReportSubject } from '../reportSections';
 import { renderSection } from './blocks';
 import { renderEquations } from './equationMarkup';
 import { listExclusions } from './exclusions';
@@ -27,7 +28,7 @@ export function renderMethodSection(result: CalculationResult): Markup {
     result.segments.some((segment) => Object.values(segment.fittingCounts).some(Boolean)) &&
       ' Each fitting adds the larger of its table length and its Crane TP-410 length.',
     result.segments.length > 1 &&
-      ' Pipes are added by the segmented loss method of IPC Appendix E.',
+      ' Pipes are added by the segmented loss method of IPC Appendix\u00a0E.',
   ];
   return renderSection(
     `Method: ${METHOD_NAMES[result.method]}`,
@@ -35,9 +36,9 @@ export function renderMethodSection(result: CalculationResult): Markup {
   );
 }
 
-export function renderExclusionSection(result: CalculationResult): Markup {
+export function renderExclusionSection(subject: ReportSubject): Markup {
   return renderSection(
     'Not included',
-    markup`<ul>${listExclusions(result).map((exclusion) => markup`<li>${exclusion}</li>`)}</ul>`,
+    markup`<ul>${listExclusions(subject).map((exclusion) => markup`<li>${exclusion}</li>`)}</ul>`,
   );
 }

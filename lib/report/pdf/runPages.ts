@@ -17,8 +17,8 @@ import { renderPipeDetails, renderWorksheetTables } from './worksheet';
 /** Content that starts on a new sheet of paper, and runs over onto more if it must. */
 export interface Page {
   content: Content;
-  /** Smaller type and spacing. */
-  isCompact: boolean;
+  /** The size of type and spacing. */
+  density: 'regular' | 'medium' | 'compact';
 }
 
 /** A section in a column, with its approximate height in rows. */
@@ -29,10 +29,12 @@ interface Block {
 
 const SECTION_TITLE_ROW_COUNT = 2;
 const NOTE_CHARACTERS_PER_ROW = 100;
-/** The most rows of notes, notices and columns that fit on the first page in the regular size. */
-const MAX_REGULAR_ROW_COUNT = 31;
+/** The most rows of notes, notices and columns that fit on the first page, measured in Chromium. */
+const MAX_ROW_COUNTS = { regular: 30, medium: 36 };
 /** A longer worksheet starts on its own page. */
-const MAX_INLINE_SEGMENT_COUNT = 6;
+const MAX_INLINE_SEGMENT_COUNT = 4;
+/** A longer worksheet leaves no room on its page for the fittings of its pipes. */
+const MAX_SHARED_PAGE_SEGMENT_COUNT = 10;
 const CHART_HEIGHT = 140;
 
 function createRowBlock({ title, rows }: ReportSection, totalRow?: ReportRow): Block {
@@ -56,7 +58,7 @@ function listBudgetBlocks(result: CalculationResult, unitSystem: UnitSystem): Bl
 }
 
 /** The blocks that end every run: the chart, the method and what is left out. */
-function listClosingBlocks(result: CalculationResult, unitSystem: UnitSystem): Block[] {
+function listClosingBlocks(result: ReportSubject, unitSystem: UnitSystem): Block[] {
   const chart = buildLossChart(result, unitSystem);
   return [
     { content: renderSection(chart.title, renderChart(chart, CHART_HEIGHT)), rowCount: 11 },
@@ -78,6 +80,11 @@ function arrangeBlocks(blocks: Block[]): Block {
   };
 }
 
+function selectDensity(rowCount: number): Page['density'] {
+  if (rowCount <= MAX_ROW_COUNTS.regular) return 'regular';
+  return rowCount <= MAX_ROW_COUNTS.medium ? 'medium' : 'compact';
+}
+
 /** The first page: notes, key figures and notices, above `body`. */
 function createFirstPage(subject: ReportSubject, unitSystem: UnitSystem, body: Block): Page {
   const notices = buildNotices(subject, unitSystem);
@@ -91,7 +98,7 @@ function createFirstPage(subject: ReportSubject, unitSystem: UnitSystem, body: B
       renderNotices(notices),
       body.content,
     ],
-    isCompact: noteRowCount + notices.length + body.rowCount > MAX_REGULAR_ROW_COUNT,
+    density: selectDensity(noteRowCount + notices.length + body.rowCount),
   };
 }
 
@@ -145,22 +152,21 @@ function listWorksheetPages(subject: ReportSubject, unitSystem: UnitSystem): Pag
   const details = renderPipeDetails(subject, unitSystem);
   const fixtureLists = renderFixtureLists(subject, unitSystem);
   const segmentCount = subject.segments.length;
-  const createPage = (content: Content): Page => ({ content, isCompact: true });
+  const createPage = (content: Content): Page => ({ content, density: 'medium' });
   const fixturePages = fixtureLists.length > 0 ? [createPage(fixtureLists)] : [];
 
   if (segmentCount <= MAX_INLINE_SEGMENT_COUNT) {
     const body = {
       content: markup`${tables}${details}${summary.content}`,
       // The table's title, header, total and caption take about as much room as four pipes.
-      rowCount: (segmentCount + 4) * 2 + summary.rowCount,
+      rowCount: (segmentCount + 4) * 2 + (details ? segmentCount + 3 : 0) + summary.rowCount,
     };
     return [createFirstPage(subject, unitSystem, body), ...fixturePages];
   }
-  return [
-    createFirstPage(subject, unitSystem, summary),
-    ...tables.slice(0, -1).map(createPage),
-    createPage([tables.at(-1), details, fixtureLists]),
-  ];
+  const firstPage = createFirstPage(subject, unitSystem, summary);
+  if (!details || segmentCount <= MAX_SHARED_PAGE_SEGMENT_COUNT)
+    return [firstPage, ...tables.map((table) => createPage([table, details])), ...fixturePages];
+  return [firstPage, ...tables.map(createPage), createPage([details, fixtureLists])];
 }
 
 /** The pages about the run itself: one sheet for one pipe, or a worksheet for several. */

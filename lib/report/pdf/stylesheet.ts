@@ -16,12 +16,13 @@ export const STYLESHEET = `
 @page { @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 9px ${FONT_FAMILY}; color: ${textSecondary}; } }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; text-size-adjust: none; }
-body { margin: 0; min-width: 7.5in; font: 12px/1.35 ${FONT_FAMILY}; color: ${text}; background: #fff; overflow-wrap: break-word; }
+body { margin: 0; min-width: 7.5in; padding: 0 1px; font: 12px/1.35 ${FONT_FAMILY}; color: ${text}; background: #fff; overflow-wrap: break-word; }
 @media screen { body { width: 7.5in; margin: 0.5in auto; } .page + .page { margin-top: 0.75in; } }
 svg { display: block; margin-top: 0.4em; }
 section, tr, .notice, .row, .columns, footer { page-break-inside: avoid; }
 section, .columns { margin-top: 1.4em; }
-.columns section:first-child { margin-top: 0; }
+.page .columns section:first-child { margin-top: 0; }
+section.breakable { page-break-inside: auto; }
 .page + .page { page-break-before: always; }
 .columns { display: flex; justify-content: space-between; }
 .columns > div { width: 48%; }
@@ -36,7 +37,7 @@ header b { flex: 1; font-size: 14px; color: ${summarySurface}; }
 .title { display: flex; justify-content: space-between; margin-top: 0.9em; }
 .title > div:first-child { flex: 1; min-width: 0; }
 h1 { font-size: 1.7em; line-height: 1.2; text-align: left; }
-.subtitle { margin-top: 0.2em; color: ${textSecondary}; }
+.subtitle { margin-top: 0.3em; color: ${textSecondary}; }
 .preparer { max-width: 40%; margin-left: 2em; padding-left: 1em; border-left: 1px solid ${RULE_COLOR}; }
 .preparer .caption { margin: 0; }
 .notes { margin-top: 0.7em; padding-left: 0.8em; border-left: 2px solid ${RULE_COLOR}; white-space: pre-wrap; unicode-bidi: plaintext; }
@@ -60,15 +61,21 @@ h1 { font-size: 1.7em; line-height: 1.2; text-align: left; }
 .row > bdi { min-width: 0; text-align: left; }
 .row > span { flex: none; max-width: 70%; padding-left: 1em; text-align: right; }
 .row.total { margin-top: -1px; border-top: 1px solid ${text}; font-weight: bold; }
-.columns.working { margin-top: 0.5em; }
+.page .columns.working { margin-top: 0.5em; }
 .answer { margin: 0.5em 0 0.1em; font-size: 1.25em; font-weight: bold; }
 ul { margin: 0.3em 0 0 1.2em; }
 li { margin-top: 0.15em; }
 
 table { width: 100%; border-collapse: collapse; font-size: 10px; line-height: 1.25; }
 thead { display: table-header-group; }
-th, td { padding: 4px 3px; border-bottom: 0.5px solid ${RULE_COLOR}; text-align: right; vertical-align: top; }
-th { background: ${field}; vertical-align: bottom; }
+th, td { padding: 3px; border-bottom: 0.5px solid ${RULE_COLOR}; text-align: right; vertical-align: top; }
+thead tr { background: ${field}; }
+th { width: 5.8%; padding-bottom: 0; border: 0; vertical-align: bottom; }
+th.number { width: 3%; }
+th.pipe { width: 22%; }
+thead td { padding-top: 1px; }
+td { white-space: nowrap; }
+td.text { white-space: normal; }
 th.text, td.text { text-align: left; }
 table small { display: block; font-size: 9px; font-weight: normal; color: ${textSecondary}; }
 tr.total td { border-top: 1px solid ${text}; border-bottom: 1px solid ${text}; font-weight: bold; }
@@ -80,10 +87,11 @@ tr.total td { border-top: 1px solid ${text}; border-bottom: 1px solid ${text}; f
 .variable { font-style: italic; }
 .operator { padding: 0 0.25em; }
 sub, sup { font-size: 0.68em; font-style: normal; line-height: 0; }
-sup { padding-left: 0.15em; }
+sup { padding-left: 0.15em; vertical-align: 0.5em; }
+sub { vertical-align: -0.3em; }
 .fraction { display: inline-table; margin: 0 0.12em; border-collapse: collapse; text-align: center; vertical-align: 0.62em; }
 .fraction > span { display: table-row; }
-.fraction > span + span { border-top: 1px solid; }
+.fraction > span + span { border-top: 1px solid; line-height: 1.55; }
 .group { display: inline-block; margin: 2px 0.1em 0; padding: 0 0.15em; border: solid; border-width: 0 1px; }
 .round { border-radius: 0.4em / 50%; }
 .square { position: relative; }
@@ -95,6 +103,9 @@ sup { padding-left: 0.15em; }
 
 footer { margin-top: 1.4em; padding-top: 0.45em; border-top: 1px solid ${text}; }
 
+.medium { font-size: 11px; line-height: 1.3; }
+.medium section, .medium .columns, .medium footer { margin-top: 1.1em; }
+.medium .row { padding: 0.22em 0; }
 .compact { font-size: 10px; line-height: 1.25; }
 .compact section, .compact .columns, .compact footer { margin-top: 0.9em; }
 .compact .row { padding: 0.15em 0; }

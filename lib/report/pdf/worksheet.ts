@@ -6,11 +6,11 @@ import type { UnitSystem } from '../../units/units';
 import { describePipe } from '../descriptions';
 import { listSegmentInputRows } from '../inputRows';
 import type { ReportRow } from '../rows';
-import { renderMeasure, renderSection } from './blocks';
+import { renderMeasure, renderTableSection } from './blocks';
 import { markup, type Content, type Markup } from './markup';
 import { isOverVelocityLimit, listWorksheetColumns, OVER_LIMIT_MARK } from './worksheetColumns';
 
-/** Rows of three lines each still fit on a page at this count. */
+/** Leaves room on a page for some rows to wrap onto a third line. */
 const MAX_ROWS_PER_TABLE = 20;
 
 function describeBoreSource({ nominalSizeIn, pipeTypeId }: SegmentResult): string {
@@ -30,7 +30,8 @@ function renderPipeCell(segment: SegmentResult, { method }: CalculationResult): 
 export function renderWorksheetTables(result: CalculationResult, unitSystem: UnitSystem): Markup[] {
   const { segments } = result;
   const columns = listWorksheetColumns(result, unitSystem);
-  const header = markup`<tr><th class="text">No.</th><th class="text">Pipe</th>${columns.map((column) => markup`<th>${column.header}</th>`)}</tr>`;
+  const header = markup`<tr><th class="text number">No.</th><th class="text pipe">Pipe</th>${columns.map((column) => markup`<th>${column.label}</th>`)}</tr>
+<tr><td colspan="2"></td>${columns.map((column) => markup`<td>${column.units}</td>`)}</tr>`;
   const rows = segments.map(
     (segment, index) =>
       markup`<tr><td class="text"><b>${index + 1}</b></td>${renderPipeCell(segment, result)}${columns.map((column) => markup`<td>${column.renderCell(segment)}</td>`)}</tr>`,
@@ -47,7 +48,7 @@ export function renderWorksheetTables(result: CalculationResult, unitSystem: Uni
   const tableCount = Math.ceil(rows.length / MAX_ROWS_PER_TABLE);
   const rowsPerTable = Math.ceil(rows.length / tableCount);
   return Array.from({ length: tableCount }, (_, index) =>
-    renderSection(
+    renderTableSection(
       index === 0 ? 'Pipes' : 'Pipes, continued',
       markup`<table><thead>${header}</thead><tbody>${rows.slice(index * rowsPerTable, (index + 1) * rowsPerTable)}${index === tableCount - 1 && totalRow}</tbody></table><p class="caption">${caption}</p>`,
     ),
@@ -89,6 +90,7 @@ export function renderPipeDetails(
       : [];
   });
   return (
-    rows.length > 0 && renderSection('Fittings and other inputs', markup`<table>${rows}</table>`)
+    rows.length > 0 &&
+    renderTableSection('Fittings and other inputs', markup`<table>${rows}</table>`)
   );
 }

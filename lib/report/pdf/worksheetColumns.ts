@@ -1,7 +1,7 @@
 import { sumBy } from '../../hydraulics/supplyRun';
 import type { CalculationResult, SegmentResult } from '../../hydraulics/types';
 import { getVelocityStatus } from '../../hydraulics/velocityLimit';
-import { formatInUnit } from '../../units/formatNumber';
+import { formatTrimmed } from '../../units/formatNumber';
 import { createMeasure, type Measure, type QuantityKind } from '../../units/measure';
 import type { UnitSystem } from '../../units/units';
 import { buildSegmentRows, listSegmentPressureRows } from '../resultRows';
@@ -11,10 +11,17 @@ import { markup, type Content } from './markup';
 export const OVER_LIMIT_MARK = '▲';
 
 export interface WorksheetColumn {
-  header: Content;
+  label: string;
+  units: Content;
   renderCell: (segment: SegmentResult) => Content;
   total?: Content;
 }
+
+const FIXTURE_UNITS_COLUMN: WorksheetColumn = {
+  label: 'Fixture units',
+  units: markup`<small>wsfu</small>`,
+  renderCell: ({ fixtureDemand }) => fixtureDemand && formatTrimmed(fixtureDemand.fixtureUnits),
+};
 
 /** Splits "76.33 kPa" or "< 0.01 kPa/100 m" into its number and its unit. */
 function splitSiText(si: string | null): { number?: string; unit?: string } {
@@ -27,8 +34,8 @@ function renderNumbers({ value, si }: Measure): Content {
   return markup`${value}${si && markup`<small>${splitSiText(si).number}</small>`}`;
 }
 
-function renderHeader({ label, unit, si }: ReportRow): Content {
-  return markup`${label}${unit && markup`<small>${unit}</small>`}${si && markup`<small>${splitSiText(si).unit}</small>`}`;
+function createHeader({ label, unit, si }: ReportRow): Pick<WorksheetColumn, 'label' | 'units'> {
+  return { label, units: markup`<small>${unit}</small><small>${splitSiText(si).unit}</small>` };
 }
 
 export function isOverVelocityLimit({ velocityFps, velocityLimitFps }: SegmentResult): boolean {
@@ -48,7 +55,7 @@ export function listWorksheetColumns(
       .slice(0, 1)
       .flatMap(listRows)
       .map((headerRow, index) => ({
-        header: renderHeader(headerRow),
+        ...createHeader(headerRow),
         renderCell: (segment) =>
           listRows(segment)
             .slice(index, index + 1)
@@ -60,25 +67,18 @@ export function listWorksheetColumns(
     getValue: (segment: SegmentResult) => number,
     total?: number,
   ): WorksheetColumn => ({
-    header: renderHeader(createRow(label, kind, 0, unitSystem)),
+    ...createHeader(createRow(label, kind, 0, unitSystem)),
     renderCell: (segment) => renderNumbers(createMeasure(kind, getValue(segment), unitSystem)),
     total: total !== undefined && renderNumbers(createMeasure(kind, total, unitSystem)),
   });
 
-  const flowColumn = createColumn('Flow', 'flow', (segment) => segment.flowGpm);
   const velocityColumn = createColumn('Velocity', 'velocity', (segment) => segment.velocityFps);
   const totalLoss = renderNumbers(createMeasure('pressure', result.pressureLossPsi, unitSystem));
 
   return [
     createColumn('Bore', 'diameter', (segment) => segment.diameterIn),
-    {
-      ...flowColumn,
-      renderCell: (segment) => [
-        flowColumn.renderCell(segment),
-        segment.fixtureDemand &&
-          markup`<small>${formatInUnit(segment.fixtureDemand.fixtureUnits, 'wsfu')}</small>`,
-      ],
-    },
+    ...(segments.some((segment) => segment.fixtureDemand) ? [FIXTURE_UNITS_COLUMN] : []),
+    createColumn('Flow', 'flow', (segment) => segment.flowGpm),
     createColumn(
       'Length',
       'length',

@@ -7,8 +7,15 @@ import { listEquipmentReports, type ReportSubject } from '../reportSections';
 import { renderChart, renderNotices, renderRows, renderSection } from './blocks';
 import { renderEquations } from './equationMarkup';
 import { markup, type Content, type Markup } from './markup';
+import type { Page } from './runPages';
 
 const SYSTEM_CURVE_HEIGHT = 130;
+
+const DENSITY_BY_SECTION_COUNT: Record<number, Page['density']> = {
+  1: 'regular',
+  2: 'regular',
+  3: 'compact',
+};
 
 const EQUIPMENT_EQUATIONS: Record<EquipmentKind, Equation[]> = {
   pump: [EQUATIONS.pumpHead, EQUATIONS.brakePower],
@@ -24,7 +31,7 @@ function renderSystemCurve(subject: ReportSubject, unitSystem: UnitSystem): Cont
 }
 
 /** One section for each sized item: its answer, its working and the equations behind it. */
-export function renderEquipmentSections(subject: ReportSubject, unitSystem: UnitSystem): Markup[] {
+function renderEquipmentSections(subject: ReportSubject, unitSystem: UnitSystem): Markup[] {
   return listEquipmentReports(subject, subject.equipment, unitSystem).map(
     ({ kind, summary, explanation, notices, workingRows }) =>
       renderSection(EQUIPMENT_TITLES[kind], [
@@ -33,4 +40,11 @@ export function renderEquipmentSections(subject: ReportSubject, unitSystem: Unit
         markup`<div class="columns working"><div>${renderRows(workingRows)}</div><div>${kind === 'pump' && renderSystemCurve(subject, unitSystem)}${renderEquations(EQUIPMENT_EQUATIONS[kind])}</div></div>`,
       ]),
   );
+}
+
+/** One page, or none if no equipment was sized. */
+export function listEquipmentPages(subject: ReportSubject, unitSystem: UnitSystem): Page[] {
+  const sections = renderEquipmentSections(subject, unitSystem);
+  const density = DENSITY_BY_SECTION_COUNT[sections.length];
+  return density ? [{ content: sections, density }] : [];
 }
