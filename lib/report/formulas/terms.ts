@@ -13,7 +13,7 @@ export interface Fraction {
   denominator: Term[];
 }
 
-/** Terms between brackets that grow to their height. */
+/** Terms between brackets that are as tall as one fraction. */
 export interface Group {
   kind: 'group';
   bracket: 'round' | 'square';

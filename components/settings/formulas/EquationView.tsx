@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import type { Equation } from '../../../lib/report/formulas/equations';
+import { RADII, SPACING } from '../../../lib/theme/metrics';
+import { createStyleHook } from '../../ui/createStyleHook';
+import { Caption } from '../../ui/Text';
+import { TermRow } from './TermRow';
+
+const FONT_SIZE = 20;
+/** The widest equation fits a 320 pt screen at this size. */
+const SMALL_PHONE_FONT_SIZE = 16;
+const SMALL_PHONE_MAX_WIDTH = 370;
+
+/** A typeset equation. It cannot wrap, so with large text it scrolls sideways. */
+export function EquationView({
+  equation,
+  caption,
+}: {
+  equation: Equation;
+  caption?: string;
+}): ReactElement {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const fontSize = (width > SMALL_PHONE_MAX_WIDTH ? FONT_SIZE : SMALL_PHONE_FONT_SIZE) * fontScale;
+  return (
+    <View style={styles.panel}>
+      {caption !== undefined && <Caption style={styles.caption}>{caption}</Caption>}
+      <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.content}>
+        <View accessible role="img" aria-label={equation.spokenText}>
+          <TermRow terms={equation.terms} fontSize={fontSize} />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  panel: { overflow: 'hidden', borderRadius: RADII.control, backgroundColor: colors.field },
+  caption: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+}));
