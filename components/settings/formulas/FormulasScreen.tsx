@@ -31,7 +31,8 @@ export function FormulasScreen(): ReactElement {
         ))}
       </Card>
       <Caption style={layout.centeredText}>
-        Code tables and standards are taken from reprints. Check them against the edition in force.
+        Code tables and standards come mostly from reprints. Check them against the edition in
+        force.
       </Caption>
     </Screen>
   );
