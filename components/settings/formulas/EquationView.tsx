@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Equation } from '../../../lib/report/formulas/equations';
@@ -21,16 +21,29 @@ export function EquationView({
   caption?: string;
 }): ReactElement {
   const styles = useStyles();
+  const [panelWidth, setPanelWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
   const { width, fontScale } = useWindowDimensions();
   const fontSize = (width > SMALL_PHONE_MAX_WIDTH ? FONT_SIZE : SMALL_PHONE_FONT_SIZE) * fontScale;
   return (
     <View style={styles.panel}>
       {caption !== undefined && <Caption style={styles.caption}>{caption}</Caption>}
-      <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.content}>
+      <ScrollView
+        horizontal
+        contentContainerStyle={styles.content}
+        onLayout={({ nativeEvent }) => setPanelWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(newWidth) => setContentWidth(newWidth)}
+      >
         <View accessible role="img" aria-label={equation.spokenText}>
           <TermRow terms={equation.terms} fontSize={fontSize} />
         </View>
       </ScrollView>
+      {/* An equation cut off between two terms would look complete. */}
+      {contentWidth > panelWidth + SPACING.sm && (
+        <Caption aria-hidden style={styles.hint}>
+          Scroll sideways for the rest
+        </Caption>
+      )}
     </View>
   );
 }
@@ -38,6 +51,7 @@ export function EquationView({
 const useStyles = createStyleHook((colors) => ({
   panel: { overflow: 'hidden', borderRadius: RADII.control, backgroundColor: colors.field },
   caption: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  hint: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
   content: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -20,7 +20,10 @@ interface SizeProps {
 const FONT_FAMILY = Platform.select({ ios: 'Times New Roman', default: 'serif' });
 const LINE_HEIGHT_EM = 1.5;
 const SCRIPT_SIZE_EM = 0.68;
-const SCRIPT_OFFSETS_EM = { superscript: 0.02, subscript: 0.6 };
+const SCRIPT_OFFSETS_EM = {
+  superscript: { top: 0, left: 0 },
+  subscript: { top: 0.58, left: -0.1 },
+};
 const STROKE_WIDTH = 1;
 
 function Glyphs({
@@ -52,8 +55,9 @@ function Script({
   position,
   fontSize,
 }: SizeProps & { text?: string; position: keyof typeof SCRIPT_OFFSETS_EM }): ReactElement | null {
+  const { top, left } = SCRIPT_OFFSETS_EM[position];
   return text === undefined ? null : (
-    <View style={{ top: fontSize * SCRIPT_OFFSETS_EM[position] }}>
+    <View style={{ top: fontSize * top, left: fontSize * left }}>
       <Glyphs text={text} fontSize={fontSize * SCRIPT_SIZE_EM} />
     </View>
   );

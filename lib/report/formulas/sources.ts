@@ -18,7 +18,7 @@ export const DATA_SOURCES: readonly { subject: string; description: string }[] =
   {
     subject: 'Water',
     description:
-      'IAPWS viscosity and density, from CoolProp. At 60 °F the viscosity is the customary 1.13 × 10⁻⁶ m²/s.',
+      'IAPWS viscosity and density, from CoolProp. At 60\u00a0°F the viscosity is the customary 1.13 × 10⁻⁶ m²/s.',
   },
   {
     subject: 'Temperature ratings',

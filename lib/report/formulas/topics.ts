@@ -41,7 +41,7 @@ export const PIPE_TOPICS: FormulaTopic[] = [
     summary: 'The usual method for cold water supply. One coefficient describes the pipe wall.',
     equations: [{ equation: EQUATIONS.hazenWilliams }],
     remarks: [
-      `It holds for water from ${minTempF} to ${maxTempF} °F, up to ${maxVelocityFps} ft/s, at a Reynolds number of ${TURBULENT_REYNOLDS} or more. It ignores temperature.`,
+      `It holds for water from ${minTempF} to ${maxTempF}\u00a0°F, up to ${maxVelocityFps} ft/s, at a Reynolds number of ${TURBULENT_REYNOLDS} or more. It ignores temperature.`,
     ],
   },
   {
@@ -59,9 +59,11 @@ export const PIPE_TOPICS: FormulaTopic[] = [
   },
   {
     title: 'Head and pressure',
-    summary: `One foot of water presses with ${PSI_PER_FOOT_OF_HEAD} psi at 60 °F.`,
+    summary: `One foot of water presses with ${PSI_PER_FOOT_OF_HEAD} psi at 60\u00a0°F.`,
     equations: [{ equation: EQUATIONS.pressureLoss }],
-    remarks: ['Hot water is lighter, so this reads 1.6% high at 140 °F and 3.7% high at 200 °F.'],
+    remarks: [
+      'Hot water is lighter, so this reads 1.6% high at 140\u00a0°F and 3.7% high at 200\u00a0°F.',
+    ],
   },
   {
     title: 'Velocity and its limits',
@@ -69,12 +71,12 @@ export const PIPE_TOPICS: FormulaTopic[] = [
     equations: [{ equation: EQUATIONS.velocity }],
     rows: [
       createLimitRow('Any pipe', MAX_VELOCITY_FPS),
-      createLimitRow('Copper, 100 to 140 °F', getVelocityLimitFps('copper', 140)),
-      createLimitRow('Copper, over 140 °F', getVelocityLimitFps('copper', 141)),
+      createLimitRow('Copper, 100 to 140\u00a0°F', getVelocityLimitFps('copper', 140)),
+      createLimitRow('Copper, over 140\u00a0°F', getVelocityLimitFps('copper', 141)),
     ],
     remarks: [
       `${MAX_VELOCITY_FPS} ft/s is common design practice. The model IPC sets no numeric limit, but your local code may.`,
-      'The copper limits guard against erosion (Copper Tube Handbook, as cited by Watts). Counting 100 °F as hot is Truebore’s choice.',
+      'The copper limits guard against erosion (Copper Tube Handbook, as cited by Watts). Counting 100\u00a0°F as hot is Truebore’s choice.',
     ],
   },
 ];

@@ -19,7 +19,7 @@ html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-tex
 body { margin: 0; min-width: 7.5in; padding: 0 1px; font: 12px/1.35 ${FONT_FAMILY}; color: ${text}; background: #fff; overflow-wrap: break-word; }
 @media screen { body { width: 7.5in; margin: 0.5in auto; } .page + .page { margin-top: 0.75in; } }
 svg { display: block; margin-top: 0.4em; }
-section, tr, .notice, .row, .columns, footer { page-break-inside: avoid; }
+section, tr, .notice, .row, footer { page-break-inside: avoid; }
 section, .columns { margin-top: 1.4em; }
 .page .columns section:first-child { margin-top: 0; }
 section.breakable { page-break-inside: auto; }
@@ -55,7 +55,7 @@ h1 { font-size: 1.7em; line-height: 1.2; text-align: left; }
 .notice p { flex: 1; }
 .tag { width: 6.6em; margin-right: 0.9em; border: 1px solid ${textSecondary}; font-size: 0.8em; font-weight: bold; line-height: 1.4; letter-spacing: 0.04em; text-align: center; text-transform: uppercase; color: ${textSecondary}; }
 .danger .tag { border-color: ${danger}; background: ${danger}; color: #fff; }
-.warning .tag { border-color: ${warning}; box-shadow: inset 0 0 0 1px ${warning}; color: ${warning}; }
+.warning .tag { border: 2px solid ${warning}; line-height: 1.2; color: ${warning}; }
 
 .row { display: flex; justify-content: space-between; padding: 0.3em 0; border-bottom: 0.5px solid ${RULE_COLOR}; }
 .row > bdi { min-width: 0; text-align: left; }
