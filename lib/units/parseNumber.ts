@@ -13,6 +13,7 @@ interface ParseOptions {
 export type ParsedNumber = { value: number } | { error: string };
 
 const MAX_TEXT_LENGTH = 32;
+const FRACTION_DENOMINATORS = [2, 3, 4, 5, 8, 10, 16, 32, 64];
 
 const SIGN_DIGITS_SUFFIX = /^([+-]?) ?([\d.,][\d.,/ -]*)(.*)$/;
 const FRACTION = /^(?:(\d+)(?: ?- ?| ))?(\d+) ?\/ ?(\d+)$/;
@@ -24,9 +25,13 @@ const GROUPED_FORMATS = [
   { pattern: /^[1-9]\d{0,2}(\.\d{3})+,\d*$/, groupSeparator: '.' },
 ];
 
-/** Replaces typographic characters with those of a plain keyboard. */
-function normalizeText(text: string): string {
+/** Replaces typographic, full-width and Arabic-Indic characters with their ASCII equivalents. */
+export function normalizeNumberText(text: string): string {
   return text
+    .replace(/[\u200b-\u200f]/g, '')
+    .replace(/[！-～]/g, (character) => character.normalize('NFKC'))
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/\u066b/g, '.')
     .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKC')}`)
     .replace(/⁄/g, '/')
     .replace(/[−–‑]/g, '-')
@@ -39,6 +44,9 @@ function normalizeText(text: string): string {
 
 function parseFraction([text, whole, numerator, denominator]: RegExpExecArray): ParsedNumber {
   if (Number(denominator) === 0) return { error: `“${text}” divides by zero.` };
+  // "30/50" is a pressure switch setting, not 0.6.
+  if (!FRACTION_DENOMINATORS.includes(Number(denominator)))
+    return { error: `“${text}” is not a single number.` };
   const fraction = Number(numerator) / Number(denominator);
   // "11/4" is far more often 1-1/4 without its separator than 2.75.
   if (fraction > 1) return { error: `“${text}” is unclear. Write a mixed number like 1-1/4.` };
@@ -65,11 +73,13 @@ function findSuffixError(suffix: string, unit: Unit): string | null {
   const alias = suffix.toLowerCase().replace(/[ .]/g, '');
   if (alias === '' || UNITS[unit].aliases.includes(alias)) return null;
 
+  const cause = `“${suffix}” is not part of a number.`;
+  if (unit === 'none') return cause;
   const typedUnit = Object.values(UNITS).find(({ aliases }) => aliases.includes(alias));
-  if (typedUnit && unit !== 'none') {
-    return `This field is in ${UNITS[unit].name}, not ${typedUnit.name}.`;
-  }
-  return `“${suffix}” is not part of a number. Remove it.`;
+  // The suffix may be an unlisted unit ("3 bar"), so deleting it would leave a wrong value.
+  return typedUnit
+    ? `This field is in ${UNITS[unit].name}, not ${typedUnit.name}.`
+    : `${cause} Enter the value in ${UNITS[unit].name}.`;
 }
 
 /** Reads a number as people type it: `.5`, `0,75`, `1 200`, `1-1/4`, `¾`, `100 ft`. */
@@ -77,7 +87,7 @@ export function parseNumber(
   text: string,
   { decimalSeparator, unit = 'none' }: ParseOptions,
 ): ParsedNumber {
-  const normalized = normalizeText(text);
+  const normalized = normalizeNumberText(text);
   if (normalized === '') return { error: 'Enter a number.' };
   if (normalized.length > MAX_TEXT_LENGTH)
     return { error: `Use at most ${MAX_TEXT_LENGTH} characters.` };
