@@ -32,7 +32,11 @@ function listUsefulOptions(segment: SegmentResult, result: CalculationResult): S
     if (option.velocityStatus === 'ok' && option.pressureLossPsi < previousLossPsi)
       options.push(option);
   }
-  return options;
+  if (result.supplyPressurePsi !== null && result.requiredPressurePsi !== null) return options;
+  // Without both pressures nothing bounds the loss of a smaller size, so none is proposed.
+  return options.filter(
+    (option) => option.diameterIn >= segment.diameterIn || option === options.at(-1),
+  );
 }
 
 function getAdjacentOption(
@@ -101,7 +105,8 @@ function savesMaterial(choices: SizeChoice[], { segments }: CalculationResult): 
 /**
  * Proposes small sizes that meet the velocity limits and the needed pressure. It starts from the
  * smallest sizes within the velocity limits and enlarges greedily, so no pipe can be one size
- * smaller, though the set is not proven to be the cheapest.
+ * smaller, though the set is not proven to be the cheapest. Without both a supply pressure and a
+ * needed pressure, it only enlarges.
  */
 export function proposeRunSizes(result: CalculationResult): RunSizing {
   const allowancesPsi = listFrictionAllowancesPsi(result);
