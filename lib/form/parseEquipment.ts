@@ -29,7 +29,7 @@ import type { DecimalSeparator } from '../units/parseNumber';
 import { FieldReader, type ParseResult } from './fieldReader';
 import type { EquipmentFormValues } from './formValues';
 import { RANGES, type Range } from './limits';
-import { parseQuantity, readBaseValue } from './quantity';
+import { isBlank, parseQuantity, readBaseValue } from './quantity';
 
 /** Error paths are field names. */
 export type ParsedEquipment = { [Kind in EquipmentKind]: ParseResult<EquipmentSizings[Kind]> };
@@ -134,7 +134,9 @@ function parseTank(context: EquipmentContext): ParseResult<TankSizing> {
     cutInPsi: reader.readField('cutIn'),
     cutOutPsi: reader.readField('cutOut'),
   };
-  const prechargePsi = reader.readField('precharge');
+  // The default precharge follows cut-in, so an invalid cut-in is not a second error here.
+  const prechargePsi =
+    Number.isNaN(cutInPsi) && isBlank(fields.precharge) ? NaN : reader.readField('precharge');
   const input = {
     cutInPsi,
     cutOutPsi,

@@ -73,8 +73,9 @@ export function readSegment(
   segment: SegmentFormValues,
 ): SegmentInput {
   const { flow, fixtureDemand, materialId } = segment;
+  // A demand of 0 gpm is validated as text, which reports it as out of range.
   const flowGpm =
-    fixtureDemand?.demandGpm ?? reader.readRequired(`${path}.flow`, flow, RANGES.flow);
+    fixtureDemand?.demandGpm || reader.readRequired(`${path}.flow`, flow, RANGES.flow);
   const diameterIn = readDiameterIn(reader, `${path}.diameter`, segment);
   const lengthFt = reader.readRequired(`${path}.length`, segment.length, RANGES.length);
 

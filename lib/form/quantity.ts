@@ -1,6 +1,6 @@
 import { exceedsLimit, roundDown, roundUp } from '../units/compare';
 import { formatFieldText, formatTrimmed } from '../units/formatNumber';
-import { parseNumber, type DecimalSeparator } from '../units/parseNumber';
+import { normalizeNumberText, parseNumber, type DecimalSeparator } from '../units/parseNumber';
 import { convertFromBase, convertToBase, UNITS, type Unit } from '../units/units';
 import type { QuantityText } from './formValues';
 import type { Range } from './limits';
@@ -8,7 +8,7 @@ import type { Range } from './limits';
 /** `value` is in the field's unit and `baseValue` in base units. `error` is for the user. */
 export type ParsedQuantity = { value: number; baseValue: number } | { error: string };
 
-const DOT_BEFORE_THREE_DIGITS = /^\s*[1-9]\d{0,2}\.\d{3}(?![\d,])/;
+const DOT_BEFORE_THREE_DIGITS = /^[+-]? ?[1-9]\d{0,2}\.\d{3}(?![\d,])/;
 
 export function isBlank({ text }: Pick<QuantityText, 'text'>): boolean {
   return text.trim() === '';
@@ -44,7 +44,7 @@ export function parseQuantity(
   const groupedValue = Math.round(value * 1000);
   if (
     decimalSeparator === ',' &&
-    DOT_BEFORE_THREE_DIGITS.test(text) &&
+    DOT_BEFORE_THREE_DIGITS.test(normalizeNumberText(text)) &&
     isWithinRange(convertToBase(groupedValue, unit), range)
   ) {
     return {

@@ -2,13 +2,16 @@ import { findFixturePressure } from '../catalog/fixturePressures';
 import type { DecimalSeparator } from '../units/parseNumber';
 import { createEmptySegment, DEFAULT_TEMP_F } from './emptyForm';
 import type { CalculatorFormValues, SegmentFormValues, SupplyFormValues } from './formValues';
+import { MAX_DEVICE_COUNT, MAX_SEGMENT_COUNT } from './limits';
 import { createQuantityText } from './quantity';
 
 // Edits of the whole run that change more than one field. Each returns a new value.
 
 type Form = CalculatorFormValues;
 
+/** Returns `form` itself at `MAX_SEGMENT_COUNT`, since a longer draft would fail to load. */
 export function insertSegment(form: Form, index: number, segment: SegmentFormValues): Form {
+  if (form.segments.length >= MAX_SEGMENT_COUNT) return form;
   const selectedIndex = Math.min(index, form.segments.length);
   const segments = [...form.segments];
   segments.splice(selectedIndex, 0, segment);
@@ -84,8 +87,9 @@ export function editRequiredPressure(
 
 export const DEVICE_NAMES = ['Meter', 'Backflow preventer', 'Softener', 'Filter'];
 
-/** A null `name` adds a device that the user names. */
+/** A null `name` adds a device that the user names. Returns `supply` itself at `MAX_DEVICE_COUNT`. */
 export function addDevice(supply: SupplyFormValues, name: string | null): SupplyFormValues {
+  if (supply.devices.length >= MAX_DEVICE_COUNT) return supply;
   const device = {
     name: name ?? '',
     isCustom: name === null,
