@@ -14,6 +14,8 @@ export type SaveOutcome = 'saved' | 'limit-reached' | 'failed';
 /** The saved calculations in memory. It changes only after the matching write has succeeded. */
 export class HistoryStore {
   private readonly entriesById = new Map<string, HistoryEntry>();
+  /** Ids saved or removed through this store. A batch read before that write holds a stale copy. */
+  private readonly writtenIds = new Set<string>();
   private readonly listeners = new Set<() => void>();
   private status: HistorySnapshot['status'] = 'idle';
   private unreadableCount = 0;
@@ -50,8 +52,10 @@ export class HistoryStore {
     let batchCount = 0;
     try {
       await this.repository.readAll(({ calculations, unreadableCount }) => {
-        for (const calculation of calculations)
-          this.entriesById.set(calculation.id, createHistoryEntry(calculation));
+        for (const calculation of calculations) {
+          if (!this.writtenIds.has(calculation.id))
+            this.entriesById.set(calculation.id, createHistoryEntry(calculation));
+        }
         this.unreadableCount += unreadableCount;
         batchCount += 1;
         if (batchCount === 1) this.publish();
@@ -69,6 +73,7 @@ export class HistoryStore {
       .write(calculation, maxCount)
       .catch(() => 'failed' as const);
     if (outcome === 'saved') {
+      this.writtenIds.add(calculation.id);
       this.entriesById.set(calculation.id, createHistoryEntry(calculation));
       this.publish();
     }
@@ -81,6 +86,7 @@ export class HistoryStore {
     } catch {
       return 'failed';
     }
+    this.writtenIds.add(id);
     this.entriesById.delete(id);
     this.publish();
     return 'removed';
