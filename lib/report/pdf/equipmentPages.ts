@@ -13,7 +13,7 @@ const SYSTEM_CURVE_HEIGHT = 130;
 
 const DENSITY_BY_SECTION_COUNT: Record<number, Page['density']> = {
   1: 'regular',
-  2: 'regular',
+  2: 'medium',
   3: 'compact',
 };
 
