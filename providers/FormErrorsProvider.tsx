@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { get, useFormState, type FieldPath } from 'react-hook-form';
+import { get, useFormState, type FieldErrors, type FieldPath } from 'react-hook-form';
 
 import type { FieldError } from '../lib/form/fieldReader';
 import type { CalculatorFormValues } from '../lib/form/formValues';
@@ -20,10 +20,23 @@ interface FormErrors {
 const [FormErrorsContext, useFormErrors] = createRequiredContext<FormErrors>('FormErrorsProvider');
 export { useFormErrors };
 
+function getErrorMessage(
+  errors: FieldErrors<CalculatorFormValues>,
+  path: string,
+): string | undefined {
+  return get(errors, `${path}.message`) as string | undefined;
+}
+
 /** Returns a function that gives the message showing for a field, if any. */
 export function useGetErrorMessage(): (path: string) => string | undefined {
   const { errors } = useFormState({ control: useCalculatorForm().form.control });
-  return (path) => get(errors, path)?.message;
+  return (path) => getErrorMessage(errors, path);
+}
+
+/** Returns a function that tells whether any field under a path, such as a pipe, shows an error. */
+export function useHasErrorWithin(): (path: string) => boolean {
+  const { errors } = useFormState({ control: useCalculatorForm().form.control });
+  return (path) => get(errors, path) !== undefined;
 }
 
 /**
@@ -37,7 +50,7 @@ export function FormErrorsProvider({ children }: PropsWithChildren): ReactElemen
   const { showErrors, recheckShownErrors } = useMemo(() => {
     const shownPaths = new Set<string>();
     const getShownMessage = (path: string): string | undefined =>
-      form.getFieldState(path as FormPath).error?.message;
+      form.getFieldState(path as FormPath).error?.message as string | undefined;
 
     function listErrors(): FieldError[] {
       const parsed = parseCalculatorForm(form.getValues(), decimalSeparator);

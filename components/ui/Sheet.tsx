@@ -155,5 +155,5 @@ const useStyles = createStyleHook((colors) => ({
     paddingRight: SPACING.sm,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs },
-  footer: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
 }));

@@ -68,6 +68,11 @@ export function readBaseValue(
   return 'error' in parsed ? null : parsed.baseValue;
 }
 
+/** A typed count, or 0 while it is empty or invalid. */
+export function readCount(text: string, range: Range, decimalSeparator: DecimalSeparator): number {
+  return readBaseValue({ text, unit: 'none' }, range, decimalSeparator) ?? 0;
+}
+
 /** A field that holds `baseValue` in `unit`. It is empty for null. */
 export function createQuantityText<FieldUnit extends Unit>(
   baseValue: number | null,

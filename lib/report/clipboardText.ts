@@ -1,6 +1,6 @@
 import { formatMeasure } from '../units/measure';
 import type { UnitSystem } from '../units/units';
-import { createDefaultTitle } from './descriptions';
+import { getCalculationTitle } from './descriptions';
 import { EQUIPMENT_TITLES } from './equipmentReport';
 import { buildNotices } from './notices';
 import {
@@ -22,10 +22,7 @@ function formatNotice({ tone, title, body }: Notice): string {
 /** The calculation as plain text. */
 export function buildClipboardText(subject: ReportSubject, unitSystem: UnitSystem): string {
   const paragraphs = [
-    [
-      `Truebore: ${subject.name ?? createDefaultTitle(subject)}`,
-      ...(subject.notes ? [subject.notes] : []),
-    ],
+    [`Truebore: ${getCalculationTitle(subject)}`, ...(subject.notes ? [subject.notes] : [])],
     buildNotices(subject, unitSystem).map(formatNotice),
     ...buildReportSections(subject, unitSystem).map(({ title, rows }) => [
       title,

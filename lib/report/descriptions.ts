@@ -6,15 +6,20 @@ import { formatCount, formatInUnit } from '../units/formatNumber';
 
 export const METHOD_NAMES: Record<Method, string> = { hw: 'Hazen-Williams', dw: 'Darcy-Weisbach' };
 
+type SizedPipe = Pick<
+  SegmentInput,
+  'materialId' | 'pipeTypeId' | 'nominalSizeIn' | 'diameterIn' | 'diameterUnit'
+>;
+
 /** "3/4″", or "0.75 in" for a typed diameter. */
-export function describeSize({ nominalSizeIn, diameterIn, diameterUnit }: SegmentInput): string {
+export function describeSize({ nominalSizeIn, diameterIn, diameterUnit }: SizedPipe): string {
   return nominalSizeIn === null
     ? formatInUnit(diameterIn, diameterUnit)
     : formatInchSize(nominalSizeIn);
 }
 
 /** "3/4″ Type L copper", or "0.75 in bore copper" for a typed diameter. */
-export function describePipe(segment: SegmentInput): string {
+export function describePipe(segment: SizedPipe): string {
   const kind =
     segment.nominalSizeIn === null
       ? `bore ${formatMaterialName(segment.materialId)}`
@@ -48,6 +53,12 @@ export function createDefaultTitle(result: CalculationResult): string {
   const otherCount = result.segments.length - 1;
   const others = otherCount > 0 ? ` + ${otherCount} more` : '';
   return `${describePipe(getFirstSegment(result))}${others} · ${describeTotalLength(result)}`;
+}
+
+export function getCalculationTitle(
+  calculation: CalculationResult & { name: string | null },
+): string {
+  return calculation.name ?? createDefaultTitle(calculation);
 }
 
 /** "Pipe 2", or "Pipes 1, 2 and 4", from zero-based indexes. */

@@ -5,7 +5,7 @@ import { formatInchSize, formatJointType } from '../catalog/pipeNames';
 import { findPipeType } from '../catalog/pipeSizes';
 import type { FixtureDemand } from '../hydraulics/demand';
 import type { CalculationResult, SegmentResult } from '../hydraulics/types';
-import { formatInUnit, formatTrimmed } from '../units/formatNumber';
+import { formatCount, formatInUnit, formatTrimmed } from '../units/formatNumber';
 import type { UnitSystem } from '../units/units';
 import { METHOD_NAMES } from './descriptions';
 import { createEnteredRow, createRow, createTextRow, type ReportRow } from './rows';
@@ -114,6 +114,14 @@ export function listConditionRows(
 
 export function describeDemandColumn({ hasFlushometers }: FixtureDemand): string {
   return hasFlushometers ? 'flushometer column' : 'flush tank column';
+}
+
+/** "11.4 fixture units, flush tank column, plus 5 GPM continuous". */
+export function describeDemand(demand: FixtureDemand): string {
+  const { fixtureUnits, continuousFlowGpm } = demand;
+  const continuous =
+    continuousFlowGpm > 0 ? `, plus ${formatInUnit(continuousFlowGpm, 'gpm')} continuous` : '';
+  return `${formatCount(fixtureUnits, 'fixture unit')}, ${describeDemandColumn(demand)}${continuous}`;
 }
 
 export function listFixtureRows(demand: FixtureDemand, unitSystem: UnitSystem): ReportRow[] {

@@ -9,6 +9,7 @@ export const TYPOGRAPHY = {
   figure: { fontFamily: FONTS.semiBold, fontSize: 36, lineHeight: 44, letterSpacing: -0.5 },
   title: { fontFamily: FONTS.semiBold, fontSize: 28, lineHeight: 36 },
   input: { fontFamily: FONTS.semiBold, fontSize: 22, lineHeight: 28 },
+  keyFigure: { fontFamily: FONTS.semiBold, fontSize: 20, lineHeight: 26 },
   heading: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 23 },
   bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
   bodyMedium: { fontFamily: FONTS.medium, fontSize: 16, lineHeight: 22 },

@@ -1,0 +1,36 @@
+import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTheme } from '../providers/ThemeProvider';
+import { Button } from './ui/Button';
+import { EmptyState } from './ui/EmptyState';
+import { layout } from './ui/layout';
+
+function ErrorScreen({ onReset }: { onReset: () => void }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[layout.fill, { backgroundColor: colors.background }]}>
+      <EmptyState
+        icon="circle-alert"
+        title="Something went wrong"
+        body="Your saved calculations and what you typed are safe."
+      >
+        <Button label="Back to the Calculator" onPress={onReset} />
+      </EmptyState>
+    </View>
+  );
+}
+
+/** Remounts its children on request. The form and history live above it and are kept. */
+export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <ErrorScreen onReset={() => this.setState({ hasError: false })} />;
+  }
+}

@@ -1,0 +1,39 @@
+import { useRef, type ReactElement } from 'react';
+
+import { createEmptyForm } from '../../lib/form/emptyForm';
+import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
+import { TextButton } from '../ui/Button';
+import { Screen, type ScreenScrollView } from '../ui/Screen';
+import { CalculatorFooter } from './CalculatorFooter';
+import { FlowCard } from './FlowCard';
+import { MethodCard } from './MethodCard';
+import { PipeCard } from './PipeCard';
+import { PipeStrip } from './PipeStrip';
+import { RunOptionsCard } from './RunOptionsCard';
+import { useAddPipe } from './useAddPipe';
+
+export function CalculatorScreen(): ReactElement {
+  const { editFormWithUndo } = useCalculatorForm();
+  const scrollView = useRef<ScreenScrollView>(null);
+  const addPipe = useAddPipe(() => scrollView.current?.scrollTo({ y: 0 }));
+
+  return (
+    <Screen
+      title="Calculator"
+      titleAccessory={
+        <TextButton
+          label="Clear"
+          onPress={() => editFormWithUndo('Form cleared', createEmptyForm)}
+        />
+      }
+      footer={<CalculatorFooter />}
+      scrollRef={scrollView}
+    >
+      <PipeStrip onAddPipe={addPipe} />
+      <FlowCard />
+      <PipeCard />
+      <MethodCard />
+      <RunOptionsCard onAddPipe={addPipe} />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { HistoryEntry } from '../../lib/history/historyEntries';
+import { getFirstSegment } from '../../lib/hydraulics/supplyRun';
+import { formatDayHeading } from '../../lib/report/dates';
+import { createDefaultTitle, describeFlow, METHOD_NAMES } from '../../lib/report/descriptions';
+import { RADII, SPACING } from '../../lib/theme/metrics';
+import { createMeasure, formatMeasure } from '../../lib/units/measure';
+import { useUnitSystem } from '../../providers/SettingsProvider';
+import { useAppNavigation } from '../navigation/routes';
+import { createStyleHook } from '../ui/createStyleHook';
+import { layout } from '../ui/layout';
+import { RowContent } from '../ui/ListRow';
+import { MeasureText } from '../ui/MeasureText';
+import { StatusIcon } from '../ui/StatusBadge';
+import { Label } from '../ui/Text';
+import { SwipeToDelete } from './SwipeToDelete';
+import { useDeleteCalculation } from './useDeleteCalculation';
+
+interface Props {
+  entry: HistoryEntry;
+  isFirstOfDay: boolean;
+  isLastOfDay: boolean;
+}
+
+export const HistoryRow = memo(function HistoryRow({
+  entry: { calculation, title },
+  isFirstOfDay,
+  isLastOfDay,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const deleteCalculation = useDeleteCalculation();
+  const { id, name, method, highVelocity } = calculation;
+  const loss = createMeasure('pressure', calculation.pressureLossPsi, useUnitSystem());
+  const flow = describeFlow(getFirstSegment(calculation));
+  const subtitle =
+    name === null
+      ? `${flow} · ${METHOD_NAMES[method]}`
+      : `${createDefaultTitle(calculation)} · ${flow}`;
+
+  return (
+    <View>
+      {isFirstOfDay && (
+        <Label role="heading" style={styles.heading}>
+          {formatDayHeading(new Date(calculation.createdAt), new Date())}
+        </Label>
+      )}
+      <View style={[styles.card, isFirstOfDay && styles.firstCard, isLastOfDay && styles.lastCard]}>
+        {!isFirstOfDay && <View style={styles.divider} />}
+        <SwipeToDelete
+          itemId={id}
+          label={`${title}, ${formatMeasure(loss)}${highVelocity ? ', velocity too high' : ''}`}
+          accessibilityHint={subtitle}
+          onPress={() => navigation.navigate('Detail', { id })}
+          onDelete={() => deleteCalculation(calculation)}
+          style={styles.row}
+        >
+          <RowContent
+            title={title}
+            subtitle={subtitle}
+            trailing={
+              <View style={[layout.row, styles.loss]}>
+                {highVelocity && <StatusIcon tone="danger" size={18} />}
+                <MeasureText measure={loss} variant="heading" align="right" />
+              </View>
+            }
+          />
+        </SwipeToDelete>
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStyleHook((colors) => ({
+  heading: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  card: { overflow: 'hidden', backgroundColor: colors.surface },
+  firstCard: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  lastCard: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  divider: { height: 1, marginHorizontal: SPACING.lg, backgroundColor: colors.border },
+  row: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    backgroundColor: colors.surface,
+  },
+  loss: { maxWidth: '50%' },
+}));

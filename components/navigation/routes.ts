@@ -1,0 +1,27 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Calculator: undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+/** Screens that edit or show the calculator's form take no parameters: they read it directly. */
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Fixtures: undefined;
+  Fittings: undefined;
+  Supply: undefined;
+  Result: undefined;
+  Pump: undefined;
+  Valve: undefined;
+  Tank: undefined;
+  Detail: { id: string };
+  Preparer: undefined;
+  Formulas: undefined;
+};
+
+export function useAppNavigation(): NativeStackNavigationProp<StackParams> {
+  return useNavigation<NativeStackNavigationProp<StackParams>>();
+}

@@ -1,0 +1,104 @@
+import { useRef, useState, type ReactElement } from 'react';
+
+import type { CalculationResult } from '../../lib/hydraulics/types';
+import { createDefaultTitle } from '../../lib/report/descriptions';
+import type { CalculationDetails } from '../../lib/storage/calculationSchema';
+import { EquipmentList } from '../equipment/EquipmentList';
+import { useEquipment } from '../equipment/useEquipment';
+import { Button } from '../ui/Button';
+import { Overlay } from '../ui/Overlay';
+import { Screen, type ScreenScrollView } from '../ui/Screen';
+import { ActionBar, type BarAction } from './ActionBar';
+import { AdBanner } from './AdBanner';
+import { CompareSheet } from './CompareSheet';
+import { DetailsSheet } from './DetailsSheet';
+import { ResultContent } from './ResultContent';
+import { useReportActions } from './useReportActions';
+import { useRunActions } from './useRunActions';
+import { useSaveCalculation } from './useSaveCalculation';
+import { WithCalculation } from './WithCalculation';
+
+const NO_DETAILS: CalculationDetails = { name: null, notes: null };
+
+function ResultFooter({
+  result,
+  onCompare,
+}: {
+  result: CalculationResult;
+  onCompare: () => void;
+}): ReactElement {
+  const { equipment } = useEquipment(result);
+  const { savedCalculation, saveCalculation } = useSaveCalculation(result, equipment);
+  const [details, setDetails] = useState(NO_DETAILS);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const reportActions = useReportActions({
+    ...(savedCalculation ?? { ...result, ...NO_DETAILS, createdAt: null }),
+    equipment,
+  });
+  const compareAction: BarAction = {
+    label: 'Compare method',
+    shortLabel: 'Compare',
+    icon: 'columns-2',
+    onPress: onCompare,
+  };
+  const isSaved = savedCalculation?.equipment === equipment;
+
+  return (
+    <ActionBar actions={[compareAction, ...reportActions]}>
+      <Button
+        label={isSaved ? 'Saved' : 'Save'}
+        icon={isSaved ? 'check' : 'bookmark'}
+        variant={isSaved ? 'success' : 'primary'}
+        isDisabled={isSaved}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Overlay>
+          <DetailsSheet
+            title="Save calculation"
+            namePlaceholder={createDefaultTitle(result)}
+            initialDetails={details}
+            onSave={saveCalculation}
+            onClose={(typedDetails) => {
+              setDetails(typedDetails);
+              setIsSheetOpen(false);
+            }}
+          />
+        </Overlay>
+      )}
+    </ActionBar>
+  );
+}
+
+function ResultView({ result }: { result: CalculationResult }): ReactElement {
+  const scrollView = useRef<ScreenScrollView>(null);
+  const actions = useRunActions(() => scrollView.current?.scrollTo({ y: 0 }));
+  const [isComparing, setIsComparing] = useState(false);
+
+  return (
+    <Screen
+      scrollRef={scrollView}
+      banner={<AdBanner />}
+      footer={<ResultFooter result={result} onCompare={() => setIsComparing(true)} />}
+    >
+      <ResultContent
+        result={result}
+        actions={actions}
+        equipment={<EquipmentList result={result} />}
+      />
+      {isComparing && (
+        <Overlay>
+          <CompareSheet
+            result={result}
+            onApplyMethod={actions.applyMethod}
+            onClose={() => setIsComparing(false)}
+          />
+        </Overlay>
+      )}
+    </Screen>
+  );
+}
+
+export function ResultScreen(): ReactElement {
+  return <WithCalculation view={ResultView} />;
+}

@@ -1,0 +1,40 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { meetsAllLimits } from '../../lib/hydraulics/runSizing';
+import type { CalculationResult } from '../../lib/hydraulics/types';
+import { buildSizingAdvice } from '../../lib/report/advice';
+import { useUnitSystem } from '../../providers/SettingsProvider';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { RowList } from '../ui/RowList';
+import { Text } from '../ui/Text';
+import type { RunActions } from './useRunActions';
+
+export function SizingCard({
+  result,
+  actions,
+}: {
+  result: CalculationResult;
+  actions: RunActions;
+}): ReactElement {
+  const unitSystem = useUnitSystem();
+  const { text, changeRows, nominalSizesIn } = useMemo(
+    () => buildSizingAdvice(result, unitSystem),
+    [result, unitSystem],
+  );
+  return (
+    <Card title="What to change">
+      <Text variant="detail">{text}</Text>
+      {nominalSizesIn && (
+        <>
+          <RowList rows={changeRows} />
+          <Button
+            label="Size this run"
+            variant={meetsAllLimits(result) ? 'secondary' : 'primary'}
+            onPress={() => actions.applySizes(nominalSizesIn)}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

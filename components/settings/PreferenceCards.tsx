@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Settings } from '../../lib/storage/storedValues';
+import type { ThemePreference } from '../../lib/theme/colors';
+import { SPACING } from '../../lib/theme/metrics';
+import { useEntitlement } from '../../providers/EntitlementProvider';
+import { useSettings } from '../../providers/SettingsProvider';
+import { useShowToast } from '../../providers/ToastProvider';
+import { useOpenUpgrade } from '../../providers/UpgradeProvider';
+import { Card } from '../ui/Card';
+import { SegmentedControl, type SegmentOption } from '../ui/SegmentedControl';
+import { Caption, Label } from '../ui/Text';
+
+const UNIT_OPTIONS = [
+  { value: 'us', label: 'US (psi, ft)' },
+  { value: 'si', label: 'SI (kPa, m)' },
+] as const;
+
+export function PreferenceCards(): ReactElement {
+  const { settings, updateSettings } = useSettings();
+  const { isPro } = useEntitlement();
+  const openUpgrade = useOpenUpgrade();
+  const showToast = useShowToast();
+
+  const themeOptions: SegmentOption<ThemePreference>[] = [
+    { value: 'light', label: 'Light' },
+    { value: 'system', label: 'System' },
+    { value: 'dark', label: 'Dark', ...(!isPro && { icon: 'lock', hint: 'Needs Pro' }) },
+  ];
+
+  async function applyChanges(changes: Partial<Settings>): Promise<void> {
+    if (!(await updateSettings(changes))) showToast('Could not save');
+  }
+
+  function selectTheme(theme: ThemePreference): void {
+    if (theme === 'dark' && !isPro)
+      openUpgrade({
+        reason: 'The dark theme is part of Pro.',
+        onUnlock: () => applyChanges({ theme }),
+      });
+    else void applyChanges({ theme });
+  }
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <Label>Display units</Label>
+        <SegmentedControl
+          label="Display units"
+          options={UNIT_OPTIONS}
+          value={settings.unitSystem}
+          onChange={(unitSystem) => applyChanges({ unitSystem })}
+        />
+        {settings.unitSystem === 'si' && <Caption>Results show SI beside the US values.</Caption>}
+      </Card>
+      <Card style={styles.card}>
+        <Label>Theme</Label>
+        <SegmentedControl
+          label="Theme"
+          options={themeOptions}
+          value={settings.theme === 'dark' && !isPro ? 'light' : settings.theme}
+          onChange={selectTheme}
+        />
+        {settings.theme === 'system' && !isPro && (
+          <Caption>System stays light, because the dark theme is part of Pro.</Caption>
+        )}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+});

@@ -1,0 +1,38 @@
+import type { BuyOutcome, RestoreOutcome } from '../../lib/billing/billing';
+import type { Tone } from '../../lib/report/rows';
+
+export interface StoreMessage {
+  tone: Tone;
+  title: string;
+  body?: string;
+}
+
+export const STORE_UNAVAILABLE: StoreMessage = {
+  tone: 'warning',
+  title: 'Store unavailable — try again when online',
+};
+
+/** Null for the outcomes that need no message: a purchase shows itself, and a cancel changes nothing. */
+export function describeStoreOutcome(outcome: BuyOutcome | RestoreOutcome): StoreMessage | null {
+  switch (outcome.status) {
+    case 'purchased':
+    case 'cancelled':
+      return null;
+    case 'pending':
+      return {
+        tone: 'note',
+        title: 'Purchase pending',
+        body: 'Pro unlocks as soon as the store approves it.',
+      };
+    case 'failed':
+      return { tone: 'danger', title: 'Purchase failed', body: outcome.message };
+    case 'none':
+      return {
+        tone: 'note',
+        title: 'No previous purchase found',
+        body: 'Check that this phone uses the store account that bought Pro.',
+      };
+    case 'unavailable':
+      return STORE_UNAVAILABLE;
+  }
+}

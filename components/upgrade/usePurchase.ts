@@ -1,0 +1,45 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { useEntitlement } from '../../providers/EntitlementProvider';
+import { describeStoreOutcome, STORE_UNAVAILABLE, type StoreMessage } from './storeMessages';
+
+type StoreAction = 'buy' | 'restore';
+
+interface Purchase {
+  price: { status: 'loading' | 'unavailable' } | { status: 'ready'; text: string };
+  runningAction: StoreAction | null;
+  message: StoreMessage | null;
+  runAction: (action: StoreAction) => Promise<void>;
+}
+
+/** The state of the upgrade sheet's conversation with the store. */
+export function usePurchase(): Purchase {
+  const entitlement = useEntitlement();
+  const { getProduct } = entitlement;
+  const [price, setPrice] = useState<Purchase['price']>({ status: 'loading' });
+  const [runningAction, setRunningAction] = useState<StoreAction | null>(null);
+  const [message, setMessage] = useState<StoreMessage | null>(null);
+
+  const loadPrice = useCallback(
+    () => getProduct().then(({ priceString }) => setPrice({ status: 'ready', text: priceString })),
+    [getProduct],
+  );
+
+  useEffect(() => {
+    loadPrice().catch(() => {
+      setPrice({ status: 'unavailable' });
+      setMessage(STORE_UNAVAILABLE);
+    });
+  }, [loadPrice]);
+
+  async function runAction(action: StoreAction): Promise<void> {
+    setRunningAction(action);
+    setMessage(null);
+    // The phone may be back online. If it is not, the action's own outcome says so.
+    if (price.status === 'unavailable') loadPrice().catch(() => undefined);
+    setMessage(describeStoreOutcome(await entitlement[action]()));
+    setRunningAction(null);
+  }
+
+  return { price, runningAction, message, runAction };
+}

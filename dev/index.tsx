@@ -1,0 +1,37 @@
+import '@expo/metro-runtime';
+import 'react-native-get-random-values';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Appearance, Linking, Platform } from 'react-native';
+
+import { App } from '../components/App';
+import type { Services } from '../providers/ServicesProvider';
+import { previewPdf } from './previewPdf';
+import { parseScenario } from './scenarios';
+import { createScenarioServices } from './scenarioServices';
+import { createScenarioStore } from './scenarioStore';
+
+// react-native-web has no setColorScheme. The preview has no native controls for it to recolour.
+if (Platform.OS === 'web') Appearance.setColorScheme = () => undefined;
+
+/** A scenario runs in memory, so it never touches what was saved without one. */
+async function createDevServices(): Promise<Services> {
+  const scenario = parseScenario(await Linking.getInitialURL());
+  return createScenarioServices(
+    scenario ?? {},
+    scenario ? createScenarioStore(scenario) : AsyncStorage,
+    previewPdf,
+  );
+}
+
+function DevApp(): ReactElement | null {
+  const [services, setServices] = useState<Services | null>(null);
+  useEffect(() => {
+    void createDevServices().then(setServices);
+  }, []);
+  return services && <App services={services} />;
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import type { ExportPdf } from '../lib/pdf/pdfDocument';
+import type { KeyValueStore } from '../lib/storage/keyValueStore';
+import type { Services } from '../providers/ServicesProvider';
+import { createFakeAdSlot } from './fakes/fakeAdSlot';
+import { createFakeBilling, type FakeBilling } from './fakes/fakeBilling';
+import type { Scenario } from './scenarios';
+
+const PDF_FAULTS: Record<NonNullable<Scenario['pdf']>, ExportPdf> = {
+  slow: () => new Promise(() => undefined),
+  failing: () => Promise.reject(new Error('Simulated PDF export failure')),
+};
+
+function BrokenBanner(): ReactElement {
+  throw new Error('Simulated render failure in the ad banner');
+}
+
+export function createScenarioServices(
+  scenario: Scenario,
+  keyValueStore: KeyValueStore,
+  exportPdf: ExportPdf,
+): Services & { billing: FakeBilling } {
+  const adSlot = createFakeAdSlot({ isOffline: scenario.isAdOffline });
+  return {
+    billing: createFakeBilling({ isOwned: scenario.isPro, ...scenario.billing }),
+    adSlot: scenario.isAdBroken ? { ...adSlot, load: async () => <BrokenBanner /> } : adSlot,
+    keyValueStore,
+    exportPdf: scenario.pdf ? PDF_FAULTS[scenario.pdf] : exportPdf,
+  };
+}

@@ -1,0 +1,42 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import type { LaunchState } from '../lib/storage/launchState';
+import { AdProvider } from './AdProvider';
+import { CalculatorFormProvider } from './CalculatorFormProvider';
+import { EntitlementProvider } from './EntitlementProvider';
+import { FormErrorsProvider } from './FormErrorsProvider';
+import { HistoryProvider } from './HistoryProvider';
+import { ServicesProvider, type Services } from './ServicesProvider';
+import { SettingsProvider } from './SettingsProvider';
+import { ThemeProvider } from './ThemeProvider';
+import { ToastProvider } from './ToastProvider';
+import { UpgradeProvider } from './UpgradeProvider';
+
+interface Props extends PropsWithChildren {
+  services: Services;
+  launchState: LaunchState;
+}
+
+export function AppProviders({ services, launchState, children }: Props): ReactElement {
+  return (
+    <ServicesProvider value={services}>
+      <SettingsProvider initialSettings={launchState.settings}>
+        <EntitlementProvider initialEntitlement={launchState.entitlement}>
+          <ThemeProvider>
+            <ToastProvider>
+              <UpgradeProvider>
+                <HistoryProvider>
+                  <AdProvider>
+                    <CalculatorFormProvider initialDraft={launchState.draft}>
+                      <FormErrorsProvider>{children}</FormErrorsProvider>
+                    </CalculatorFormProvider>
+                  </AdProvider>
+                </HistoryProvider>
+              </UpgradeProvider>
+            </ToastProvider>
+          </ThemeProvider>
+        </EntitlementProvider>
+      </SettingsProvider>
+    </ServicesProvider>
+  );
+}
