@@ -23,7 +23,10 @@ function createProject(platform, testMatch) {
     ],
     modulePathIgnorePatterns: ['<rootDir>/dist'],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeMocks.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/nativeMocks.js',
+      '<rootDir>/test/setup/consoleGuard.js',
+    ],
   };
 }
 

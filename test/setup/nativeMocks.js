@@ -21,3 +21,23 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-US', decimalSeparator: '.' }]),
 }));
+
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+}));
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+// The mock in the preset never calls its listeners.
+jest.mock('react-native/Libraries/AppState/AppState', () => {
+  const { DeviceEventEmitter } = require('react-native');
+  return {
+    __esModule: true,
+    default: {
+      currentState: 'active',
+      addEventListener: (type, listener) =>
+        DeviceEventEmitter.addListener(`appState:${type}`, listener),
+    },
+  };
+});
