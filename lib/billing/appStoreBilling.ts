@@ -11,7 +11,6 @@ import {
   type BuyOutcome,
   type EntitlementStatus,
   type Product,
-  type Purchased,
   type RestoreOutcome,
 } from './billing';
 import { createEntitlementEmitter } from './entitlementEmitter';
@@ -22,23 +21,6 @@ const UNCONFIRMED_MESSAGE = 'The App Store could not confirm this purchase. Try 
 /** StoreKit 2 adapter. Native errors and timeouts reject; `guardBilling` maps them to outcomes. */
 export function createAppStoreBilling(nativeModule: AppStoreModule): Billing {
   const emitter = createEntitlementEmitter();
-  let grantedTransactionId: string | null = null;
-
-  function grantTransaction({ id }: AppStoreTransaction): Purchased {
-    grantedTransactionId = id;
-    return createPurchased(id);
-  }
-
-  function resolveEntitlement(transactions: AppStoreTransaction[]): EntitlementStatus {
-    const activeTransaction = transactions.find(isActive);
-    if (activeTransaction) return grantTransaction(activeTransaction);
-    if (transactions.some(isUnverified)) return { status: 'unknown' };
-    // After a repurchase, a stale response can still contain only the earlier, refunded transaction.
-    const isRevoked = transactions.some(
-      ({ id }) => grantedTransactionId === null || id === grantedTransactionId,
-    );
-    return { status: isRevoked ? 'revoked' : 'unknown' };
-  }
 
   function publishEntitlement(transactions: AppStoreTransaction[]): void {
     emitter.emitStatus(resolveEntitlement(transactions));
@@ -58,7 +40,7 @@ export function createAppStoreBilling(nativeModule: AppStoreModule): Billing {
     switch (result.code) {
       case 'success':
         return isActive(result.transaction)
-          ? grantTransaction(result.transaction)
+          ? createPurchased(result.transaction.id)
           : { status: 'failed', message: UNCONFIRMED_MESSAGE };
       case 'pending':
         return { status: 'pending' };
@@ -102,6 +84,13 @@ export function createAppStoreBilling(nativeModule: AppStoreModule): Billing {
     getEntitlement: async () => resolveEntitlement(await queryProTransactions()),
     addEntitlementListener: emitter.addListener,
   };
+}
+
+function resolveEntitlement(transactions: AppStoreTransaction[]): EntitlementStatus {
+  const activeTransaction = transactions.find(isActive);
+  if (activeTransaction) return createPurchased(activeTransaction.id);
+  if (transactions.length === 0 || transactions.some(isUnverified)) return { status: 'unknown' };
+  return { status: 'revoked', transactionIds: transactions.map(({ id }) => id) };
 }
 
 function isProTransaction(transaction: AppStoreTransaction): boolean {

@@ -24,12 +24,16 @@ export type RestoreOutcome =
   | { status: 'unavailable' };
 
 /**
- * - `revoked`: the App Store reported a verified refund or revocation.
- * - `absent`: a fully successful Google Play query did not contain the purchase.
+ * - `revoked`: the App Store reported a verified refund or revocation of `transactionIds`, or of
+ *   any transaction if they are omitted.
+ * - `absent`: a successful Google Play query on a validated network did not contain the purchase.
  * - `unknown`: error, timeout, offline, unverified purchase or empty App Store response.
  */
 export type EntitlementStatus =
-  Purchased | { status: 'revoked' } | { status: 'absent' } | { status: 'unknown' };
+  | Purchased
+  | { status: 'revoked'; transactionIds?: string[] }
+  | { status: 'absent' }
+  | { status: 'unknown' };
 
 export type EntitlementListener = (status: EntitlementStatus) => void;
 

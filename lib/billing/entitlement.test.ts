@@ -1,4 +1,4 @@
-import { createPurchased } from './billing';
+import { createPurchased, type EntitlementStatus } from './billing';
 import { applyEntitlementStatus, NO_ENTITLEMENT, type Entitlement } from './entitlement';
 
 const PURCHASED = createPurchased('transaction-1');
@@ -35,6 +35,14 @@ it.each(['unknown', 'revoked', 'absent'] as const)(
 it('removes Pro immediately on a revocation', () => {
   const next = applyEntitlementStatus(PRO, { status: 'revoked' }, createDate(1));
   expect(next).toMatchObject({ purchased: false, transactionId: null });
+});
+
+it.each([
+  ['removes Pro when the cached transaction is revoked', 'transaction-1', false],
+  ['keeps a repurchase when only an earlier transaction is revoked', 'transaction-0', true],
+])('%s', (_description, transactionId, expected) => {
+  const status: EntitlementStatus = { status: 'revoked', transactionIds: [transactionId] };
+  expect(applyEntitlementStatus(PRO, status, createDate(1)).purchased).toBe(expected);
 });
 
 it('keeps Pro on the first absence, however old the last confirmation is', () => {

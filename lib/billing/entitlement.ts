@@ -38,12 +38,23 @@ export function applyEntitlementStatus(
         absentSince: null,
       };
     case 'revoked':
-      return current.purchased ? createRevokedEntitlement(now) : current;
+      return current.purchased ? applyRevocation(current, status.transactionIds, now) : current;
     case 'absent':
       return current.purchased ? applyAbsence(current, now) : current;
     case 'unknown':
       return current;
   }
+}
+
+/** After a repurchase, a stale response can still contain only the earlier, refunded transaction. */
+function applyRevocation(
+  current: Entitlement,
+  transactionIds: string[] | undefined,
+  now: Date,
+): Entitlement {
+  const { transactionId } = current;
+  const isRevoked = !transactionIds || !transactionId || transactionIds.includes(transactionId);
+  return isRevoked ? createRevokedEntitlement(now) : current;
 }
 
 /** One absence can be a stale Google Play cache, so revocation requires a second, later one. */

@@ -1,3 +1,5 @@
+import { AppState, type AppStateStatus } from 'react-native';
+
 import type { PlayPurchase } from '../modules/store-billing/playModule';
 import { createPurchased } from './billing';
 import { guardBilling } from './guardBilling';
@@ -23,6 +25,7 @@ function setUpBilling(ownedPurchases: PlayPurchase[] = []) {
     launchBillingFlow: jest.fn().mockResolvedValue(0),
     queryPurchases: jest.fn().mockResolvedValue({ responseCode: 0, purchases: ownedPurchases }),
     acknowledgePurchase: jest.fn().mockResolvedValue(0),
+    hasValidatedNetwork: jest.fn().mockResolvedValue(true),
     verifySignature: (_key: string, _data: string, signature: string) => signature === 'valid',
     addListener: jest.fn(),
   };
@@ -45,7 +48,19 @@ function resolveAfter(delayMs: number, value: unknown) {
   return new Promise((resolve) => setTimeout(resolve, delayMs, value));
 }
 
-beforeEach(() => jest.useFakeTimers());
+/** Emits each of `appStates` in turn, one second apart, then advances the timers by two minutes. */
+async function emitAppStates(...appStates: AppStateStatus[]) {
+  for (const appState of appStates) {
+    await jest.advanceTimersByTimeAsync(1_000);
+    jest.mocked(AppState.addEventListener).mock.lastCall?.[1](appState);
+  }
+  await jest.advanceTimersByTimeAsync(120_000);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove: jest.fn() });
+});
 afterEach(() => jest.useRealTimers());
 
 describe('buy', () => {
@@ -136,6 +151,42 @@ describe('buy', () => {
   });
 });
 
+describe('a payment sheet that closes without an update', () => {
+  it.each([
+    ['purchased', [PAID]],
+    ['pending', [PENDING]],
+    ['cancelled', []],
+  ])('resolves to %s by querying purchases', async (status, purchases) => {
+    const outcome = setUpBilling(purchases).billing.buy();
+    await emitAppStates('background', 'active');
+    expect(await outcome).toMatchObject({ status });
+  });
+
+  it('does not block the next purchase', async () => {
+    const { nativeModule, billing, completeBuy } = setUpBilling();
+    void billing.buy();
+    await emitAppStates('background', 'active');
+    await completeBuy(0, [PAID]);
+    expect(nativeModule.launchBillingFlow).toHaveBeenCalledTimes(2);
+  });
+
+  it('passes a late update to listeners', async () => {
+    const { billing, listener, emitUpdate } = setUpBilling();
+    void billing.buy();
+    await emitAppStates('background', 'active');
+    emitUpdate(0, [PAID]);
+    expect(listener.mock.calls).toEqual([[PURCHASED]]);
+  });
+
+  it('is not assumed when the app returns to the background', async () => {
+    const { billing, emitUpdate } = setUpBilling();
+    const outcome = billing.buy();
+    await emitAppStates('background', 'active', 'background');
+    emitUpdate(0, [PAID]);
+    expect(await outcome).toEqual(PURCHASED);
+  });
+});
+
 describe.each([
   ['a paid purchase', [PAID], 'purchased', 'purchased'],
   ['no purchase', [], 'none', 'absent'],
@@ -160,14 +211,16 @@ describe.each([
     ['startConnection', 2],
     ['queryPurchases', { responseCode: 6, purchases: [] }],
     ['queryPrice', null],
+    ['hasValidatedNetwork', false],
   ] as const)(`reports ${status} when %s fails`, async (nativeMethod, result) => {
     const { nativeModule, billing } = setUpBilling();
     nativeModule[nativeMethod].mockResolvedValue(result);
     expect(await billing[method]()).toEqual({ status });
   });
 
-  it('finds a cached purchase while the product query fails', async () => {
+  it('finds a cached purchase while offline', async () => {
     const { nativeModule, billing } = setUpBilling([PAID]);
+    nativeModule.hasValidatedNetwork.mockResolvedValue(false);
     nativeModule.queryPrice.mockResolvedValue(null);
     expect(await billing[method]()).toEqual(PURCHASED);
   });

@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import {
   RESPONSE_CODE,
   type PlayModule,
@@ -7,6 +9,9 @@ import type { Billing, BuyOutcome, EntitlementStatus, RestoreOutcome } from './b
 import { createEntitlementEmitter } from './entitlementEmitter';
 import { createPlayClient, type PlayOwnership } from './playClient';
 import { applyQueryTimeout } from './queryTimeout';
+
+/** Maximum delay of `onPurchasesUpdated` after the payment sheet has closed. */
+const PURCHASE_UPDATE_TIMEOUT_MS = 5_000;
 
 // Play Billing supplies only debug messages, which are not meant for users.
 const DECLINED_MESSAGE = 'Google Play could not take the payment. Check your payment method.';
@@ -28,31 +33,42 @@ export function createPlayBilling(nativeModule: PlayModule, licenseKey: string):
     return applyQueryTimeout(client.queryOwnership(), publishPurchase);
   }
 
-  async function runBillingFlow(productId: string): Promise<PlayPurchasesResult> {
+  /**
+   * Resolves to null if the payment sheet closed without an update, which can happen when the user
+   * leaves the sheet and reopens the app from the launcher.
+   */
+  async function runBillingFlow(productId: string): Promise<PlayPurchasesResult | null> {
+    let cancelTimeout: (() => void) | undefined;
     // The resolver is registered first because the update can precede the launch result.
-    const update = new Promise<PlayPurchasesResult>((resolve) => {
+    const update = new Promise<PlayPurchasesResult | null>((resolve) => {
       resolveBillingFlow = resolve;
+      cancelTimeout = setTimeoutAfterResume(() => resolve(null), PURCHASE_UPDATE_TIMEOUT_MS);
     });
     try {
       const responseCode = await nativeModule.launchBillingFlow(productId);
       return responseCode === RESPONSE_CODE.ok ? await update : { responseCode, purchases: [] };
     } finally {
+      cancelTimeout?.();
       resolveBillingFlow = null;
     }
   }
 
   async function purchaseProduct(): Promise<BuyOutcome> {
     const { productId } = await applyQueryTimeout(client.queryProduct());
-    const { responseCode, purchases } = await runBillingFlow(productId);
+    const update = await runBillingFlow(productId);
+    if (!update) {
+      const ownership = await queryOwnershipWithTimeout();
+      return ownership.status === 'absent' ? { status: 'cancelled' } : mapOwnership(ownership);
+    }
+    const { responseCode, purchases } = update;
     if (responseCode !== RESPONSE_CODE.ok && responseCode !== RESPONSE_CODE.itemAlreadyOwned) {
       return mapPurchaseFailure(responseCode);
     }
-    let ownership = client.processPurchases(purchases);
+    const ownership = client.processPurchases(purchases);
     // itemAlreadyOwned carries no purchase, and the list is nullable even for ok.
-    if (ownership.status === 'absent') ownership = await queryOwnershipWithTimeout();
-    return ownership.status === 'purchased' || ownership.status === 'pending'
-      ? ownership
-      : { status: 'failed', message: UNCONFIRMED_MESSAGE };
+    return mapOwnership(
+      ownership.status === 'absent' ? await queryOwnershipWithTimeout() : ownership,
+    );
   }
 
   /** Updates do not identify their billing flow, so concurrent calls share one purchase. */
@@ -98,6 +114,28 @@ export function createPlayBilling(nativeModule: PlayModule, licenseKey: string):
     getEntitlement,
     addEntitlementListener: emitter.addListener,
   };
+}
+
+/**
+ * Calls `onTimeout` once the app has returned to the foreground and stayed there for `timeoutMs`.
+ * `AppState` is `background` while the payment sheet is open. Returns the cancel function.
+ */
+function setTimeoutAfterResume(onTimeout: () => void, timeoutMs: number): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const subscription = AppState.addEventListener('change', (appState) => {
+    clearTimeout(timer);
+    if (appState === 'active') timer = setTimeout(onTimeout, timeoutMs);
+  });
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
+
+function mapOwnership(ownership: PlayOwnership): BuyOutcome {
+  return ownership.status === 'purchased' || ownership.status === 'pending'
+    ? ownership
+    : { status: 'failed', message: UNCONFIRMED_MESSAGE };
 }
 
 function mapPurchaseFailure(responseCode: number): BuyOutcome {

@@ -17,6 +17,7 @@ function setUpClient(overrides: Partial<PlayPurchase> = {}, licenseKey = 'licens
     launchBillingFlow: jest.fn(),
     queryPurchases: jest.fn().mockResolvedValue({ responseCode: 0, purchases: [purchase] }),
     acknowledgePurchase: jest.fn().mockResolvedValue(0),
+    hasValidatedNetwork: jest.fn().mockResolvedValue(true),
     verifySignature: jest.fn(() => purchase.signature === 'valid'),
     addListener: jest.fn(),
   };
@@ -76,6 +77,13 @@ describe('acknowledgement', () => {
     nativeModule.acknowledgePurchase.mockResolvedValue(12);
     await queryAndRunTimers();
     expect(nativeModule.acknowledgePurchase).toHaveBeenCalledTimes(4);
+  });
+
+  it('is retried after a request that never settles', async () => {
+    const { nativeModule, queryAndRunTimers } = setUpClient();
+    nativeModule.acknowledgePurchase.mockReturnValueOnce(new Promise(() => {}));
+    await queryAndRunTimers();
+    expect(nativeModule.acknowledgePurchase).toHaveBeenCalledTimes(2);
   });
 
   it('is sent again by the next query after the retries are exhausted', async () => {

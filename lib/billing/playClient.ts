@@ -48,8 +48,10 @@ export function createPlayClient(nativeModule: PlayModule, licenseKey: string): 
   /** Google refunds a purchase that is unacknowledged after three days. Every query retries too. */
   async function acknowledgePurchase(purchaseToken: string, retryCount = 0): Promise<void> {
     try {
-      await ensureConnection();
-      assertOk('acknowledgePurchase', await nativeModule.acknowledgePurchase(purchaseToken));
+      const request = ensureConnection().then(() =>
+        nativeModule.acknowledgePurchase(purchaseToken),
+      );
+      assertOk('acknowledgePurchase', await applyQueryTimeout(request));
     } catch {
       const delayMs = ACKNOWLEDGEMENT_RETRY_DELAYS_MS[retryCount];
       if (delayMs === undefined) return;
@@ -80,13 +82,20 @@ export function createPlayClient(nativeModule: PlayModule, licenseKey: string): 
     return createProduct(await nativeModule.queryPrice(PRO_PRODUCT_ID));
   }
 
+  /** Offline, Google Play can return `ok` with an empty purchase cache and a cached product. */
+  async function assertStoreReachable(): Promise<void> {
+    if (!(await nativeModule.hasValidatedNetwork())) {
+      throw new Error('Play Billing queryPurchases is inconclusive without a validated network');
+    }
+    await queryProduct();
+  }
+
   async function queryOwnership(): Promise<PlayOwnership> {
     await ensureConnection();
     const { responseCode, purchases } = await nativeModule.queryPurchases();
     assertOk('queryPurchases', responseCode);
     const ownership = processPurchases(purchases);
-    // Offline, Google Play can answer from an empty cache. The product query rejects in that case.
-    if (ownership.status === 'absent') await queryProduct();
+    if (ownership.status === 'absent') await assertStoreReachable();
     return ownership;
   }
 
