@@ -13,7 +13,7 @@ function ErrorScreen({ onReset }: { onReset: () => void }): ReactElement {
       <EmptyState
         icon="circle-alert"
         title="Something went wrong"
-        body="Your saved calculations and what you typed are safe."
+        body="Your saved calculations are safe, and so is what you typed in the Calculator."
       >
         <Button label="Back to the Calculator" onPress={onReset} />
       </EmptyState>

@@ -11,7 +11,7 @@ import type { Services } from '../providers/ServicesProvider';
 import { previewPdf } from './previewPdf';
 import { parseScenario } from './scenarios';
 import { createScenarioServices } from './scenarioServices';
-import { createScenarioStore } from './scenarioStore';
+import { addReadLatency, createScenarioStore } from './scenarioStore';
 
 // react-native-web has no setColorScheme. The preview has no native controls for it to recolour.
 if (Platform.OS === 'web') Appearance.setColorScheme = () => undefined;
@@ -19,11 +19,10 @@ if (Platform.OS === 'web') Appearance.setColorScheme = () => undefined;
 /** A scenario runs in memory, so it never touches what was saved without one. */
 async function createDevServices(): Promise<Services> {
   const scenario = parseScenario(await Linking.getInitialURL());
-  return createScenarioServices(
-    scenario ?? {},
-    scenario ? createScenarioStore(scenario) : AsyncStorage,
-    previewPdf,
-  );
+  const keyValueStore = scenario ? addReadLatency(createScenarioStore(scenario)) : AsyncStorage;
+  // The benchmark times launch from here, which leaves out creating the sample data.
+  performance.mark('services-ready');
+  return createScenarioServices(scenario ?? {}, keyValueStore, previewPdf);
 }
 
 function DevApp(): ReactElement | null {

@@ -2,6 +2,7 @@ import { createPurchased } from '../lib/billing/billing';
 import { applyEntitlementStatus, NO_ENTITLEMENT } from '../lib/billing/entitlement';
 import { getCalculationKey } from '../lib/storage/calculationRepository';
 import { encodeValue } from '../lib/storage/codec';
+import type { KeyValueStore } from '../lib/storage/keyValueStore';
 import { DRAFT, ENTITLEMENT, SETTINGS } from '../lib/storage/storedValues';
 import { createMemoryStore, type MemoryStore } from './fakes/memoryStore';
 import { createSampleHistory } from './sampleData';
@@ -39,4 +40,15 @@ export function createScenarioStore({
   if (storageFault === 'read') store.failsRead = (key) => key.startsWith(getCalculationKey(''));
   if (storageFault === 'slow-read') store.multiGet = () => new Promise(() => undefined);
   return store;
+}
+
+/** Answers each batch in a later task, as native storage does, so that the app runs in between. */
+export function addReadLatency(store: KeyValueStore): KeyValueStore {
+  return {
+    ...store,
+    async multiGet(keys) {
+      await new Promise((resolve) => setTimeout(resolve));
+      return store.multiGet(keys);
+    },
+  };
 }

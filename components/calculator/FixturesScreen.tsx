@@ -60,7 +60,7 @@ export function FixturesScreen(): ReactElement {
 
   return (
     <Screen footer={<DemandFooter parsed={parsed} />}>
-      <Card style={styles.supplyCard}>
+      <Card isCompact>
         <Label>Water that this pipe carries</Label>
         <SegmentedControl
           label="Water that this pipe carries"
@@ -84,7 +84,7 @@ export function FixturesScreen(): ReactElement {
             label={
               [occupancy, 'any'].includes(fixture.occupancy)
                 ? fixture.label
-                : `${fixture.label} (${fixture.occupancy})`
+                : `${fixture.label}, ${fixture.occupancy}`
             }
             caption={`${formatInUnit(fixture.units[fixtures.supplyKind], 'wsfu')} each`}
             range={RANGES.fixtureCount}
@@ -130,6 +130,5 @@ export function FixturesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  supplyCard: { gap: SPACING.sm },
   occupancy: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -17,7 +17,7 @@ export function FlowCard(): ReactElement {
   const { segment, path } = useSelectedSegment();
 
   return (
-    <Card>
+    <Card isCompact>
       <FormQuantityField
         path={`${path}.flow`}
         label="Flow"
@@ -43,5 +43,5 @@ export function FlowCard(): ReactElement {
 
 const styles = StyleSheet.create({
   // The touch target extends into the card's padding, so that the label row stays compact.
-  fixturesButton: { marginTop: -SPACING.lg, paddingTop: SPACING.sm, marginBottom: -SPACING.xs },
+  fixturesButton: { marginTop: -SPACING.md, marginBottom: -SPACING.sm },
 });

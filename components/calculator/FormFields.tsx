@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
 import { isBlank } from '../../lib/form/quantity';
@@ -16,13 +16,14 @@ interface FieldBinding {
   onBlur: () => void;
 }
 
-/** Lets a pushed screen finish its transition, during which iOS drops a focus request. */
-const FOCUS_DELAY_MS = 350;
+/** A field that mounts to be focused waits out its screen's transition, in which iOS drops focus. */
+const TRANSITION_MS = 350;
 
 function useFieldBinding(path: string, text: string): FieldBinding {
   const { showErrors, focusPath, setFocusPath } = useFormErrors();
   const ref = useRef<TextInput>(null);
   const shouldFocus = focusPath === path;
+  const [focusDelayMs] = useState(shouldFocus ? TRANSITION_MS : 0);
 
   // Focusing also scrolls the field and its error clear of the keyboard.
   useEffect(() => {
@@ -30,9 +31,9 @@ function useFieldBinding(path: string, text: string): FieldBinding {
     const timer = setTimeout(() => {
       ref.current?.focus();
       setFocusPath(null);
-    }, FOCUS_DELAY_MS);
+    }, focusDelayMs);
     return () => clearTimeout(timer);
-  }, [shouldFocus, setFocusPath]);
+  }, [shouldFocus, focusDelayMs, setFocusPath]);
 
   return {
     ref,

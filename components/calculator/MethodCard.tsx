@@ -19,7 +19,7 @@ export function MethodCard(): ReactElement {
   const temperature = useFormSelector((values) => values.temperature);
 
   return (
-    <Card>
+    <Card isCompact>
       <SegmentedControl
         label="Method"
         options={METHOD_OPTIONS}

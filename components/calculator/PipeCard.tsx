@@ -18,7 +18,7 @@ export function PipeCard(): ReactElement {
   const { materialId, pipeTypeId, nominalSizeIn } = segment;
 
   return (
-    <Card>
+    <Card isCompact>
       <MaterialPicker
         materialId={materialId}
         overrideText={describeOverrides(segment, decimalSeparator)}

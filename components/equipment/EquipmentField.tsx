@@ -23,7 +23,7 @@ export const EQUIPMENT_FIELDS: Record<EquipmentFieldName, FieldDefinition> = {
   requiredPressure: {
     label: 'Pressure needed',
     units: PRESSURE_UNITS,
-    helperText: 'At the fixture while it runs, or a well tank’s cut-out.',
+    helperText: 'At the fixture, while it runs.',
   },
   efficiency: { label: 'Pump efficiency' },
   highestSupply: {
@@ -34,7 +34,7 @@ export const EQUIPMENT_FIELDS: Record<EquipmentFieldName, FieldDefinition> = {
   falloff: {
     label: 'Fall-off',
     units: PRESSURE_UNITS,
-    helperText: 'The drop below the setting at this flow, from the maker’s chart.',
+    helperText: 'Its drop at this flow, from the maker’s chart.',
   },
   pumpFlow: { label: 'Pump flow', units: FLOW_UNITS },
   runTime: { label: 'Run time' },
@@ -48,6 +48,8 @@ interface Props {
   kind: EquipmentKind;
   name: EquipmentFieldName;
   state: EquipmentState;
+  /** Replaces the field's usual helper text. */
+  helperText?: string;
 }
 
 /** An empty field shows its default as a placeholder. Without one, the answer card asks for it. */
@@ -55,12 +57,14 @@ export function EquipmentField({
   kind,
   name,
   state: { values, defaults, parsed },
+  ...overrides
 }: Props): ReactElement {
   const { form, decimalSeparator } = useCalculatorForm();
   const value = values.fields[name];
   return (
     <QuantityField
       {...EQUIPMENT_FIELDS[name]}
+      {...overrides}
       isInline
       placeholder={createQuantityText(defaults[name] ?? null, value.unit, decimalSeparator, 2).text}
       value={value}

@@ -1,45 +1,42 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EQUIPMENT_FIELD_NAMES, type EquipmentKind } from '../../lib/equipment/equipment';
-import { findErrorMessage } from '../../lib/form/fieldReader';
-import { isBlank } from '../../lib/form/quantity';
+import type { EquipmentKind } from '../../lib/equipment/equipment';
 import type { CalculationResult } from '../../lib/hydraulics/types';
-import { EQUIPMENT_TITLES } from '../../lib/report/equipmentReport';
-import { createTextRow } from '../../lib/report/rows';
 import { findSizingReport } from '../../lib/report/sizingReport';
 import { SPACING } from '../../lib/theme/metrics';
 import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
 import { useUnitSystem } from '../../providers/SettingsProvider';
 import { useAppNavigation } from '../navigation/routes';
-import { AnswerCard } from '../result/AnswerCard';
 import { Button, TextButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { NoticeCard } from '../ui/NoticeCard';
 import { RowList } from '../ui/RowList';
 import { Screen } from '../ui/Screen';
-import { EQUIPMENT_FIELDS } from './EquipmentField';
+import { EquipmentAnswer } from './EquipmentAnswer';
 import type { EquipmentState } from './useEquipment';
 
-interface Props extends PropsWithChildren {
+interface Props {
   kind: EquipmentKind;
   result: CalculationResult;
   state: EquipmentState;
+  /** What the run does not say. Shown above the answer. */
+  questions: ReactNode;
+  /** Fields with a default. Shown under the answer. */
+  adjustments: ReactNode;
   chart?: ReactNode;
 }
 
-function describeNextStep(kind: EquipmentKind, { values, parsed }: EquipmentState): string {
-  const name = EQUIPMENT_FIELD_NAMES.find((fieldName) => findErrorMessage(parsed[kind], fieldName));
-  if (!name) return '';
-  return `${isBlank(values.fields[name]) ? 'Enter' : 'Correct'} the ${EQUIPMENT_FIELDS[name].label.toLowerCase()} to see the answer.`;
-}
-
-/**
- * The shape of every equipment screen: the fields, which are `children`, then the live answer and its
- * working. The fields come first so that they do not move while the answer changes.
- */
-export function EquipmentLayout({ kind, result, state, chart, children }: Props): ReactElement {
+/** The shape of every equipment screen: one live answer, then its warnings and working. */
+export function EquipmentLayout({
+  kind,
+  result,
+  state,
+  questions,
+  adjustments,
+  chart,
+}: Props): ReactElement {
   const navigation = useAppNavigation();
   const { form } = useCalculatorForm();
   const report = findSizingReport(kind, state.parsed, result, useUnitSystem());
@@ -65,34 +62,23 @@ export function EquipmentLayout({ kind, result, state, chart, children }: Props)
         </View>
       }
     >
-      <Card>{children}</Card>
-      {report ? (
-        <>
-          <AnswerCard
-            answer={report.answer}
-            caption={report.explanation}
-            groups={report.keyRows.map((row) => ({ heading: row.label, rows: [row] }))}
-          />
-          {report.notices.map((notice) => (
-            <NoticeCard key={notice.title} {...notice} />
-          ))}
-          {chart}
-          <Card title="Working">
-            <RowList rows={report.workingRows} />
-          </Card>
-        </>
-      ) : (
-        <AnswerCard
-          answer={createTextRow(EQUIPMENT_TITLES[kind], '—')}
-          caption={describeNextStep(kind, state)}
-          groups={[]}
-        />
+      {questions && <Card isCompact>{questions}</Card>}
+      <EquipmentAnswer kind={kind} state={state} report={report} />
+      {adjustments && <Card isCompact>{adjustments}</Card>}
+      {report?.notices.map((notice) => (
+        <NoticeCard key={notice.title} {...notice} />
+      ))}
+      {chart}
+      {report && (
+        <Card title="Working">
+          <RowList rows={report.workingRows} />
+        </Card>
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  excludeButton: { paddingHorizontal: SPACING.xs },
-  doneButton: { flexGrow: 1 },
+  excludeButton: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+  doneButton: { flexGrow: 8 },
 });

@@ -32,19 +32,34 @@ function PumpView({ result }: { result: CalculationResult }): ReactElement {
   const state = useEquipment(result);
   const { pump } = state.parsed;
   const field = { kind: 'pump', state } as const;
+  const needsSupply = result.supplyPressurePsi === null;
+  const needsRequired = result.requiredPressurePsi === null;
+  const isPumpUnnecessary = 'value' in pump && !pump.value.isNeeded;
+
   return (
     <EquipmentLayout
       {...field}
       result={result}
+      questions={
+        (needsSupply || needsRequired) && (
+          <>
+            {needsSupply && <EquipmentField {...field} name="supplyPressure" />}
+            {needsRequired && (
+              <EquipmentField
+                {...field}
+                name="requiredPressure"
+                helperText="At the fixture while it runs, or a well tank’s cut-out."
+              />
+            )}
+          </>
+        )
+      }
+      adjustments={!isPumpUnnecessary && <EquipmentField {...field} name="efficiency" />}
       chart={
         'value' in pump &&
         pump.value.isNeeded && <SystemCurveCard result={result} pump={pump.value} />
       }
-    >
-      {result.supplyPressurePsi === null && <EquipmentField {...field} name="supplyPressure" />}
-      {result.requiredPressurePsi === null && <EquipmentField {...field} name="requiredPressure" />}
-      <EquipmentField {...field} name="efficiency" />
-    </EquipmentLayout>
+    />
   );
 }
 

@@ -29,33 +29,43 @@ function TankView({ result }: { result: CalculationResult }): ReactElement {
   const field = { kind: 'tank', state } as const;
 
   return (
-    <EquipmentLayout {...field} result={result}>
-      <SegmentedControl
-        label="New or existing tank"
-        options={TASK_OPTIONS}
-        value={isExistingTank}
-        onChange={(value) => form.setValue('equipment.isExistingTank', value)}
-      />
-      {isExistingTank && <EquipmentField {...field} name="tankVolume" />}
-      <EquipmentField {...field} name="pumpFlow" />
-      <EquipmentField {...field} name="runTime" />
-      <View style={layout.tightStack}>
-        <Label>Switch setting, psi</Label>
-        <SegmentedControl
-          label="Switch setting"
-          options={SWITCH_OPTIONS}
-          value={switchSetting}
-          onChange={(value) => form.setValue('equipment.switchSetting', value)}
-        />
-      </View>
-      {switchSetting === 'custom' && (
+    <EquipmentLayout
+      {...field}
+      result={result}
+      questions={
         <>
-          <EquipmentField {...field} name="cutIn" />
-          <EquipmentField {...field} name="cutOut" />
+          <SegmentedControl
+            label="New or existing tank"
+            options={TASK_OPTIONS}
+            value={isExistingTank}
+            onChange={(value) => form.setValue('equipment.isExistingTank', value)}
+          />
+          {isExistingTank && <EquipmentField {...field} name="tankVolume" />}
         </>
-      )}
-      <EquipmentField {...field} name="precharge" />
-    </EquipmentLayout>
+      }
+      adjustments={
+        <>
+          <EquipmentField {...field} name="pumpFlow" />
+          <EquipmentField {...field} name="runTime" />
+          <View style={layout.tightStack}>
+            <Label>Switch setting, psi</Label>
+            <SegmentedControl
+              label="Switch setting"
+              options={SWITCH_OPTIONS}
+              value={switchSetting}
+              onChange={(value) => form.setValue('equipment.switchSetting', value)}
+            />
+          </View>
+          {switchSetting === 'custom' && (
+            <>
+              <EquipmentField {...field} name="cutIn" />
+              <EquipmentField {...field} name="cutOut" />
+            </>
+          )}
+          <EquipmentField {...field} name="precharge" />
+        </>
+      }
+    />
   );
 }
 

@@ -7,13 +7,25 @@ import { EquipmentLayout } from './EquipmentLayout';
 import { useEquipment } from './useEquipment';
 
 function ValveView({ result }: { result: CalculationResult }): ReactElement {
-  const field = { kind: 'valve', state: useEquipment(result) } as const;
+  const state = useEquipment(result);
+  const { valve } = state.parsed;
+  const field = { kind: 'valve', state } as const;
+  const isValveUnnecessary = 'value' in valve && valve.value.status === 'not-required';
+
   return (
-    <EquipmentLayout {...field} result={result}>
-      <EquipmentField {...field} name="highestSupply" />
-      {result.requiredPressurePsi === null && <EquipmentField {...field} name="requiredPressure" />}
-      <EquipmentField {...field} name="falloff" />
-    </EquipmentLayout>
+    <EquipmentLayout
+      {...field}
+      result={result}
+      questions={
+        <>
+          <EquipmentField {...field} name="highestSupply" />
+          {result.requiredPressurePsi === null && !isValveUnnecessary && (
+            <EquipmentField {...field} name="requiredPressure" />
+          )}
+        </>
+      }
+      adjustments={!isValveUnnecessary && <EquipmentField {...field} name="falloff" />}
+    />
   );
 }
 

@@ -67,7 +67,7 @@ function DetailView({
         </ActionBar>
       }
     >
-      <Card style={styles.header}>
+      <Card isCompact>
         <View style={styles.titleRow}>
           <View style={layout.fill}>
             <Text variant="keyFigure" role="heading">
@@ -122,6 +122,5 @@ export function DetailScreen({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.sm },
 });

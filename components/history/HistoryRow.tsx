@@ -4,7 +4,13 @@ import { View } from 'react-native';
 import type { HistoryEntry } from '../../lib/history/historyEntries';
 import { getFirstSegment } from '../../lib/hydraulics/supplyRun';
 import { formatDayHeading } from '../../lib/report/dates';
-import { createDefaultTitle, describeFlow, METHOD_NAMES } from '../../lib/report/descriptions';
+import {
+  createDefaultTitle,
+  describeFlow,
+  describeRun,
+  METHOD_NAMES,
+} from '../../lib/report/descriptions';
+import type { SavedCalculation } from '../../lib/storage/calculationSchema';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { createMeasure, formatMeasure } from '../../lib/units/measure';
 import { useUnitSystem } from '../../providers/SettingsProvider';
@@ -24,6 +30,15 @@ interface Props {
   isLastOfDay: boolean;
 }
 
+/** What the title does not already say. */
+function describeCalculation(calculation: SavedCalculation): string {
+  const flow = describeFlow(getFirstSegment(calculation));
+  if (calculation.name === null) return `${flow} · ${METHOD_NAMES[calculation.method]}`;
+  return calculation.segments.length > 1
+    ? describeRun(calculation)
+    : `${createDefaultTitle(calculation)} · ${flow}`;
+}
+
 export const HistoryRow = memo(function HistoryRow({
   entry: { calculation, title },
   isFirstOfDay,
@@ -32,13 +47,9 @@ export const HistoryRow = memo(function HistoryRow({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const deleteCalculation = useDeleteCalculation();
-  const { id, name, method, highVelocity } = calculation;
+  const { id, highVelocity } = calculation;
   const loss = createMeasure('pressure', calculation.pressureLossPsi, useUnitSystem());
-  const flow = describeFlow(getFirstSegment(calculation));
-  const subtitle =
-    name === null
-      ? `${flow} · ${METHOD_NAMES[method]}`
-      : `${createDefaultTitle(calculation)} · ${flow}`;
+  const subtitle = describeCalculation(calculation);
 
   return (
     <View>

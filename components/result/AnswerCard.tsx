@@ -69,7 +69,7 @@ export function AnswerCard({ answer, caption, groups }: Props): ReactElement {
 const useStyles = createStyleHook((colors) => ({
   card: {
     padding: SPACING.xl,
-    borderRadius: RADII.card + 4,
+    borderRadius: RADII.summary,
     backgroundColor: colors.summarySurface,
   },
   groups: {

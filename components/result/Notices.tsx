@@ -64,6 +64,11 @@ function addAdvice(
         ...notice,
         action: { label: 'Use Darcy-Weisbach', onPress: () => actions.applyMethod('dw') },
       };
+    case 'high-static-pressure':
+      return {
+        ...notice,
+        action: { label: 'Size the valve', onPress: () => actions.openEquipment('valve') },
+      };
     case 'straight-pipe-only':
       return {
         ...notice,

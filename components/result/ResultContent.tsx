@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 
 import { getFirstSegment } from '../../lib/hydraulics/supplyRun';
 import type { CalculationResult } from '../../lib/hydraulics/types';
@@ -28,6 +28,8 @@ interface Props {
 /** The cards of Result and Detail: the answer first, then the evidence. */
 export function ResultContent({ result, actions, equipment }: Props): ReactElement {
   const unitSystem = useUnitSystem();
+  // The cards below the first screenful render after it, so that the answer appears at once.
+  const isFirstRender = useDeferredValue(false, true);
   const notices = buildNotices(result, unitSystem);
   const budget = buildPressureBudget(result, unitSystem);
   const firstSegment = getFirstSegment(result);
@@ -75,9 +77,13 @@ export function ResultContent({ result, actions, equipment }: Props): ReactEleme
       )}
       {!isPressureShort && sizingCard}
       {renderNotices('note')}
-      {equipment}
-      <FlowRangeCard result={result} />
-      <InputCards result={result} />
+      {!isFirstRender && (
+        <>
+          {equipment}
+          <FlowRangeCard result={result} />
+          <InputCards result={result} />
+        </>
+      )}
     </>
   );
 }

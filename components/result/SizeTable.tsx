@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatInchSize, formatPipeTypeName } from '../../lib/catalog/pipeNames';
+import { hasOverride } from '../../lib/hydraulics/methodComparison';
 import { listNearbySizeOptions, type SizeOption } from '../../lib/hydraulics/sizeOptions';
 import type { SegmentResult, WaterConditions } from '../../lib/hydraulics/types';
 import { SPACING } from '../../lib/theme/metrics';
@@ -65,7 +66,10 @@ function SizeRow({
 /** The same pipe at nearby sizes. Tapping one applies it. */
 export function SizeTable({ segment, conditions, onSelect }: Props): ReactElement {
   return (
-    <ListCard title="Other sizes" caption={formatPipeTypeName(segment)}>
+    <ListCard
+      title="Other sizes"
+      caption={formatPipeTypeName(segment) + (hasOverride(segment) ? ', with your override' : '')}
+    >
       {listNearbySizeOptions(segment, conditions).map((option) => (
         <SizeRow
           key={option.nominalSizeIn}

@@ -7,7 +7,7 @@ import { useUnitSystem } from '../../providers/SettingsProvider';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { RowList } from '../ui/RowList';
-import { Text } from '../ui/Text';
+import { Caption, Text } from '../ui/Text';
 import type { RunActions } from './useRunActions';
 
 export function SizingCard({
@@ -18,7 +18,7 @@ export function SizingCard({
   actions: RunActions;
 }): ReactElement {
   const unitSystem = useUnitSystem();
-  const { text, changeRows, nominalSizesIn } = useMemo(
+  const { text, changeRows, nominalSizesIn, needsPump } = useMemo(
     () => buildSizingAdvice(result, unitSystem),
     [result, unitSystem],
   );
@@ -33,7 +33,11 @@ export function SizingCard({
             variant={meetsAllLimits(result) ? 'secondary' : 'primary'}
             onPress={() => actions.applySizes(nominalSizesIn)}
           />
+          <Caption>Your code may set larger minimum sizes.</Caption>
         </>
+      )}
+      {needsPump && (
+        <Button label="Size a pump" icon="fan" onPress={() => actions.openEquipment('pump')} />
       )}
     </Card>
   );

@@ -1,6 +1,8 @@
+import type { EquipmentKind } from '../../lib/equipment/equipment';
 import { selectSize } from '../../lib/form/segmentEdits';
 import type { Method } from '../../lib/hydraulics/pipeLoss';
 import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
+import { useOpenEquipment } from '../equipment/useOpenEquipment';
 import { useAppNavigation } from '../navigation/routes';
 import { playSelectionHaptic } from '../ui/haptics';
 
@@ -10,10 +12,12 @@ export interface RunActions {
   applySizes: (nominalSizesIn: number[]) => void;
   applyMethod: (method: Method) => void;
   editFittings: () => void;
+  openEquipment: (kind: EquipmentKind) => void;
 }
 
 export function useRunActions(onChange: () => void): RunActions {
   const navigation = useAppNavigation();
+  const openEquipment = useOpenEquipment();
   const { form, editSegment, editFormWithUndo, decimalSeparator } = useCalculatorForm();
 
   function finishChange(): void {
@@ -41,5 +45,6 @@ export function useRunActions(onChange: () => void): RunActions {
       finishChange();
     },
     editFittings: () => navigation.replace('Fittings'),
+    openEquipment,
   };
 }

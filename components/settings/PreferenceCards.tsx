@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Settings } from '../../lib/storage/storedValues';
 import type { ThemePreference } from '../../lib/theme/colors';
-import { SPACING } from '../../lib/theme/metrics';
+
 import { useEntitlement } from '../../providers/EntitlementProvider';
 import { useSettings } from '../../providers/SettingsProvider';
 import { useShowToast } from '../../providers/ToastProvider';
@@ -44,7 +43,7 @@ export function PreferenceCards(): ReactElement {
 
   return (
     <>
-      <Card style={styles.card}>
+      <Card isCompact>
         <Label>Display units</Label>
         <SegmentedControl
           label="Display units"
@@ -54,7 +53,7 @@ export function PreferenceCards(): ReactElement {
         />
         {settings.unitSystem === 'si' && <Caption>Results show SI beside the US values.</Caption>}
       </Card>
-      <Card style={styles.card}>
+      <Card isCompact>
         <Label>Theme</Label>
         <SegmentedControl
           label="Theme"
@@ -69,7 +68,3 @@ export function PreferenceCards(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
-});

@@ -32,10 +32,7 @@ export function ProCard(): ReactElement {
   if (useEntitlement().isPro) {
     return (
       <View style={styles.card}>
-        <ProSummary
-          title="Truebore Pro"
-          subtitle="Unlimited history, PDF export, dark theme, no ads"
-        />
+        <ProSummary title="Truebore Pro" subtitle="Everything is unlocked. Thank you." />
       </View>
     );
   }
@@ -53,7 +50,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.xl,
-    borderRadius: RADII.card + 4,
+    borderRadius: RADII.summary,
     backgroundColor: colors.summarySurface,
   },
 }));

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
-import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useEntitlement } from '../../providers/EntitlementProvider';
 import { useSettings } from '../../providers/SettingsProvider';
@@ -10,7 +10,7 @@ import { ListCard } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { IconTile, ListRow } from '../ui/ListRow';
 import { StatusNotice } from '../ui/NoticeCard';
-import { Screen } from '../ui/Screen';
+import { Screen, type ScreenScrollView } from '../ui/Screen';
 import { Caption } from '../ui/Text';
 import { describeStoreOutcome, type StoreMessage } from '../upgrade/storeMessages';
 import { PreferenceCards } from './PreferenceCards';
@@ -26,6 +26,8 @@ export function SettingsScreen(): ReactElement {
   const [isRestoring, setIsRestoring] = useState(false);
   const [message, setMessage] = useState<StoreMessage | null>(null);
 
+  const scrollView = useRef<ScreenScrollView>(null);
+
   async function restorePurchase(): Promise<void> {
     setIsRestoring(true);
     setMessage(null);
@@ -35,7 +37,7 @@ export function SettingsScreen(): ReactElement {
   }
 
   return (
-    <Screen title="Settings">
+    <Screen title="Settings" scrollRef={scrollView}>
       <ProCard />
       <PreferenceCards />
       <ListCard>
@@ -61,7 +63,11 @@ export function SettingsScreen(): ReactElement {
           onPress={restorePurchase}
         />
       </ListCard>
-      {message && <StatusNotice {...message} />}
+      {message && (
+        <View onLayout={() => scrollView.current?.scrollToEnd()}>
+          <StatusNotice {...message} />
+        </View>
+      )}
       <Caption style={layout.centeredText}>
         Works offline. Your results stay on this phone.{'\n'}Truebore{' '}
         {Constants.expoConfig?.version}

@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
   filled: {
     minHeight: 52,
     borderRadius: RADII.control + 2,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.sm,
   },
   label: { flexShrink: 1, textAlign: 'center' },

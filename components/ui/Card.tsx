@@ -1,5 +1,5 @@
 import { Children, Fragment, type PropsWithChildren, type ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { createStyleHook } from './createStyleHook';
@@ -10,7 +10,8 @@ interface Props extends PropsWithChildren {
   title?: string;
   /** Shown opposite the title. */
   caption?: string;
-  style?: StyleProp<ViewStyle>;
+  /** Tighter spacing, for cards of controls. */
+  isCompact?: boolean;
 }
 
 function CardHeader({ title, caption }: { title: string; caption?: string }): ReactElement {
@@ -22,10 +23,10 @@ function CardHeader({ title, caption }: { title: string; caption?: string }): Re
   );
 }
 
-export function Card({ title, caption, style, children }: Props): ReactElement {
+export function Card({ title, caption, isCompact, children }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.card, styles.padded, style]}>
+    <View style={[styles.card, styles.padded, isCompact && styles.compact]}>
       {title !== undefined && <CardHeader title={title} caption={caption} />}
       {children}
     </View>
@@ -37,7 +38,7 @@ export function Divider(): ReactElement {
 }
 
 /** A card of full-width rows, with a divider between them. */
-export function ListCard({ title, caption, children }: Omit<Props, 'style'>): ReactElement {
+export function ListCard({ title, caption, children }: Omit<Props, 'isCompact'>): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.card, styles.list]}>
@@ -59,6 +60,7 @@ export function ListCard({ title, caption, children }: Omit<Props, 'style'>): Re
 const useStyles = createStyleHook((colors) => ({
   card: { backgroundColor: colors.surface, borderRadius: RADII.card },
   padded: { padding: SPACING.lg, gap: SPACING.md },
+  compact: { paddingVertical: SPACING.md, gap: SPACING.sm },
   list: { overflow: 'hidden' },
   listHeader: { padding: SPACING.lg, paddingBottom: SPACING.md },
   divider: { height: 1, backgroundColor: colors.border },

@@ -34,7 +34,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { ColorName } from '../../lib/theme/colors';
 import { useTheme } from '../../providers/ThemeProvider';
@@ -88,8 +88,12 @@ interface Props {
 }
 
 /** Decorative: the control or text beside an icon carries its meaning. */
-export function Icon({ name, color = 'primary', size = 20 }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  color = 'primary',
+  size = 20,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const LucideIcon = ICONS[name];
   return <LucideIcon color={colors[color]} size={size} style={{ flexShrink: 0 }} aria-hidden />;
-}
+});

@@ -126,7 +126,12 @@ export function Screen({
 
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  titleRow: { minHeight: 56, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs + 2 },
+  titleRow: {
+    minHeight: 52,
+    alignContent: 'center',
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.xs,
+  },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   toasts: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
@@ -135,6 +140,6 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm + 2,
+    paddingVertical: SPACING.sm,
   },
 }));

@@ -37,6 +37,8 @@ const useStyles = createStyleHook((colors) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.control + 2,
+    borderWidth: 1,
+    borderColor: colors.summaryBorder,
     backgroundColor: colors.toastSurface,
     boxShadow: '0 4px 12px rgba(10, 18, 27, 0.25)',
   },

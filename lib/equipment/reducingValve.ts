@@ -36,6 +36,14 @@ export const MAX_REDUCTION_RATIO = 3;
 /** Keeps the reduction ratio finite for a run that needs no pressure at the source. */
 const MIN_SETTING_PSI = 1;
 
+/** IPC 604.8: a valve is required where the static pressure exceeds 80 psi anywhere in the run. */
+export function isValveRequired(result: CalculationResult, highestSupplyPsi: number): boolean {
+  return exceedsLimit(
+    highestSupplyPsi + calculateStaticGainPsi(result.segments),
+    MAX_STATIC_PRESSURE_PSI,
+  );
+}
+
 /** Sizes a valve at the source. The range is rounded inwards, so both ends work as displayed. */
 export function sizeReducingValve(result: CalculationResult, input: ValveInput): ValveSizing {
   const { highestSupplyPsi, requiredPressurePsi, falloffPsi } = input;
@@ -46,7 +54,7 @@ export function sizeReducingValve(result: CalculationResult, input: ValveInput):
   const maxSettingPsi = roundDown(MAX_STATIC_PRESSURE_PSI - staticGainPsi, 1);
 
   const getStatus = (): ValveSizing['status'] => {
-    if (!exceedsLimit(maxStaticPressurePsi, MAX_STATIC_PRESSURE_PSI)) return 'not-required';
+    if (!isValveRequired(result, highestSupplyPsi)) return 'not-required';
     if (minSettingPsi > maxSettingPsi) return 'no-setting';
     return exceedsLimit(neededSettingPsi, result.supplyPressurePsi ?? highestSupplyPsi)
       ? 'low-supply'

@@ -18,6 +18,7 @@ import {
 } from '../equipment/pressureTank';
 import {
   DEFAULT_FALLOFF_PSI,
+  isValveRequired,
   sizeReducingValve,
   type ValveSizing,
 } from '../equipment/reducingValve';
@@ -111,9 +112,13 @@ function parsePump(context: EquipmentContext): ParseResult<PumpSizing> {
 function parseValve(context: EquipmentContext): ParseResult<ValveSizing> {
   const { result, values } = context;
   const reader = new EquipmentReader(context);
+  const highestSupplyPsi = reader.readField('highestSupply');
+  // The needed pressure only sets the valve, so it is not asked for where no valve is required.
+  const readRequiredPsi = (): number =>
+    isValveRequired(result, highestSupplyPsi) ? reader.readField('requiredPressure') : 0;
   const input = {
-    highestSupplyPsi: reader.readField('highestSupply'),
-    requiredPressurePsi: result.requiredPressurePsi ?? reader.readField('requiredPressure'),
+    highestSupplyPsi,
+    requiredPressurePsi: result.requiredPressurePsi ?? readRequiredPsi(),
     falloffPsi: reader.readField('falloff'),
   };
   const lowestSupplyPsi = result.supplyPressurePsi ?? 0;

@@ -1,5 +1,5 @@
 import { getDayKey } from '../report/dates';
-import { createDefaultTitle } from '../report/descriptions';
+import { getCalculationTitle } from '../report/descriptions';
 import type { SavedCalculation } from '../storage/calculationSchema';
 
 /** A record with what the list needs precomputed, so that a search only compares strings. */
@@ -23,7 +23,7 @@ function normalizeForSearch(text: string): string {
 }
 
 export function createHistoryEntry(calculation: SavedCalculation): HistoryEntry {
-  const title = calculation.name ?? createDefaultTitle(calculation);
+  const title = getCalculationTitle(calculation);
   return {
     calculation,
     title,

@@ -14,6 +14,8 @@ export interface SizingAdvice {
   changeRows: ReportRow[];
   /** The proposed trade size of every pipe, or null where there is nothing to apply. */
   nominalSizesIn: number[] | null;
+  /** True where no pipe size gives enough pressure. */
+  needsPump: boolean;
 }
 
 function explainSizing(
@@ -34,13 +36,15 @@ function explainSizing(
       return `${opening} stay within the velocity limits${pressure}.`;
     }
     case 'unchanged':
-      return 'Nothing. These sizes meet the limits, and no smaller ones were found that do.';
+      return result.pressureStatus === 'met'
+        ? 'Nothing. These sizes meet the limits, and no smaller ones were found that do.'
+        : 'Nothing for velocity. Add the supply pressure and the pressure needed to size for pressure too.';
     case 'velocity-unmet': {
       const segment = result.segments[sizing.segmentIndex];
       return `No size of ${segment && formatPipeTypeName(segment)} listed here is large enough for pipe ${sizing.segmentIndex + 1}. Split the flow or change the pipe.`;
     }
     case 'no-friction-allowance':
-      return 'No pipe size can fix this. The rise and devices alone leave less than is needed, so it takes a booster pump.';
+      return 'No pipe size can fix this. The rise and devices alone leave less than is needed, so it takes a pump.';
     case 'pressure-unmet':
       return 'Even the largest sizes lose too much. Shorten the run, split the flow or add a booster pump.';
   }
@@ -49,7 +53,9 @@ function explainSizing(
 export function buildSizingAdvice(result: CalculationResult, unitSystem: UnitSystem): SizingAdvice {
   const sizing = proposeRunSizes(result);
   const text = explainSizing(sizing, result, unitSystem);
-  if (sizing.status !== 'proposed') return { text, changeRows: [], nominalSizesIn: null };
+  const needsPump = sizing.status === 'no-friction-allowance' || sizing.status === 'pressure-unmet';
+  if (sizing.status !== 'proposed')
+    return { text, changeRows: [], nominalSizesIn: null, needsPump };
 
   const changeRows = result.segments.flatMap((segment, index) => {
     const sizeIn = sizing.sizes[index]?.nominalSizeIn;
@@ -59,7 +65,12 @@ export function buildSizingAdvice(result: CalculationResult, unitSystem: UnitSys
       `${describeSize(segment)} → ${formatInchSize(sizeIn)}`,
     );
   });
-  return { text, changeRows, nominalSizesIn: sizing.sizes.map((size) => size.nominalSizeIn) };
+  return {
+    text,
+    changeRows,
+    nominalSizesIn: sizing.sizes.map((size) => size.nominalSizeIn),
+    needsPump,
+  };
 }
 
 /** The most flow that the run can deliver, rounded down, and what limits it. */

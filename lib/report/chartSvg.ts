@@ -32,6 +32,7 @@ export function buildChartSvg(
   const toLeft = (x: number): number => left + ((right - left) * x) / xMax;
   const toTop = (y: number): number => bottom - ((bottom - top) * y) / yMax;
 
+  // SvgXml does not decode entities, so the "<" of a tick such as "< 0.001" cannot be escaped.
   const drawText = (
     text: string,
     x: number,

@@ -128,7 +128,7 @@ export function listFixtureRows(demand: FixtureDemand, unitSystem: UnitSystem): 
   const { fixtureCounts, supplyKind, extraFixtureUnits, continuousFlowGpm } = demand;
   const rows = FIXTURES.flatMap(({ id, label, occupancy, units }) => {
     const count = fixtureCounts[id];
-    const name = occupancy === 'any' ? label : `${label} (${occupancy})`;
+    const name = occupancy === 'any' ? label : `${label}, ${occupancy}`;
     return count
       ? createTextRow(`${count} × ${name}`, formatInUnit(count * units[supplyKind], 'wsfu'))
       : [];

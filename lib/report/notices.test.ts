@@ -58,7 +58,7 @@ describe('with several pipes', () => {
   it('names the fastest pipe first', () => {
     expect(findNotice('high-velocity')).toMatchObject({
       segmentIndex: 2,
-      body: expect.stringMatching(/pipe 3, 3\/4″ Type L copper.*pipe 1/),
+      body: expect.stringMatching(/pipe 3 \(3\/4″ Type L copper\).*pipe 1/),
     });
   });
 

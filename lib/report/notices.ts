@@ -56,14 +56,14 @@ function describeHighVelocity(result: CalculationResult, unitSystem: UnitSystem)
       : '';
   const pipe =
     result.segments.length === 1
-      ? 'this pipe'
-      : `pipe ${fastestIndex + 1}, ${describePipe(fastest)},`;
+      ? ' this pipe'
+      : `, pipe ${fastestIndex + 1} (${describePipe(fastest)})`;
   return [
     {
       id: 'high-velocity',
       tone: 'danger',
       title: `Velocity is above ${MAX_VELOCITY_FPS} ft/s`,
-      body: `At ${velocity} ${pipe} is undersized.${others}`,
+      body: `At ${velocity}${pipe} is undersized.${others}`,
       segmentIndex: fastestIndex,
     },
   ];
@@ -145,7 +145,7 @@ function describeRunFlag(flag: RunFlag, result: CalculationResult, unitSystem: U
       return {
         tone: 'warning',
         title: 'Water will not get there at this flow',
-        body: `The pressure falls below zero ${describeNegativePressureLocation(result)}.`,
+        body: `Without a pump, the pressure falls below zero ${describeNegativePressureLocation(result)}.`,
       };
     case 'high-static-pressure':
       return {

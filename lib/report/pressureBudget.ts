@@ -65,13 +65,15 @@ function describeVerdict(
 ): PressureBudget['verdict'] {
   const { pressureStatus, supplyPressurePsi, requiredPressurePsi } = result;
   if (pressureStatus === null || supplyPressurePsi === null) return null;
-  const marginPsi = Math.abs(
-    supplyPressurePsi - calculateNeededSupplyPsi(result, requiredPressurePsi ?? 0),
+  const neededPsi = calculateNeededSupplyPsi(result, requiredPressurePsi ?? 0);
+  const margin = formatQuantity('pressure', Math.abs(supplyPressurePsi - neededPsi), unitSystem);
+  if (pressureStatus === 'met') return { isMet: true, text: `Met, ${margin} to spare` };
+
+  const isLimitedUpstream = exceedsLimit(
+    neededPsi,
+    result.totalDropPsi + (requiredPressurePsi ?? 0),
   );
-  const margin = formatQuantity('pressure', marginPsi, unitSystem);
-  return pressureStatus === 'met'
-    ? { isMet: true, text: `Met, ${margin} to spare` }
-    : { isMet: false, text: `${margin} short` };
+  return { isMet: false, text: `${margin} short${isLimitedUpstream ? ' at the high point' : ''}` };
 }
 
 function listClosingRows(result: CalculationResult, unitSystem: UnitSystem): ReportRow[] {

@@ -103,7 +103,7 @@ describe('report text', () => {
     });
     expect(listLines(createResult({ fixtureDemand }))).toEqual(
       expect.arrayContaining([
-        '2 × Bathroom group, flush tank (private): 7.2 wsfu',
+        '2 × Bathroom group, flush tank, private: 7.2 wsfu',
         'Peak demand, flush tank column: 12.8 GPM',
       ]),
     );

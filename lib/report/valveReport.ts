@@ -22,10 +22,7 @@ function formatRatio(ratio: number): string {
   return `${formatFixed(ratio, 2)}:1`;
 }
 
-export function describeValveNotRequired(
-  maxStaticPressurePsi: number,
-  unitSystem: UnitSystem,
-): string {
+function describeValveNotRequired(maxStaticPressurePsi: number, unitSystem: UnitSystem): string {
   return `Not needed at ${formatQuantity('pressureSetting', maxStaticPressurePsi, unitSystem)}`;
 }
 

@@ -24,7 +24,7 @@ export const TYPOGRAPHY = {
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
-export const RADII = { control: 12, card: 16, sheet: 24, pill: 999 } as const;
+export const RADII = { control: 12, card: 16, summary: 20, sheet: 24, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 /** Content is centred at this width on tablets. */

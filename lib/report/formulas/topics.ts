@@ -10,7 +10,7 @@ import {
   MIN_TURBULENT_REYNOLDS,
 } from '../../hydraulics/pipeLoss';
 import { MAX_STATIC_PRESSURE_PSI } from '../../hydraulics/pressure';
-import { getVelocityLimitFps } from '../../hydraulics/velocityLimit';
+import { COPPER_LIMITS } from '../../hydraulics/velocityLimit';
 import { formatTrimmed } from '../../units/formatNumber';
 import { METHOD_NAMES } from '../descriptions';
 import { EQUIPMENT_TITLES } from '../equipmentReport';
@@ -71,8 +71,14 @@ export const PIPE_TOPICS: FormulaTopic[] = [
     equations: [{ equation: EQUATIONS.velocity }],
     rows: [
       createLimitRow('Any pipe', MAX_VELOCITY_FPS),
-      createLimitRow('Copper, 100 to 140\u00a0°F', getVelocityLimitFps('copper', 140)),
-      createLimitRow('Copper, over 140\u00a0°F', getVelocityLimitFps('copper', 141)),
+      createLimitRow(
+        `Copper, ${COPPER_LIMITS.hotFromF} to ${COPPER_LIMITS.veryHotAboveF}\u00a0°F`,
+        COPPER_LIMITS.hotFps,
+      ),
+      createLimitRow(
+        `Copper, over ${COPPER_LIMITS.veryHotAboveF}\u00a0°F`,
+        COPPER_LIMITS.veryHotFps,
+      ),
     ],
     remarks: [
       `${MAX_VELOCITY_FPS} ft/s is common design practice. The model IPC sets no numeric limit, but your local code may.`,

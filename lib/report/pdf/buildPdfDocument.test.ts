@@ -158,9 +158,9 @@ describe('buildPdfDocument', () => {
   });
 
   it('prints the preparer fields that are filled in', () => {
-    const preparedBy = { name: 'Dana Reyes', company: '', licenseNumber: 'MP-204' };
+    const preparedBy = { name: 'Test Preparer', company: '', licenseNumber: 'MP-204' };
     expect(buildText(createSavedCalculation(), { preparedBy })).toContain(
-      'Prepared by Dana Reyes License MP-204',
+      'Prepared by Test Preparer License MP-204',
     );
   });
 

@@ -2,7 +2,7 @@ import type { PdfDocument } from '../../pdf/pdfDocument';
 import type { Preparer } from '../../storage/storedValues';
 import type { UnitSystem } from '../../units/units';
 import { formatDate } from '../dates';
-import { createDefaultTitle } from '../descriptions';
+import { getCalculationTitle } from '../descriptions';
 import { DISCLAIMER, type ReportSubject } from '../reportSections';
 import { listEquipmentPages } from './equipmentPages';
 import { buildFileName } from './fileName';
@@ -23,7 +23,7 @@ export function buildPdfDocument(
   subject: ReportSubject,
   { unitSystem, preparedBy, now }: PdfOptions,
 ): PdfDocument {
-  const title = subject.name ?? createDefaultTitle(subject);
+  const title = getCalculationTitle(subject);
   const date = subject.createdAt === null ? now : new Date(subject.createdAt);
   const reportName =
     subject.segments.length === 1 ? 'Pipe pressure loss report' : 'Segmented loss worksheet';
