@@ -41,3 +41,10 @@ jest.mock('react-native/Libraries/AppState/AppState', () => {
     },
   };
 });
+
+// Reanimated cannot measure under Jest, and warns when a swipeable row asks it to.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  measure: () => ({ x: 0, y: 0, width: 0, height: 0, pageX: 0, pageY: 0 }),
+}));

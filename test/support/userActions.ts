@@ -1,9 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, type AppStateStatus } from 'react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime } from './renderApp';
+import { findAncestor } from './screenQueries';
 
 type Name = string | RegExp;
+
+const SWIPE_ACTION_WIDTH = 76;
 
 export function getButton(name: Name) {
   return screen.getByRole('button', { name });
@@ -14,7 +19,9 @@ export function getOption(name: Name) {
 }
 
 export function getField(label: string) {
-  return screen.getByLabelText(label);
+  const field = screen.getAllByLabelText(label).find(({ type }) => String(type) === 'TextInput');
+  if (!field) throw new Error(`No text input has the label "${label}"`);
+  return field;
 }
 
 export async function pressElement(element: ReturnType<typeof getButton>): Promise<void> {
@@ -90,11 +97,57 @@ export async function navigateBack(): Promise<void> {
     .filter((node) => node.props.screenId)
     .at(-1);
   if (!topScreen) throw new Error('No native stack screen is mounted');
-  fireEvent(topScreen, 'dismissed', { nativeEvent: { dismissCount: 1 } });
+  const eventName = topScreen.props.preventNativeDismiss ? 'nativeDismissCancelled' : 'dismissed';
+  fireEvent(topScreen, eventName, { nativeEvent: { dismissCount: 1 } });
   await advanceTime();
 }
 
 export async function changeAppState(status: AppStateStatus): Promise<void> {
   act(() => DeviceEventEmitter.emit('appState:change', status));
   await advanceTime();
+}
+
+/** Saves the result on screen through the save sheet. */
+export async function saveResult(textByLabel: Record<string, string> = {}): Promise<void> {
+  await pressButton('Save');
+  await fillFields(textByLabel);
+  await pressButton('Save');
+}
+
+export async function buyPro(): Promise<void> {
+  await pressButton(/^Buy /);
+}
+
+/** Drags a History row to the left by `distance` points and releases it. */
+export async function swipeRow(name: Name, distance: number): Promise<void> {
+  const row = screen
+    .getAllByTestId(/^swipe-/)
+    .find((element) => within(element).queryByRole('button', { name }));
+  if (!row) throw new Error(`No swipeable row has the name ${name}`);
+  const [panDetector] = within(row).UNSAFE_getAllByType(GestureDetector);
+  // Jest has no layout. With `measure` mocked to the origin, the row opens by its reported width.
+  fireEvent(panDetector.findByProps({ collapsable: false }), 'layout', {
+    nativeEvent: { layout: { width: SWIPE_ACTION_WIDTH } },
+  });
+  act(() =>
+    fireGestureHandler(panDetector.props.gesture, [
+      { translationX: 0 },
+      { translationX: -distance / 2 },
+      { translationX: -distance },
+      { state: State.END, translationX: -distance, velocityX: 0 },
+    ]),
+  );
+  await advanceTime();
+}
+
+/** Deletes a History row through its screen reader action. */
+export async function deleteRow(name: Name): Promise<void> {
+  fireEvent(getButton(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await advanceTime();
+}
+
+/** Presses the Undo of the toast that shows `message`. */
+export async function pressUndo(message: Name): Promise<void> {
+  const toast = findAncestor(screen.getByText(message), (props) => props.role === 'status');
+  await pressElement(within(toast).getByRole('button', { name: 'Undo' }));
 }

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { StyleSheet, TextInput } from 'react-native';
+
+/** The text color of each theme, from the design tokens. */
+const SCHEMES_BY_TEXT_COLOR: Record<string, string> = { '#0F1F2E': 'light', '#EAF0F6': 'dark' };
+
+type TestElement = typeof screen.root;
+
+/** The nearest ancestor of `element` whose props `isMatch` accepts. */
+export function findAncestor(
+  element: TestElement,
+  isMatch: (props: TestElement['props']) => boolean,
+): TestElement {
+  let ancestor = element.parent;
+  while (ancestor && !isMatch(ancestor.props)) ancestor = ancestor.parent;
+  if (!ancestor) throw new Error(`No ancestor of the element matches ${isMatch}`);
+  return ancestor;
+}
+
+/** The accessible names of the History rows, in screen order. */
+export function listRowNames(): string[] {
+  // FlashList recycles cells, so their order in the tree is not their order on screen.
+  const getCellIndex = (row: TestElement): number =>
+    findAncestor(row, (props) => 'index' in props).props.index;
+  return screen
+    .queryAllByLabelText(/, [\d.,]+ psi/)
+    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
+    .map((row) => row.props.accessibilityLabel);
+}
+
+/** The upgrade sheet, or null while it is closed. */
+export function queryUpgradeSheet() {
+  return screen.queryByLabelText('Truebore Pro');
+}
+
+/** The scheme in which the Settings tab is drawn. */
+export function getSettingsScheme(): string {
+  const { style } = screen.getByRole('heading', { name: 'Settings' }).props;
+  return SCHEMES_BY_TEXT_COLOR[StyleSheet.flatten(style).color];
+}
+
+/** The label of the text input that last received `focus()`. */
+export function getFocusedLabel(): string | undefined {
+  const input = jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1) as
+    TextInput | undefined;
+  return input?.props['aria-label'];
+}
