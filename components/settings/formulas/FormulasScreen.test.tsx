@@ -1,17 +1,9 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MATERIAL_IDS } from '../../../lib/catalog/materials';
 import { EQUATIONS } from '../../../lib/report/formulas/equations';
-import { FormulasScreen } from './FormulasScreen';
-
-// The page is static: it needs the theme's colors and none of the app's state.
-jest.mock('../../../providers/ThemeProvider', () => ({
-  useTheme: () => ({
-    scheme: 'light',
-    colors: jest.requireActual('../../../lib/theme/colors').COLORS.light,
-  }),
-}));
-jest.mock('../../ui/ToastList', () => ({ ToastList: () => null }));
+import { renderTab } from '../../../test/support/screenSetups';
+import { pressButton } from '../../../test/support/userActions';
 
 const SCROLL_HINT = 'Scroll sideways for the rest';
 
@@ -22,8 +14,9 @@ function layOutEquation(panelWidth: number, contentWidth: number): void {
 }
 
 describe('FormulasScreen', () => {
-  beforeEach(() => {
-    render(<FormulasScreen />);
+  beforeEach(async () => {
+    await renderTab('Settings');
+    await pressButton('About formulas');
   });
 
   it('shows every equation once, with its spoken label', () => {
