@@ -17,7 +17,7 @@ import type {
 import { applyEntitlementStatus, type Entitlement } from '../lib/billing/entitlement';
 import { guardBilling } from '../lib/billing/guardBilling';
 import { createLatestValueWriter } from '../lib/storage/latestValueWriter';
-import { ENTITLEMENT } from '../lib/storage/storedValues';
+import { ENTITLEMENT, readValue } from '../lib/storage/storedValues';
 import { createRequiredContext } from './requiredContext';
 import { useServices } from './ServicesProvider';
 import { useAppStateChange } from './useAppStateChange';
@@ -61,9 +61,19 @@ export function EntitlementProvider({
     return removeListener;
   }, [billing, applyStatus]);
 
+  // If the read at launch failed, the cache is all that a paying user has while offline.
+  async function rereadCache(): Promise<void> {
+    const cached = await readValue(services.keyValueStore, ENTITLEMENT).catch(() => null);
+    if (!cached?.purchased || entitlement.current.proCheckedAt !== null) return;
+    entitlement.current = cached;
+    setIsPro(true);
+  }
+
   useAppStateChange((appState) => {
     writer.retry();
-    if (appState === 'active') void billing.getEntitlement().then(applyStatus);
+    if (appState !== 'active') return;
+    if (!isPro) void rereadCache();
+    void billing.getEntitlement().then(applyStatus);
   });
 
   const actions = useMemo(() => {

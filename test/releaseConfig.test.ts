@@ -118,7 +118,7 @@ describe('Android', () => {
   const { manifest } = android.manifest;
   const applicationAttributes = manifest.application?.[0]?.$;
 
-  it('keeps only VIBRATE of the permissions that the app and its dependencies declare', () => {
+  it('keeps only VIBRATE of the permissions that the app config and its npm dependencies declare', () => {
     const permissions = findInDependencies(
       'src/main/AndroidManifest.xml',
       /(?<=<uses-permission[^>]*android:name=")[^"]+/g,

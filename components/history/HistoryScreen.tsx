@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistorySnapshot } from '../../lib/history/historyStore';
@@ -18,18 +18,19 @@ import { Label } from '../ui/Text';
 import { HistoryList } from './HistoryList';
 import { HistoryPlaceholder } from './HistoryPlaceholder';
 
-function subscribeToNothing(): () => void {
-  return () => undefined;
-}
-
 /** Follows the store only while History is showing, so that a save elsewhere never rebuilds the list. */
 function useHistorySnapshot(): HistorySnapshot {
   const store = useHistoryStore();
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    void store.load();
-  }, [store]);
-  return useSyncExternalStore(isFocused ? store.subscribe : subscribeToNothing, store.getSnapshot);
+  const [snapshot, setSnapshot] = useState(store.getSnapshot);
+  useFocusEffect(
+    useCallback(() => {
+      const updateSnapshot = (): void => setSnapshot(store.getSnapshot());
+      void store.load();
+      updateSnapshot();
+      return store.subscribe(updateSnapshot);
+    }, [store]),
+  );
+  return snapshot;
 }
 
 /** Unreadable records are still stored, so they count towards the free limit. */

@@ -17,10 +17,7 @@ export class HistoryStore {
   /** Ids saved or removed through this store. A batch read before that write holds a stale copy. */
   private readonly writtenIds = new Set<string>();
   private readonly listeners = new Set<() => void>();
-  private status: HistorySnapshot['status'] = 'idle';
-  private unreadableCount = 0;
-  /** Built on demand, so that a save does no work per record while no list is showing. */
-  private snapshot: HistorySnapshot | null = null;
+  private snapshot: HistorySnapshot = { status: 'idle', entries: [], unreadableCount: 0 };
 
   constructor(private readonly repository: CalculationRepository) {}
 
@@ -29,14 +26,7 @@ export class HistoryStore {
     return () => this.listeners.delete(listener);
   };
 
-  getSnapshot = (): HistorySnapshot => {
-    this.snapshot ??= {
-      status: this.status,
-      entries: Array.from(this.entriesById.values()).sort(compareNewestFirst),
-      unreadableCount: this.unreadableCount,
-    };
-    return this.snapshot;
-  };
+  getSnapshot = (): HistorySnapshot => this.snapshot;
 
   findCalculation(id: string): SavedCalculation | undefined {
     return this.entriesById.get(id)?.calculation;
@@ -44,27 +34,30 @@ export class HistoryStore {
 
   /** Does nothing while loading or once loaded. The first batch is published early. */
   async load(): Promise<void> {
-    if (this.status === 'loading' || this.status === 'ready') return;
-    this.status = 'loading';
-    this.unreadableCount = 0;
-    this.publish();
+    if (this.snapshot.status === 'loading' || this.snapshot.status === 'ready') return;
+    this.publish({ status: 'loading', unreadableCount: 0 });
 
-    let batchCount = 0;
+    let unreadableCount = 0;
+    let isFirstBatch = true;
+    const publishEntries = (status: HistorySnapshot['status']): void => {
+      const entries = Array.from(this.entriesById.values()).sort(compareNewestFirst);
+      this.publish({ status, entries, unreadableCount });
+    };
+
     try {
-      await this.repository.readAll(({ calculations, unreadableCount }) => {
-        for (const calculation of calculations) {
-          if (!this.writtenIds.has(calculation.id))
-            this.entriesById.set(calculation.id, createHistoryEntry(calculation));
+      await this.repository.readAll((batch) => {
+        for (const calculation of batch.calculations) {
+          if (this.writtenIds.has(calculation.id)) continue;
+          this.entriesById.set(calculation.id, createHistoryEntry(calculation));
         }
-        this.unreadableCount += unreadableCount;
-        batchCount += 1;
-        if (batchCount === 1) this.publish();
+        unreadableCount += batch.unreadableCount;
+        if (isFirstBatch) publishEntries('loading');
+        isFirstBatch = false;
       });
-      this.status = 'ready';
+      publishEntries('ready');
     } catch {
-      this.status = 'failed';
+      publishEntries('failed');
     }
-    this.publish();
   }
 
   /** Adds or replaces a record. `maxCount` limits new records only; null is no limit. */
@@ -72,11 +65,7 @@ export class HistoryStore {
     const outcome = await this.repository
       .write(calculation, maxCount)
       .catch(() => 'failed' as const);
-    if (outcome === 'saved') {
-      this.writtenIds.add(calculation.id);
-      this.entriesById.set(calculation.id, createHistoryEntry(calculation));
-      this.publish();
-    }
+    if (outcome === 'saved') this.replaceEntry(calculation.id, createHistoryEntry(calculation));
     return outcome;
   }
 
@@ -86,14 +75,30 @@ export class HistoryStore {
     } catch {
       return 'failed';
     }
-    this.writtenIds.add(id);
-    this.entriesById.delete(id);
-    this.publish();
+    this.replaceEntry(id, null);
     return 'removed';
   }
 
-  private publish(): void {
-    this.snapshot = null;
+  /** Keeps the list in order without sorting it again. A null `entry` removes the record. */
+  private replaceEntry(id: string, entry: HistoryEntry | null): void {
+    const entries = this.snapshot.entries.slice();
+    const previous = this.entriesById.get(id);
+    const previousIndex = previous ? entries.indexOf(previous) : -1;
+    if (previousIndex !== -1) entries.splice(previousIndex, 1);
+
+    if (entry) {
+      const olderIndex = entries.findIndex((other) => compareNewestFirst(entry, other) < 0);
+      entries.splice(olderIndex === -1 ? entries.length : olderIndex, 0, entry);
+      this.entriesById.set(id, entry);
+    } else {
+      this.entriesById.delete(id);
+    }
+    this.writtenIds.add(id);
+    this.publish({ entries });
+  }
+
+  private publish(changes: Partial<HistorySnapshot>): void {
+    this.snapshot = { ...this.snapshot, ...changes };
     this.listeners.forEach((listener) => listener());
   }
 }

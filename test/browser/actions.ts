@@ -1,0 +1,36 @@
+import type { Page } from '@playwright/test';
+
+export async function openApp(page: Page, scenario = '') {
+  await page.goto(scenario ? `/?scenario=${scenario}` : '/');
+  await page.getByRole('button', { name: 'Calculate' }).waitFor({ timeout: 150_000 });
+}
+
+export function findButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function findField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await findButton(page, name).first().click();
+}
+
+export async function selectOption(page: Page, name: string) {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
+/** Drags a History row to the left by `distance` pixels. */
+export async function swipeRow(page: Page, name: RegExp, distance: number) {
+  const box = (await findButton(page, name).boundingBox())!;
+  const [x, y] = [box.x + box.width - 20, box.y + box.height / 2];
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - distance, y, { steps: 12 });
+  await page.mouse.up();
+}
