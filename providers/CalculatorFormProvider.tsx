@@ -16,7 +16,7 @@ type Edit<Value> = (value: Value) => Value;
 interface CalculatorForm {
   form: UseFormReturn<CalculatorFormValues>;
   decimalSeparator: DecimalSeparator;
-  /** Edits the pipe at `index`, by default the selected one. */
+  /** Edits the pipe at `index`, by default the selected one, if it still exists. */
   editSegment: (edit: Edit<SegmentFormValues>, index?: number) => void;
   /** Edits the form as a whole and drops its errors, whose paths may no longer apply. */
   editForm: (edit: Edit<CalculatorFormValues>) => void;
@@ -82,7 +82,8 @@ export function CalculatorFormProvider({
       decimalSeparator,
       editForm,
       editSegment(edit, index = form.getValues('selectedIndex')) {
-        form.setValue(`segments.${index}`, edit(form.getValues(`segments.${index}`)));
+        const segment = form.getValues('segments')[index];
+        if (segment) form.setValue(`segments.${index}`, edit(segment));
       },
       editFormWithUndo(message, edit) {
         const previousValues = form.getValues();

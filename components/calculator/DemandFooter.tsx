@@ -9,7 +9,7 @@ import { createRow } from '../../lib/report/rows';
 import { SPACING } from '../../lib/theme/metrics';
 import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
 import { useUnitSystem } from '../../providers/SettingsProvider';
-import { useAppNavigation } from '../navigation/routes';
+import { useCloseScreen } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { MeasureText } from '../ui/MeasureText';
@@ -19,7 +19,7 @@ import { Caption } from '../ui/Text';
 
 /** The live peak demand, and the button that makes it the pipe's flow. */
 export function DemandFooter({ parsed }: { parsed: ParseResult<FixtureDemand> }): ReactElement {
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const unitSystem = useUnitSystem();
   const { editSegment, decimalSeparator } = useCalculatorForm();
 
@@ -36,7 +36,7 @@ export function DemandFooter({ parsed }: { parsed: ParseResult<FixtureDemand> })
 
   function applyDemand(): void {
     editSegment((segment) => applyFixtureDemand(segment, demand, decimalSeparator));
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { SupplyFormValues } from '../../lib/form/formValues';
+import type { DeviceFormValues, SupplyFormValues } from '../../lib/form/formValues';
 import { MAX_DEVICE_COUNT } from '../../lib/form/limits';
-import { addDevice, DEVICE_NAMES } from '../../lib/form/runEdits';
+import { addDevice, DEVICE_NAMES, insertDevice, removeDevice } from '../../lib/form/runEdits';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { PRESSURE_UNITS } from '../../lib/units/units';
 import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
 import { useFormErrors } from '../../providers/FormErrorsProvider';
+import { useShowToast } from '../../providers/ToastProvider';
 import { IconButton, TextButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { createStyleHook } from '../ui/createStyleHook';
@@ -16,26 +17,18 @@ import { NoticeCard } from '../ui/NoticeCard';
 import { Caption } from '../ui/Text';
 import { FormQuantityField, FormTextField } from './FormFields';
 
-function DeviceRow({
-  device,
-  index,
-}: {
-  device: SupplyFormValues['devices'][number];
-  index: number;
-}): ReactElement {
+function DeviceRow({ device, index }: { device: DeviceFormValues; index: number }): ReactElement {
   const styles = useStyles();
-  const { form, editFormWithUndo } = useCalculatorForm();
+  const { form, editForm } = useCalculatorForm();
+  const showToast = useShowToast();
   const path = `supply.devices.${index}` as const;
   const name = device.name.trim() || 'Device';
 
-  function removeDevice(): void {
-    editFormWithUndo(`Removed ${name}`, (values) => ({
-      ...values,
-      supply: {
-        ...values.supply,
-        devices: values.supply.devices.filter((_, deviceIndex) => deviceIndex !== index),
-      },
-    }));
+  function removeWithUndo(): void {
+    editForm((values) => ({ ...values, supply: removeDevice(values.supply, index) }));
+    showToast(`Removed ${name}`, () =>
+      editForm((values) => ({ ...values, supply: insertDevice(values.supply, index, device) })),
+    );
   }
 
   return (
@@ -63,7 +56,7 @@ function DeviceRow({
         label={`Remove ${name}`}
         icon="trash-2"
         color="textSecondary"
-        onPress={removeDevice}
+        onPress={removeWithUndo}
         style={styles.removeButton}
       />
     </View>

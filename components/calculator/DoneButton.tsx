@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useFormErrors } from '../../providers/FormErrorsProvider';
-import { useAppNavigation } from '../navigation/routes';
+import { useCloseScreen } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { playErrorHaptic } from '../ui/haptics';
 
@@ -11,7 +11,7 @@ export function DoneButton({
 }: {
   isOnScreen: (path: string) => boolean;
 }): ReactElement {
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const { showErrors, setFocusPath } = useFormErrors();
 
   function finishEditing(): void {
@@ -20,7 +20,7 @@ export function DoneButton({
       playErrorHaptic();
       setFocusPath(firstError.path);
     } else {
-      navigation.goBack();
+      closeScreen();
     }
   }
 

@@ -38,7 +38,7 @@ const FLUSH_OPTIONS = [
 ];
 
 export function FixturesScreen(): ReactElement {
-  const { editSegment, decimalSeparator } = useCalculatorForm();
+  const { form, editSegment, decimalSeparator } = useCalculatorForm();
   const showToast = useShowToast();
   const { fixtures } = useSelectedSegment().segment;
   const [occupancy, setOccupancy] = useState<Occupancy>('private');
@@ -54,8 +54,11 @@ export function FixturesScreen(): ReactElement {
   }
 
   function clearFixtures(): void {
+    const index = form.getValues('selectedIndex');
     editFixtures(createEmptyFixtures());
-    showToast('Fixtures cleared', () => editFixtures(fixtures));
+    showToast('Fixtures cleared', () =>
+      editSegment((segment) => ({ ...segment, fixtures }), index),
+    );
   }
 
   return (

@@ -52,7 +52,10 @@ export function PipeStrip({ onAddPipe }: { onAddPipe: () => void }): ReactElemen
   }
 
   function removePipe(): void {
-    const segment = form.getValues(`segments.${selectedIndex}`);
+    const segments = form.getValues('segments');
+    const segment = segments[selectedIndex];
+    // The second half of a double tap finds the pipe already gone.
+    if (!segment || segments.length !== pipeCount) return;
     editForm((values) => removeSegment(values, selectedIndex));
     showToast(`Removed pipe ${selectedIndex + 1}`, () => {
       if (form.getValues('segments').length < MAX_SEGMENT_COUNT)

@@ -7,7 +7,7 @@ import { findSizingReport } from '../../lib/report/sizingReport';
 import { SPACING } from '../../lib/theme/metrics';
 import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
 import { useUnitSystem } from '../../providers/SettingsProvider';
-import { useAppNavigation } from '../navigation/routes';
+import { useCloseScreen } from '../navigation/routes';
 import { Button, TextButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { layout } from '../ui/layout';
@@ -37,7 +37,7 @@ export function EquipmentLayout({
   adjustments,
   chart,
 }: Props): ReactElement {
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const { form } = useCalculatorForm();
   const report = findSizingReport(kind, state.parsed, result, useUnitSystem());
 
@@ -46,7 +46,7 @@ export function EquipmentLayout({
       'equipment.includedKinds',
       state.values.includedKinds.filter((includedKind) => includedKind !== kind),
     );
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
@@ -58,7 +58,7 @@ export function EquipmentLayout({
             onPress={excludeEquipment}
             style={styles.excludeButton}
           />
-          <Button label="Done" onPress={navigation.goBack} style={styles.doneButton} />
+          <Button label="Done" onPress={closeScreen} style={styles.doneButton} />
         </View>
       }
     >

@@ -11,7 +11,7 @@ import { SPACING } from '../../lib/theme/metrics';
 import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
 import { useHistoryStore } from '../../providers/HistoryProvider';
 import { SavedEquipment } from '../equipment/SavedEquipment';
-import { useAppNavigation, type StackParams } from '../navigation/routes';
+import { useAppNavigation, useCloseScreen, type StackParams } from '../navigation/routes';
 import { ActionBar } from '../result/ActionBar';
 import { DetailsSheet } from '../result/DetailsSheet';
 import { ResultContent } from '../result/ResultContent';
@@ -22,6 +22,7 @@ import { layout } from '../ui/layout';
 import { Overlay } from '../ui/Overlay';
 import { Screen } from '../ui/Screen';
 import { Caption, Text } from '../ui/Text';
+import { useExclusiveTask } from '../ui/useExclusiveTask';
 import { DeleteSheet } from './DeleteSheet';
 import { useDeleteCalculation } from './useDeleteCalculation';
 
@@ -31,6 +32,8 @@ function DetailView({
   initialCalculation: SavedCalculation;
 }): ReactElement {
   const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
+  const { runTask } = useExclusiveTask();
   const historyStore = useHistoryStore();
   const deleteCalculation = useDeleteCalculation();
   const { editFormWithUndo, decimalSeparator } = useCalculatorForm();
@@ -49,7 +52,7 @@ function DetailView({
 
   async function confirmDelete(): Promise<void> {
     setOpenSheet(null);
-    if (await deleteCalculation(calculation)) navigation.popToTop();
+    if (await deleteCalculation(calculation)) closeScreen();
   }
 
   function loadIntoCalculator(): void {
@@ -105,7 +108,11 @@ function DetailView({
       )}
       {openSheet === 'delete' && (
         <Overlay>
-          <DeleteSheet title={title} onConfirm={confirmDelete} onClose={() => setOpenSheet(null)} />
+          <DeleteSheet
+            title={title}
+            onConfirm={() => runTask(confirmDelete)}
+            onClose={() => setOpenSheet(null)}
+          />
         </Overlay>
       )}
     </Screen>

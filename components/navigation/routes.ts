@@ -25,3 +25,11 @@ export type StackParams = {
 export function useAppNavigation(): NativeStackNavigationProp<StackParams> {
   return useNavigation<NativeStackNavigationProp<StackParams>>();
 }
+
+/** Closes the calling screen. It does nothing once that has closed, so a double tap closes only one. */
+export function useCloseScreen(): () => void {
+  const navigation = useAppNavigation();
+  return () => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}

@@ -11,6 +11,7 @@ import type { SaveOutcome } from '../../lib/history/historyStore';
 import { FREE_HISTORY_LIMIT } from '../../lib/storage/calculationRepository';
 import type { CalculationDetails } from '../../lib/storage/calculationSchema';
 import { useEntitlement } from '../../providers/EntitlementProvider';
+import { useShowToast } from '../../providers/ToastProvider';
 import { useOpenUpgrade } from '../../providers/UpgradeProvider';
 import { Button } from '../ui/Button';
 import { playErrorHaptic, playSuccessHaptic } from '../ui/haptics';
@@ -41,6 +42,7 @@ export function DetailsSheet({
   const [name, setName] = useState(initialDetails.name ?? '');
   const [notes, setNotes] = useState(initialDetails.notes ?? '');
   const [status, setStatus] = useState<'editing' | 'saving' | 'failed'>('editing');
+  const showToast = useShowToast();
   const notesInput = useRef<TextInput>(null);
 
   const nameError = findLengthError(name, MAX_NAME_LENGTH);
@@ -62,6 +64,8 @@ export function DetailsSheet({
         return setStatus('editing');
       case 'failed':
         playErrorHaptic();
+        // The input's ref is null if the sheet was closed during the write.
+        if (!notesInput.current) showToast('Could not save');
         return setStatus('failed');
     }
   }

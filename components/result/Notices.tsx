@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { formatInchSize, formatPipeTypeName } from '../../lib/catalog/pipeNames';
 import { findAdvisedSize } from '../../lib/hydraulics/sizeOptions';
 import type { CalculationResult } from '../../lib/hydraulics/types';
-import type { ResultNotice } from '../../lib/report/notices';
+import { buildNotices, type ResultNotice } from '../../lib/report/notices';
+import type { Tone } from '../../lib/report/rows';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { formatQuantity } from '../../lib/units/measure';
 import type { UnitSystem } from '../../lib/units/units';
@@ -100,15 +101,17 @@ function VelocityBanner({ title, body, action }: AdvisedNotice): ReactElement {
 }
 
 interface Props {
-  notices: ResultNotice[];
+  tone: Tone;
   result: CalculationResult;
   /** Absent for a saved calculation, which cannot be changed. */
   actions?: RunActions;
 }
 
-export function Notices({ notices, result, actions }: Props): ReactElement[] {
+/** The result's notices of one tone, each with the change that would answer it. */
+export function Notices({ tone, result, actions }: Props): ReactElement[] {
   const unitSystem = useUnitSystem();
-  return notices
+  return buildNotices(result, unitSystem)
+    .filter((notice) => notice.tone === tone)
     .map((notice) => (actions ? addAdvice(notice, result, actions, unitSystem) : notice))
     .map((notice) =>
       notice.tone === 'danger' ? (

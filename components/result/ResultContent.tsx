@@ -2,9 +2,7 @@ import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 
 import { getFirstSegment } from '../../lib/hydraulics/supplyRun';
 import type { CalculationResult } from '../../lib/hydraulics/types';
-import { buildNotices } from '../../lib/report/notices';
 import { buildPressureBudget } from '../../lib/report/pressureBudget';
-import type { Tone } from '../../lib/report/rows';
 import { useUnitSystem } from '../../providers/SettingsProvider';
 import { Card } from '../ui/Card';
 import { BudgetCard } from './BudgetCard';
@@ -25,41 +23,37 @@ interface Props {
   equipment: ReactNode;
 }
 
-/** The cards of Result and Detail: the answer first, then the evidence. */
-export function ResultContent({ result, actions, equipment }: Props): ReactElement {
-  const unitSystem = useUnitSystem();
-  // The cards below the first screenful render after it, so that the answer appears at once.
-  const isFirstRender = useDeferredValue(false, true);
-  const notices = buildNotices(result, unitSystem);
-  const budget = buildPressureBudget(result, unitSystem);
+/** With a supply pressure the answer is what is left at the fixture. Without one it is the loss. */
+function Answer({ result, actions }: Props): ReactElement {
+  const budget = buildPressureBudget(result, useUnitSystem());
+  const budgetCard = budget && (
+    <BudgetCard budget={budget} residualPressurePsi={result.residualPressurePsi} />
+  );
+  const hasSupply = result.supplyPressurePsi !== null;
+  return (
+    <>
+      <Notices tone="danger" result={result} actions={actions} />
+      {hasSupply && budgetCard}
+      <Notices tone="warning" result={result} actions={actions} />
+      {!hasSupply && <LossCard result={result} />}
+      {!hasSupply && budgetCard}
+    </>
+  );
+}
+
+function Evidence({ result, actions, equipment }: Props): ReactElement {
   const firstSegment = getFirstSegment(result);
   const hasSupply = result.supplyPressurePsi !== null;
   const hasSeveralPipes = result.segments.length > 1;
   const isPressureShort =
     result.pressureStatus === 'short' || result.pressureStatus === 'unreachable';
-
-  const renderNotices = (tone: Tone): ReactElement => (
-    <Notices
-      notices={notices.filter((notice) => notice.tone === tone)}
-      result={result}
-      actions={actions}
-    />
-  );
-  const budgetCard = budget && (
-    <BudgetCard budget={budget} residualPressurePsi={result.residualPressurePsi} />
-  );
   const sizingCard = actions && (hasSupply || hasSeveralPipes) && (
     <SizingCard result={result} actions={actions} />
   );
 
   return (
     <>
-      {renderNotices('danger')}
-      {hasSupply && budgetCard}
-      {renderNotices('warning')}
       {isPressureShort && sizingCard}
-      {!hasSupply && <LossCard result={result} />}
-      {!hasSupply && budgetCard}
       {hasSeveralPipes ? (
         <PipeList result={result} actions={actions} />
       ) : (
@@ -76,14 +70,21 @@ export function ResultContent({ result, actions, equipment }: Props): ReactEleme
         />
       )}
       {!isPressureShort && sizingCard}
-      {renderNotices('note')}
-      {!isFirstRender && (
-        <>
-          {equipment}
-          <FlowRangeCard result={result} />
-          <InputCards result={result} />
-        </>
-      )}
+      <Notices tone="note" result={result} actions={actions} />
+      {equipment}
+      <FlowRangeCard result={result} />
+      <InputCards result={result} />
+    </>
+  );
+}
+
+/** The cards of Result and Detail. The evidence renders after the answer, so the screen opens at once. */
+export function ResultContent(props: Props): ReactElement {
+  const isFirstRender = useDeferredValue(false, true);
+  return (
+    <>
+      <Answer {...props} />
+      {!isFirstRender && <Evidence {...props} />}
     </>
   );
 }

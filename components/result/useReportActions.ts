@@ -1,5 +1,4 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
 
 import { buildClipboardText } from '../../lib/report/clipboardText';
 import { buildPdfDocument } from '../../lib/report/pdf/buildPdfDocument';
@@ -9,6 +8,7 @@ import { useServices } from '../../providers/ServicesProvider';
 import { useSettings } from '../../providers/SettingsProvider';
 import { useShowToast } from '../../providers/ToastProvider';
 import { useOpenUpgrade } from '../../providers/UpgradeProvider';
+import { useExclusiveTask } from '../ui/useExclusiveTask';
 import type { BarAction } from './ActionBar';
 
 /** Copy and Export PDF, for Result and Detail. */
@@ -18,7 +18,7 @@ export function useReportActions(subject: ReportSubject): BarAction[] {
   const { isPro } = useEntitlement();
   const openUpgrade = useOpenUpgrade();
   const showToast = useShowToast();
-  const [isExporting, setIsExporting] = useState(false);
+  const { isRunning: isExporting, runTask } = useExclusiveTask();
 
   async function copyText(): Promise<void> {
     const isCopied = await setStringAsync(buildClipboardText(subject, unitSystem)).catch(
@@ -28,7 +28,6 @@ export function useReportActions(subject: ReportSubject): BarAction[] {
   }
 
   async function exportPdf(): Promise<void> {
-    setIsExporting(true);
     try {
       await services.exportPdf(
         buildPdfDocument(subject, { unitSystem, preparedBy, now: new Date() }),
@@ -36,12 +35,12 @@ export function useReportActions(subject: ReportSubject): BarAction[] {
     } catch {
       showToast('Could not export the PDF. Try again.');
     }
-    setIsExporting(false);
   }
 
   function requestExport(): void {
-    if (isPro) void exportPdf();
-    else openUpgrade({ reason: 'PDF export is part of Pro.', onUnlock: exportPdf });
+    const startExport = (): void => void runTask(exportPdf);
+    if (isPro) startExport();
+    else openUpgrade({ reason: 'PDF export is part of Pro.', onUnlock: startExport });
   }
 
   return [

@@ -6,7 +6,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { findLengthError, MAX_NAME_LENGTH } from '../../lib/form/limits';
 import type { Preparer } from '../../lib/storage/storedValues';
 import { useSettings } from '../../providers/SettingsProvider';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation, useCloseScreen } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { StatusNotice } from '../ui/NoticeCard';
@@ -41,6 +41,7 @@ const FIELDS: { key: keyof Preparer; label: string; inputProps: TextInputProps }
 /** Who prepares the PDF reports. Leaving the screen by any route saves it. */
 export function PreparerScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const { settings, updateSettings } = useSettings();
   const [preparer, setPreparer] = useState(settings.preparedBy);
   const [hasFailed, setHasFailed] = useState(false);
@@ -54,7 +55,7 @@ export function PreparerScreen(): ReactElement {
   });
 
   return (
-    <Screen footer={<Button label="Done" onPress={navigation.goBack} />}>
+    <Screen footer={<Button label="Done" onPress={closeScreen} />}>
       <Card>
         {FIELDS.map(({ key, label, inputProps }) => (
           <TextField

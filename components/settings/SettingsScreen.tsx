@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import type { RestoreOutcome } from '../../lib/billing/billing';
 import { useEntitlement } from '../../providers/EntitlementProvider';
 import { useSettings } from '../../providers/SettingsProvider';
 import { useTheme } from '../../providers/ThemeProvider';
@@ -12,28 +13,32 @@ import { IconTile, ListRow } from '../ui/ListRow';
 import { StatusNotice } from '../ui/NoticeCard';
 import { Screen, type ScreenScrollView } from '../ui/Screen';
 import { Caption } from '../ui/Text';
+import { useExclusiveTask } from '../ui/useExclusiveTask';
 import { describeStoreOutcome, type StoreMessage } from '../upgrade/storeMessages';
 import { PreferenceCards } from './PreferenceCards';
 import { ProCard } from './ProCard';
 
-const RESTORED_MESSAGE: StoreMessage = { tone: 'note', title: 'Pro is restored' };
+/** Null once a later purchase or refund has made the outcome untrue. */
+function describeRestoreOutcome(outcome: RestoreOutcome, isPro: boolean): StoreMessage | null {
+  if (outcome.status === 'purchased')
+    return isPro ? { tone: 'note', title: 'Pro is restored' } : null;
+  return isPro && outcome.status !== 'unavailable' ? null : describeStoreOutcome(outcome);
+}
 
 export function SettingsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
-  const { restore } = useEntitlement();
+  const { isPro, restore } = useEntitlement();
   const { name, company } = useSettings().settings.preparedBy;
-  const [isRestoring, setIsRestoring] = useState(false);
-  const [message, setMessage] = useState<StoreMessage | null>(null);
+  const { isRunning: isRestoring, runTask } = useExclusiveTask();
+  const [outcome, setOutcome] = useState<RestoreOutcome | null>(null);
+  const message = outcome && describeRestoreOutcome(outcome, isPro);
 
   const scrollView = useRef<ScreenScrollView>(null);
 
   async function restorePurchase(): Promise<void> {
-    setIsRestoring(true);
-    setMessage(null);
-    const outcome = await restore();
-    setMessage(outcome.status === 'purchased' ? RESTORED_MESSAGE : describeStoreOutcome(outcome));
-    setIsRestoring(false);
+    setOutcome(null);
+    setOutcome(await restore());
   }
 
   return (
@@ -60,7 +65,7 @@ export function SettingsScreen(): ReactElement {
             isRestoring ? <ActivityIndicator color={colors.primary} aria-hidden /> : undefined
           }
           disabled={isRestoring}
-          onPress={restorePurchase}
+          onPress={() => runTask(restorePurchase)}
         />
       </ListCard>
       {message && (

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { useEntitlement } from '../../providers/EntitlementProvider';
+import { useExclusiveTask } from '../ui/useExclusiveTask';
 import { describeStoreOutcome, STORE_UNAVAILABLE, type StoreMessage } from './storeMessages';
 
 type StoreAction = 'buy' | 'restore';
@@ -12,10 +13,11 @@ interface Purchase {
   runAction: (action: StoreAction) => Promise<void>;
 }
 
-/** The state of the upgrade sheet's conversation with the store. */
+/** The price, and the buy and restore actions, of the upgrade sheet. */
 export function usePurchase(): Purchase {
   const entitlement = useEntitlement();
   const { getProduct } = entitlement;
+  const { runTask } = useExclusiveTask();
   const [price, setPrice] = useState<Purchase['price']>({ status: 'loading' });
   const [runningAction, setRunningAction] = useState<StoreAction | null>(null);
   const [message, setMessage] = useState<StoreMessage | null>(null);
@@ -32,7 +34,7 @@ export function usePurchase(): Purchase {
     });
   }, [loadPrice]);
 
-  async function runAction(action: StoreAction): Promise<void> {
+  async function askStore(action: StoreAction): Promise<void> {
     setRunningAction(action);
     setMessage(null);
     // The phone may be back online. If it is not, the action's own outcome says so.
@@ -41,5 +43,5 @@ export function usePurchase(): Purchase {
     setRunningAction(null);
   }
 
-  return { price, runningAction, message, runAction };
+  return { price, runningAction, message, runAction: (action) => runTask(() => askStore(action)) };
 }

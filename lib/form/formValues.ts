@@ -113,4 +113,5 @@ export type RunFormValues = Pick<
 export type SegmentFormValues = v.InferOutput<typeof segmentSchema>;
 export type FixturesFormValues = v.InferOutput<typeof fixturesSchema>;
 export type SupplyFormValues = v.InferOutput<typeof supplySchema>;
+export type DeviceFormValues = SupplyFormValues['devices'][number];
 export type EquipmentFormValues = v.InferOutput<typeof equipmentSchema>;

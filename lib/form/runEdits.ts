@@ -1,7 +1,12 @@
 import { findFixturePressure } from '../catalog/fixturePressures';
 import type { DecimalSeparator } from '../units/parseNumber';
 import { createEmptySegment, DEFAULT_TEMP_F } from './emptyForm';
-import type { CalculatorFormValues, SegmentFormValues, SupplyFormValues } from './formValues';
+import type {
+  CalculatorFormValues,
+  DeviceFormValues,
+  SegmentFormValues,
+  SupplyFormValues,
+} from './formValues';
 import { MAX_DEVICE_COUNT, MAX_SEGMENT_COUNT } from './limits';
 import { createQuantityText } from './quantity';
 
@@ -38,7 +43,9 @@ export function addSegment(form: Form): Form {
   });
 }
 
+/** A run keeps at least one pipe. */
 export function removeSegment(form: Form, index: number): Form {
+  if (form.segments.length === 1) return form;
   const segments = form.segments.filter((_, segmentIndex) => segmentIndex !== index);
   return { ...form, segments, selectedIndex: Math.max(0, index - 1) };
 }
@@ -87,13 +94,28 @@ export function editRequiredPressure(
 
 export const DEVICE_NAMES = ['Meter', 'Backflow preventer', 'Softener', 'Filter'];
 
-/** A null `name` adds a device that the user names. Returns `supply` itself at `MAX_DEVICE_COUNT`. */
-export function addDevice(supply: SupplyFormValues, name: string | null): SupplyFormValues {
+/** Returns `supply` itself at `MAX_DEVICE_COUNT`, since a longer draft would fail to load. */
+export function insertDevice(
+  supply: SupplyFormValues,
+  index: number,
+  device: DeviceFormValues,
+): SupplyFormValues {
   if (supply.devices.length >= MAX_DEVICE_COUNT) return supply;
-  const device = {
+  const devices = [...supply.devices];
+  devices.splice(index, 0, device);
+  return { ...supply, devices };
+}
+
+/** A null `name` adds a device that the user names. */
+export function addDevice(supply: SupplyFormValues, name: string | null): SupplyFormValues {
+  const loss = { text: '', unit: supply.pressure.unit };
+  return insertDevice(supply, supply.devices.length, {
     name: name ?? '',
     isCustom: name === null,
-    loss: { text: '', unit: supply.pressure.unit },
-  };
-  return { ...supply, devices: [...supply.devices, device] };
+    loss,
+  });
+}
+
+export function removeDevice(supply: SupplyFormValues, index: number): SupplyFormValues {
+  return { ...supply, devices: supply.devices.filter((_, deviceIndex) => deviceIndex !== index) };
 }

@@ -12,6 +12,9 @@ import type {
 } from './types';
 import { getVelocityLimitFps } from './velocityLimit';
 
+// Results list their input fields one by one. Spreading objects this wide takes about 50 times as
+// long as the calculation itself.
+
 type Junction = Pick<SegmentResult, 'cumulativeDropPsi' | 'cumulativeRiseFt'>;
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
@@ -38,8 +41,32 @@ function calculateSegment(
   });
 
   return {
-    ...segment,
-    ...loss,
+    flowValue: segment.flowValue,
+    flowUnit: segment.flowUnit,
+    flowGpm,
+    fixtureDemand: segment.fixtureDemand,
+    materialId: segment.materialId,
+    pipeTypeId: segment.pipeTypeId,
+    nominalSizeIn: segment.nominalSizeIn,
+    diameterIn,
+    diameterUnit: segment.diameterUnit,
+    lengthFt: segment.lengthFt,
+    lengthUnit: segment.lengthUnit,
+    cValue,
+    roughnessMm,
+    jointTypeId: segment.jointTypeId,
+    fittingCounts: segment.fittingCounts,
+    extraLengthFt: segment.extraLengthFt,
+    extraLengthUnit: segment.extraLengthUnit,
+    elevationRiseFt,
+    elevationUnit: segment.elevationUnit,
+    velocityFps: loss.velocityFps,
+    headLossFt: loss.headLossFt,
+    pressureLossPsi: loss.pressureLossPsi,
+    reynolds: loss.reynolds,
+    frictionFactor: loss.frictionFactor,
+    highVelocity: loss.highVelocity,
+
     velocityLimitFps: getVelocityLimitFps(segment.materialId, tempF),
     fittingLengthsFt,
     equivalentLengthFt,
@@ -67,7 +94,16 @@ export function calculateSupplyRun(input: CalculationInput): CalculationResult {
   const totalDropPsi = junction.cumulativeDropPsi;
 
   const result: CalculationResult = {
-    ...input,
+    method: input.method,
+    tempF: input.tempF,
+    tempUnit: input.tempUnit,
+    supplyPressurePsi,
+    supplyPressureUnit: input.supplyPressureUnit,
+    requiredPressurePsi,
+    requiredPressureUnit: input.requiredPressureUnit,
+    requiredFixtureId: input.requiredFixtureId,
+    deviceLosses: input.deviceLosses,
+
     segments,
     headLossFt: sumBy(segments, (segment) => segment.headLossFt),
     pressureLossPsi: sumBy(segments, (segment) => segment.pressureLossPsi),

@@ -117,7 +117,7 @@ const tankSchema = v.object({
 });
 
 /** Storage format version 1. docs/storage.md describes it. */
-export const calculationSchema: v.GenericSchema<unknown, SavedCalculation> = v.object({
+export const calculationSchema: v.GenericSchema<SavedCalculation> = v.object({
   id: v.string(),
   name: v.nullable(v.string()),
   notes: v.nullable(v.string()),

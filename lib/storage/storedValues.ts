@@ -10,7 +10,7 @@ import type { KeyValueStore } from './keyValueStore';
 /** A value of which there is one per install. */
 export interface StoredValue<Value> {
   key: string;
-  schema: v.GenericSchema<unknown, Value>;
+  schema: v.GenericSchema<Value>;
   createDefault: () => Value;
 }
 
