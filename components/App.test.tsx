@@ -11,8 +11,10 @@ import {
   buyPro,
   fillFields,
   getField,
+  getMaterialPicker,
   pressAndroidBack,
   pressButton,
+  pressElement,
   saveResult,
 } from '../test/support/userActions';
 import { AdBanner } from './result/AdBanner';
@@ -90,7 +92,7 @@ describe('sheets', () => {
 
   it('hides the screen under a sheet from screen readers', async () => {
     await renderApp();
-    await pressButton('Material');
+    await pressElement(getMaterialPicker());
 
     expect(screen.queryByRole('button', { name: 'Calculate' })).toBeNull();
   });

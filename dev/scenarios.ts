@@ -61,6 +61,7 @@ export const SCENARIOS: Record<string, Scenario> = {
 
   history: { recordCount: 5 },
   'full-history': { recordCount: 10 },
+  'medium-history': { recordCount: 1000, isPro: true },
   'large-history': { recordCount: 10_000, isPro: true },
   'unreadable-record': { recordCount: 4, hasUnreadableRecord: true },
   'failing-writes': { storageFault: 'write' },

@@ -10,8 +10,10 @@ import {
   changeAppState,
   fillFields,
   getField,
+  getMaterialPicker,
   getOption,
   pressButton,
+  pressElement,
   selectMaterial,
   selectOption,
   selectUnit,
@@ -72,7 +74,7 @@ describe('sizes', () => {
 
   it('lists 11 materials with C and roughness', async () => {
     await renderApp();
-    await pressButton('Material');
+    await pressElement(getMaterialPicker());
 
     expect(screen.getAllByRole('radio')).toHaveLength(11);
     expect(getOption('Cast iron')).toHaveTextContent(/C 130.*0\.26 mm/);

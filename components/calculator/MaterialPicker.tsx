@@ -35,6 +35,8 @@ export const MaterialPicker = memo(function MaterialPicker({
   return (
     <>
       <Touchable
+        role="combobox"
+        aria-expanded={isSheetOpen}
         label="Material"
         accessibilityHint={`${material.label}, ${subtitle}`}
         onPress={() => setIsSheetOpen(true)}

@@ -40,25 +40,22 @@ export function EquipmentList({ result }: { result: CalculationResult }): ReactE
       title="Size equipment"
       caption={reportedCount > 0 ? `${reportedCount} in the report` : undefined}
     >
-      {EQUIPMENT_KINDS.map((kind) => {
-        const subtitle = describeEquipment(kind);
-        return (
-          <ListRow
-            key={kind}
-            title={EQUIPMENT_TITLES[kind]}
-            subtitle={subtitle}
-            accessibilityHint={equipment[kind] ? `${subtitle}. In the report.` : subtitle}
-            leading={<IconTile name={EQUIPMENT_ICONS[kind]} />}
-            trailing={
-              <View style={layout.row}>
-                {equipment[kind] && <Icon name="check" color="success" />}
-                <Icon name="chevron-right" color="textSecondary" />
-              </View>
-            }
-            onPress={() => openEquipment(kind)}
-          />
-        );
-      })}
+      {EQUIPMENT_KINDS.map((kind) => (
+        <ListRow
+          key={kind}
+          title={EQUIPMENT_TITLES[kind]}
+          subtitle={describeEquipment(kind)}
+          accessibilityHint={equipment[kind] && 'In the report'}
+          leading={<IconTile name={EQUIPMENT_ICONS[kind]} />}
+          trailing={
+            <View style={layout.row}>
+              {equipment[kind] && <Icon name="check" color="success" />}
+              <Icon name="chevron-right" color="textSecondary" />
+            </View>
+          }
+          onPress={() => openEquipment(kind)}
+        />
+      ))}
     </ListCard>
   );
 }

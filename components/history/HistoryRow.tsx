@@ -62,8 +62,8 @@ export const HistoryRow = memo(function HistoryRow({
         {!isFirstOfDay && <View style={styles.divider} />}
         <SwipeToDelete
           itemId={id}
-          label={`${title}, ${formatMeasure(loss)}${highVelocity ? ', velocity too high' : ''}`}
-          accessibilityHint={subtitle}
+          label={`${title}, ${subtitle}, ${formatMeasure(loss)}${highVelocity ? ', velocity too high' : ''}`}
+
           onPress={() => navigation.navigate('Detail', { id })}
           onDelete={() => deleteCalculation(calculation)}
           style={styles.row}

@@ -19,7 +19,7 @@ import { MaterialRing } from '../ui/MaterialRing';
 import { MeasureText } from '../ui/MeasureText';
 import { RowList } from '../ui/RowList';
 import { StatusIcon } from '../ui/StatusBadge';
-import { Heading } from '../ui/Text';
+import { Heading, Text } from '../ui/Text';
 import { SizeTable } from './SizeTable';
 import type { RunActions } from './useRunActions';
 import { VelocityGauge } from './VelocityGauge';
@@ -77,7 +77,6 @@ function PipeRow(props: PipeProps): ReactElement {
     VELOCITY_STATUSES[getVelocityStatus(segment.velocityFps, segment.velocityLimitFps)];
   const loss = createMeasure('pressure', segment.pressureLossPsi, unitSystem);
   const subtitle = [
-    `Pipe ${index + 1}`,
     describeFlow(segment),
     formatInUnit(segment.lengthFt, segment.lengthUnit),
     formatQuantity('velocity', segment.velocityFps, unitSystem),
@@ -86,12 +85,18 @@ function PipeRow(props: PipeProps): ReactElement {
   return (
     <View>
       <ListRow
-        label={`Pipe ${index + 1}, ${describePipe(segment)}, ${label}, ${formatMeasure(loss)}`}
+        label={`Pipe ${index + 1}, ${describePipe(segment)}, ${subtitle}, ${formatMeasure(loss)}, ${label}`}
         title={describePipe(segment)}
         subtitle={subtitle}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        leading={<MaterialRing materialId={segment.materialId} size={32} />}
+        leading={
+          <MaterialRing materialId={segment.materialId}>
+            <Text variant="captionStrong" allowFontScaling={false}>
+              {index + 1}
+            </Text>
+          </MaterialRing>
+        }
         trailing={
           <View style={styles.trailing}>
             {tone !== 'success' && <StatusIcon tone={tone} size={18} />}

@@ -41,7 +41,7 @@ function SizeRow({
 
   return (
     <Touchable
-      label={`${size}, ${formatMeasure(velocity)}, ${label}, ${formatMeasure(loss)}${isCurrent ? ', current size' : ''}`}
+      label={`${size}, ${formatMeasure(velocity)}, ${formatMeasure(loss)}, ${label}${isCurrent ? ', current size' : ''}`}
       onPress={onPress}
       style={[styles.row, isCurrent && styles.current]}
     >

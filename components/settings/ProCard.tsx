@@ -10,6 +10,11 @@ import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const UPGRADE_TEXT = {
+  title: 'Upgrade to Pro',
+  subtitle: 'PDF reports, unlimited history and more',
+};
+
 function ProSummary({ title, subtitle }: { title: string; subtitle: string }): ReactElement {
   return (
     <>
@@ -37,8 +42,12 @@ export function ProCard(): ReactElement {
     );
   }
   return (
-    <Touchable label="Upgrade to Pro" onPress={() => openUpgrade({})} style={styles.card}>
-      <ProSummary title="Upgrade to Pro" subtitle="PDF reports, unlimited history and more" />
+    <Touchable
+      label={`${UPGRADE_TEXT.title}, ${UPGRADE_TEXT.subtitle}`}
+      onPress={() => openUpgrade({})}
+      style={styles.card}
+    >
+      <ProSummary {...UPGRADE_TEXT} />
       <Icon name="chevron-right" color="onSummary" />
     </Touchable>
   );

@@ -48,7 +48,7 @@ export function RowContent({
   );
 }
 
-/** A tappable row. Its name is the title; the subtitle is read after it. */
+/** A tappable row. Its accessible name is its title and subtitle. */
 export function ListRow({
   title,
   subtitle,
@@ -60,8 +60,7 @@ export function ListRow({
 }: ContentProps & Partial<TouchableProps>): ReactElement {
   return (
     <Touchable
-      label={title}
-      accessibilityHint={subtitle}
+      label={subtitle === undefined ? title : `${title}, ${subtitle}`}
       style={[useStyles().row, style]}
       {...props}
     >

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MaterialId } from '../../lib/catalog/materials';
@@ -9,10 +9,8 @@ import { useTheme } from '../../providers/ThemeProvider';
 export function MaterialRing({
   materialId,
   size = 36,
-}: {
-  materialId: MaterialId;
-  size?: number;
-}): ReactElement {
+  children,
+}: PropsWithChildren<{ materialId: MaterialId; size?: number }>): ReactElement {
   const { scheme, colors } = useTheme();
   return (
     <View
@@ -23,7 +21,11 @@ export function MaterialRing({
         borderWidth: Math.max(3, Math.round(size / 8)),
         borderColor: MATERIAL_COLORS[materialId][scheme],
         backgroundColor: colors.primarySurface,
+        alignItems: 'center',
+        justifyContent: 'center',
       }}
-    />
+    >
+      {children}
+    </View>
   );
 }

@@ -84,6 +84,7 @@ export function Screen({
         {isScrollable ? (
           <KeyboardAwareScrollView
             ref={scrollRef}
+            tabIndex={0}
             bottomOffset={footerHeight + FIELD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"

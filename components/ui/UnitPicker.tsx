@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../../lib/theme/metrics';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../lib/theme/metrics';
 import { UNITS, type Unit } from '../../lib/units/units';
 import { useTheme } from '../../providers/ThemeProvider';
 import { Button } from './Button';
@@ -24,8 +24,8 @@ function NativePicker<FieldUnit extends Unit>({
   units,
   unit,
   onChange,
-  isTransparent,
-}: Props<FieldUnit> & { isTransparent?: boolean }): ReactElement {
+  isCovered,
+}: Props<FieldUnit> & { isCovered?: boolean }): ReactElement {
   const { colors } = useTheme();
   return (
     <Picker
@@ -33,7 +33,7 @@ function NativePicker<FieldUnit extends Unit>({
       mode="dropdown"
       selectedValue={unit}
       onValueChange={(value) => onChange(value)}
-      style={isTransparent && styles.transparentPicker}
+      style={isCovered && styles.coveredPicker}
     >
       {units.map((option) => (
         <Picker.Item
@@ -50,6 +50,7 @@ function NativePicker<FieldUnit extends Unit>({
 
 /** The platform's picker: a wheel in a sheet on iOS, a dropdown on Android. */
 export function UnitPicker<FieldUnit extends Unit>(props: Props<FieldUnit>): ReactElement {
+  const { colors } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { symbol, name } = UNITS[props.unit];
   const closeSheet = (): void => setIsSheetOpen(false);
@@ -65,8 +66,8 @@ export function UnitPicker<FieldUnit extends Unit>(props: Props<FieldUnit>): Rea
   if (Platform.OS !== 'ios') {
     return (
       <View style={styles.dropdown}>
-        {selectedUnit}
-        <NativePicker {...props} isTransparent />
+        <NativePicker {...props} isCovered />
+        <View style={[styles.cover, { backgroundColor: colors.field }]}>{selectedUnit}</View>
       </View>
     );
   }
@@ -101,9 +102,17 @@ const styles = StyleSheet.create({
   dropdown: {
     minWidth: MIN_TOUCH_SIZE,
     alignSelf: 'stretch',
-    justifyContent: 'center',
+    borderRadius: RADII.control,
     overflow: 'hidden',
   },
-  // The dropdown lies over the styled label. TalkBack skips a view whose opacity is exactly 0.
-  transparentPicker: { ...StyleSheet.absoluteFill, width: '100%', height: '100%', opacity: 0.01 },
+  // The dropdown takes the taps from behind the styled unit. Making it transparent instead would
+  // hide it from TalkBack.
+  coveredPicker: {
+    ...StyleSheet.absoluteFill,
+    width: '100%',
+    height: '100%',
+    borderWidth: 0,
+    backgroundColor: 'transparent',
+  },
+  cover: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'center', pointerEvents: 'none' },
 });

@@ -17,8 +17,7 @@ const VISCOSITY_TABLE: readonly ViscosityRow[] = [
   [210, 2.9704e-7],
 ];
 
-/** Kinematic viscosity in m²/s by linear interpolation, for `tempF` from 32 to 210. */
-export function getKinematicViscosity(tempF: number): number {
+function interpolateViscosity(tempF: number): number {
   for (let index = 1; index < VISCOSITY_TABLE.length; index += 1) {
     const lower = VISCOSITY_TABLE[index - 1];
     const upper = VISCOSITY_TABLE[index];
@@ -27,4 +26,13 @@ export function getKinematicViscosity(tempF: number): number {
     }
   }
   throw new RangeError(`tempF ${tempF} is above the viscosity table`);
+}
+
+// Every pipe, size and chart point of a run asks for the same temperature.
+let latest = { tempF: NaN, viscosityM2PerS: NaN };
+
+/** Kinematic viscosity in m²/s by linear interpolation, for `tempF` from 32 to 210. */
+export function getKinematicViscosity(tempF: number): number {
+  if (tempF !== latest.tempF) latest = { tempF, viscosityM2PerS: interpolateViscosity(tempF) };
+  return latest.viscosityM2PerS;
 }

@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { findField, openApp, openTab, pressButton, selectOption, swipeRow } from './actions';
+import {
+  findField,
+  openApp,
+  openMaterialSheet,
+  openTab,
+  pressButton,
+  selectOption,
+  swipeRow,
+} from './actions';
 
 type Step = (page: Page) => Promise<unknown>;
 
@@ -55,7 +63,7 @@ export const STATES = {
   'calculator-errors': createState('', [fill('Flow', '12abc'), fill('Internal diameter', '0'), fill('Length', '30 m'), calculate], 'not meters'),
   'calculator-hint': createState('one-pipe', [fill('Internal diameter', '3/4')], 'Use 0.785'),
   'calculator-several-pipes': createState('short-run', [select('Pipe 2')], 'At the fixture'),
-  'calculator-material-sheet': createState('one-pipe', [press('Material')], 'Asbestos cement'),
+  'calculator-material-sheet': createState('one-pipe', [openMaterialSheet], 'Asbestos cement'),
   'calculator-fittings': createState('short-run', [select('Pipe 2'), press('Fittings and rise')], '18.9 ft'),
   'calculator-supply': createState('short-run', [press('Supply pressure')], 'Meter loss'),
   'calculator-fixture-sheet': createState('short-run', [press('Supply pressure'), press('Pick by fixture')], 'Drinking fountain'),

@@ -1,4 +1,4 @@
-import { InitHydOption, NodeProperty, Project, Workspace } from 'epanet-js';
+import { InitHydOption, LinkProperty, NodeProperty, Project, Workspace } from 'epanet-js';
 
 import type { CalculationResult } from '../../lib/hydraulics/types';
 
@@ -6,6 +6,8 @@ import type { CalculationResult } from '../../lib/hydraulics/types';
 export interface EpanetModel {
   /** Solves the open network again and returns its Hazen-Williams friction loss. */
   solveHeadLossFt(): number;
+  /** Solves it again and returns each pipe's velocity and loss, as `calculateSupplyRun` does. */
+  solvePipes(): { velocityFps: number; headLossFt: number }[];
   close(): void;
 }
 
@@ -50,11 +52,22 @@ export function createEpanetModel(workspace: Workspace, result: CalculationResul
   project.openH();
   const lastNodeIndex = project.getNodeIndex(`N${result.segments.length}`);
 
+  function solve(): void {
+    project.initH(InitHydOption.NoSave);
+    project.runH();
+  }
+
   return {
     solveHeadLossFt() {
-      project.initH(InitHydOption.NoSave);
-      project.runH();
+      solve();
       return RESERVOIR_HEAD_FT - project.getNodeValue(lastNodeIndex, NodeProperty.Head);
+    },
+    solvePipes() {
+      solve();
+      return result.segments.map((_, index) => ({
+        velocityFps: project.getLinkValue(index + 1, LinkProperty.Velocity),
+        headLossFt: project.getLinkValue(index + 1, LinkProperty.Headloss),
+      }));
     },
     close() {
       project.closeH();

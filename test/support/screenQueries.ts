@@ -17,7 +17,9 @@ export function findAncestor(
   return ancestor;
 }
 
-/** The accessible names of the History rows, in screen order. */
+const ROW_SUBTITLE = /, [^,]* GPM[^,]*/;
+
+/** The accessible names of the History rows, without their subtitles, in screen order. */
 export function listRowNames(): string[] {
   // FlashList recycles cells, so their order in the tree is not their order on screen.
   const getCellIndex = (row: TestElement): number =>
@@ -25,7 +27,7 @@ export function listRowNames(): string[] {
   return screen
     .queryAllByLabelText(/, [\d.,]+ psi/)
     .sort((first, second) => getCellIndex(first) - getCellIndex(second))
-    .map((row) => row.props.accessibilityLabel);
+    .map((row) => row.props.accessibilityLabel.replace(ROW_SUBTITLE, ''));
 }
 
 /** The upgrade sheet, or null while it is closed. */

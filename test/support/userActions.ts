@@ -18,6 +18,10 @@ export function getOption(name: Name) {
   return screen.getByRole('radio', { name });
 }
 
+export function getMaterialPicker() {
+  return screen.getByRole('combobox', { name: 'Material' });
+}
+
 export function getField(label: string) {
   const field = screen.getAllByLabelText(label).find(({ type }) => String(type) === 'TextInput');
   if (!field) throw new Error(`No text input has the label "${label}"`);
@@ -58,7 +62,7 @@ export async function fillFields(textByLabel: Record<string, string>): Promise<v
 }
 
 export async function selectMaterial(name: string): Promise<void> {
-  await pressButton('Material');
+  await pressElement(getMaterialPicker());
   await selectOption(name);
 }
 
