@@ -16,7 +16,7 @@ export interface Toast {
   undo?: () => void;
 }
 
-type ShowToast = (message: string, onUndo?: () => void) => void;
+type ShowToast = (message: string, onUndo?: () => void, durationMs?: number) => void;
 
 const TOAST_DURATION_MS = 5000;
 
@@ -31,7 +31,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const nextId = useRef(0);
 
   const showToast = useCallback<ShowToast>(
-    (message, onUndo) => {
+    (message, onUndo, durationMs = TOAST_DURATION_MS) => {
       const id = nextId.current++;
       const dismiss = (): void => {
         clearTimeout(timers.get(id));
@@ -43,7 +43,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
         if (timers.has(id)) onUndo?.();
         dismiss();
       };
-      timers.set(id, setTimeout(dismiss, TOAST_DURATION_MS));
+      timers.set(id, setTimeout(dismiss, durationMs));
       setToasts((current) => [
         ...current.filter((toast) => toast.undo),
         { id, message, undo: onUndo && undo },

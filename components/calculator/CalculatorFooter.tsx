@@ -75,7 +75,7 @@ export function CalculatorFooter(): ReactElement {
     playErrorHaptic();
   }
 
-  function calculate(): void {
+  function submitForm(): void {
     const [firstError] = showErrors();
     if (firstError) {
       revealError(firstError.path);
@@ -88,7 +88,7 @@ export function CalculatorFooter(): ReactElement {
   return (
     <View style={layout.spread}>
       <LiveVelocity />
-      <Button label="Calculate" onPress={calculate} style={styles.button} />
+      <Button label="Calculate" onPress={submitForm} style={styles.button} />
     </View>
   );
 }

@@ -11,10 +11,10 @@ import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
 import { useUnitSystem } from '../../providers/SettingsProvider';
 import { useCloseScreen } from '../navigation/routes';
 import { Button } from '../ui/Button';
+import { FieldErrorText } from '../ui/FieldErrorText';
 import { layout } from '../ui/layout';
 import { MeasureText } from '../ui/MeasureText';
-import { FieldErrorText } from '../ui/NoticeCard';
-import { describeRow } from '../ui/RowList';
+import { getRowAccessibilityProps } from '../ui/RowList';
 import { Caption } from '../ui/Text';
 
 /** The live peak demand, and the button that makes it the pipe's flow. */
@@ -47,7 +47,7 @@ export function DemandFooter({ parsed }: { parsed: ParseResult<FixtureDemand> })
           : 'Count the fixtures that this pipe serves.'}
       </Caption>
       <View style={layout.spread}>
-        <View style={styles.demand} {...describeRow(row)}>
+        <View style={styles.demand} {...getRowAccessibilityProps(row)}>
           <MeasureText measure={row} variant="input" />
         </View>
         <Button

@@ -16,7 +16,7 @@ interface FieldBinding {
   onBlur: () => void;
 }
 
-/** A field that mounts to be focused waits out its screen's transition, in which iOS drops focus. */
+/** Focus delay for a field on a newly pushed screen: iOS ignores focus during the transition. */
 const TRANSITION_MS = 350;
 
 function useFieldBinding(path: string, text: string): FieldBinding {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { editTemperature } from '../../lib/form/runEdits';
+import { METHODS } from '../../lib/hydraulics/pipeLoss';
 import { METHOD_NAMES } from '../../lib/report/descriptions';
 import { TEMPERATURE_UNITS } from '../../lib/units/units';
 import { useCalculatorForm, useFormSelector } from '../../providers/CalculatorFormProvider';
@@ -8,7 +9,7 @@ import { Card } from '../ui/Card';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { FormQuantityField } from './FormFields';
 
-const METHOD_OPTIONS = (['hw', 'dw'] as const).map((value) => ({
+const METHOD_OPTIONS = METHODS.map((value) => ({
   value,
   label: METHOD_NAMES[value],
 }));

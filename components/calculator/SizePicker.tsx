@@ -50,6 +50,7 @@ export const SizePicker = memo(function SizePicker({
         options={listPipeSizes(pipeTypeId).map((size) => ({
           value: size.nominalSizeIn,
           label: formatTradeSize(size.nominalSizeIn),
+          hint: 'Trade size in inches',
         }))}
         value={nominalSizeIn}
         onChange={(sizeIn) =>

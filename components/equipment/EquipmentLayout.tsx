@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { EquipmentKind } from '../../lib/equipment/equipment';
-import type { CalculationResult } from '../../lib/hydraulics/types';
-import { findSizingReport } from '../../lib/report/sizingReport';
+
 import { SPACING } from '../../lib/theme/metrics';
 import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
 import { useUnitSystem } from '../../providers/SettingsProvider';
@@ -19,7 +18,7 @@ import type { EquipmentState } from './useEquipment';
 
 interface Props {
   kind: EquipmentKind;
-  result: CalculationResult;
+
   state: EquipmentState;
   /** What the run does not say. Shown above the answer. */
   questions: ReactNode;
@@ -31,7 +30,6 @@ interface Props {
 /** The shape of every equipment screen: one live answer, then its warnings and working. */
 export function EquipmentLayout({
   kind,
-  result,
   state,
   questions,
   adjustments,
@@ -39,7 +37,7 @@ export function EquipmentLayout({
 }: Props): ReactElement {
   const closeScreen = useCloseScreen();
   const { form } = useCalculatorForm();
-  const report = findSizingReport(kind, state.parsed, result, useUnitSystem());
+  const report = state.findReport(kind, useUnitSystem());
 
   function excludeEquipment(): void {
     form.setValue(

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { EQUIPMENT_KINDS, type EquipmentKind } from '../../lib/equipment/equipment';
 import type { CalculationResult } from '../../lib/hydraulics/types';
 import { EQUIPMENT_TITLES } from '../../lib/report/equipmentReport';
-import { findSizingReport } from '../../lib/report/sizingReport';
+
 import { useUnitSystem } from '../../providers/SettingsProvider';
 import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -24,14 +24,14 @@ const PROMPTS: Record<EquipmentKind, string> = {
 export function EquipmentList({ result }: { result: CalculationResult }): ReactElement {
   const unitSystem = useUnitSystem();
   const openEquipment = useOpenEquipment();
-  const { values, parsed, equipment } = useEquipment(result);
+  const { values, equipment, findReport } = useEquipment(result);
   const reportedCount = EQUIPMENT_KINDS.filter((kind) => equipment[kind]).length;
 
   function describeEquipment(kind: EquipmentKind): string {
     const isIncluded = values.includedKinds.includes(kind);
     // Any flow gives a tank size, which would read as advice to fit one.
     if (kind === 'tank' && !isIncluded) return PROMPTS.tank;
-    const report = findSizingReport(kind, parsed, result, unitSystem);
+    const report = findReport(kind, unitSystem);
     return report?.summary ?? (isIncluded ? 'Not finished, so not included' : PROMPTS[kind]);
   }
 

@@ -39,7 +39,6 @@ function PumpView({ result }: { result: CalculationResult }): ReactElement {
   return (
     <EquipmentLayout
       {...field}
-      result={result}
       questions={
         (needsSupply || needsRequired) && (
           <>

@@ -31,7 +31,6 @@ function TankView({ result }: { result: CalculationResult }): ReactElement {
   return (
     <EquipmentLayout
       {...field}
-      result={result}
       questions={
         <>
           <SegmentedControl

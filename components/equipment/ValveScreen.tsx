@@ -15,7 +15,6 @@ function ValveView({ result }: { result: CalculationResult }): ReactElement {
   return (
     <EquipmentLayout
       {...field}
-      result={result}
       questions={
         <>
           <EquipmentField {...field} name="highestSupply" />

@@ -3,7 +3,9 @@ import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode 
 import { StyleSheet, View } from 'react-native';
 
 import { searchEntries, type HistoryEntry } from '../../lib/history/historyEntries';
+import { formatDayHeading } from '../../lib/report/dates';
 import { SPACING } from '../../lib/theme/metrics';
+import { useAppStateChange } from '../../providers/useAppStateChange';
 import { EmptyState } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
 import { Caption } from '../ui/Text';
@@ -18,6 +20,9 @@ interface Props {
 }
 
 export function HistoryList({ entries, isLoading, notices }: Props): ReactElement {
+  // "Today" changes while the app is in the background overnight.
+  const [now, setNow] = useState(() => new Date());
+  useAppStateChange(() => setNow(new Date()));
   const [query, setQuery] = useState('');
   // The typed letter shows at once, and the list follows when there is time.
   const deferredQuery = useDeferredValue(query);
@@ -39,7 +44,11 @@ export function HistoryList({ entries, isLoading, notices }: Props): ReactElemen
           renderItem={({ item, index }) => (
             <HistoryRow
               entry={item}
-              isFirstOfDay={matches[index - 1]?.dayKey !== item.dayKey}
+              heading={
+                matches[index - 1]?.dayKey === item.dayKey
+                  ? null
+                  : formatDayHeading(new Date(item.calculation.createdAt), now)
+              }
               isLastOfDay={matches[index + 1]?.dayKey !== item.dayKey}
             />
           )}

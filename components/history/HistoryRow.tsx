@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { HistoryEntry } from '../../lib/history/historyEntries';
 import { getFirstSegment } from '../../lib/hydraulics/supplyRun';
-import { formatDayHeading } from '../../lib/report/dates';
+
 import {
   createDefaultTitle,
   describeFlow,
@@ -26,7 +26,8 @@ import { useDeleteCalculation } from './useDeleteCalculation';
 
 interface Props {
   entry: HistoryEntry;
-  isFirstOfDay: boolean;
+  /** The day's heading, for the first row of each day. */
+  heading: string | null;
   isLastOfDay: boolean;
 }
 
@@ -41,7 +42,7 @@ function describeCalculation(calculation: SavedCalculation): string {
 
 export const HistoryRow = memo(function HistoryRow({
   entry: { calculation, title },
-  isFirstOfDay,
+  heading,
   isLastOfDay,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -49,13 +50,14 @@ export const HistoryRow = memo(function HistoryRow({
   const deleteCalculation = useDeleteCalculation();
   const { id, highVelocity } = calculation;
   const loss = createMeasure('pressure', calculation.pressureLossPsi, useUnitSystem());
+  const isFirstOfDay = heading !== null;
   const subtitle = describeCalculation(calculation);
 
   return (
     <View>
       {isFirstOfDay && (
         <Label role="heading" style={styles.heading}>
-          {formatDayHeading(new Date(calculation.createdAt), new Date())}
+          {heading}
         </Label>
       )}
       <View style={[styles.card, isFirstOfDay && styles.firstCard, isLastOfDay && styles.lastCard]}>

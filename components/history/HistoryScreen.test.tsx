@@ -111,7 +111,7 @@ describe('delete', () => {
   it('undoes several quick deletes', async () => {
     const { store } = await renderTab('History', { recordCount: 4 });
     const rowNames = listRowNames();
-    for (const name of rowNames.slice(0, 3)) await deleteRow(name);
+    for (const name of [/^Riser A/, KITCHEN, /^Well to barn/]) await deleteRow(name);
     expect(countRecords(store)).toBe(1);
 
     for (const button of screen.getAllByRole('button', { name: 'Undo' }))

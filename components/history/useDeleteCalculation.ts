@@ -5,6 +5,9 @@ import type { SavedCalculation } from '../../lib/storage/calculationSchema';
 import { useHistoryStore } from '../../providers/HistoryProvider';
 import { useShowToast } from '../../providers/ToastProvider';
 
+/** Long enough to free some space on the phone and try again. */
+const RETRY_DURATION_MS = 5 * 60_000;
+
 /** Deletes at once and offers Undo. Resolves to whether the record was deleted. */
 export function useDeleteCalculation(): (calculation: SavedCalculation) => Promise<boolean> {
   const historyStore = useHistoryStore();
@@ -17,7 +20,8 @@ export function useDeleteCalculation(): (calculation: SavedCalculation) => Promi
       async function restoreCalculation(): Promise<void> {
         // Undo is exempt from the free limit. If it fails, this is the only copy, so it is offered again.
         const outcome = await historyStore.save(calculation, null);
-        if (outcome !== 'saved') showToast(`Could not bring back “${title}”`, restoreCalculation);
+        if (outcome !== 'saved')
+          showToast(`Could not bring back “${title}”`, restoreCalculation, RETRY_DURATION_MS);
       }
 
       const isRemoved = (await historyStore.remove(calculation.id)) === 'removed';

@@ -5,7 +5,7 @@ import type { ReportRow } from '../../lib/report/rows';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { createStyleHook } from '../ui/createStyleHook';
 import { MeasureText } from '../ui/MeasureText';
-import { describeRow } from '../ui/RowList';
+import { getRowAccessibilityProps } from '../ui/RowList';
 import { Text } from '../ui/Text';
 
 /** One or more values under one heading. */
@@ -25,7 +25,7 @@ export function AnswerCard({ answer, caption, groups }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.card}>
-      <View {...describeRow(answer)}>
+      <View {...getRowAccessibilityProps(answer)}>
         <Text variant="label" color="onSummarySecondary">
           {answer.label}
         </Text>
@@ -48,7 +48,7 @@ export function AnswerCard({ answer, caption, groups }: Props): ReactElement {
               </Text>
               <View style={styles.values}>
                 {rows.map((row) => (
-                  <View key={row.label} {...describeRow(row)}>
+                  <View key={row.label} {...getRowAccessibilityProps(row)}>
                     <MeasureText
                       measure={row}
                       variant="keyFigure"

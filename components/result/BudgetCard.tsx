@@ -8,7 +8,7 @@ import { useTheme } from '../../providers/ThemeProvider';
 import { Card, Divider } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { MeasureText } from '../ui/MeasureText';
-import { describeRow, ValueRow } from '../ui/RowList';
+import { getRowAccessibilityProps, ValueRow } from '../ui/RowList';
 import { StatusBadge } from '../ui/StatusBadge';
 import { Label } from '../ui/Text';
 
@@ -51,7 +51,7 @@ export function BudgetCard(props: Props): ReactElement {
   return (
     <Card>
       <View style={layout.spread}>
-        <View style={layout.shrink} {...describeRow(headline)}>
+        <View style={layout.shrink} {...getRowAccessibilityProps(headline)}>
           <Label>{headline.label}</Label>
           <MeasureText measure={headline} variant="figure" />
         </View>

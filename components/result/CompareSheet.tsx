@@ -11,7 +11,7 @@ import { Button } from '../ui/Button';
 import { createStyleHook } from '../ui/createStyleHook';
 import { MeasureText } from '../ui/MeasureText';
 import { NoticeCard } from '../ui/NoticeCard';
-import { describeRow } from '../ui/RowList';
+import { getRowAccessibilityProps } from '../ui/RowList';
 import { Sheet } from '../ui/Sheet';
 import { Caption, Text } from '../ui/Text';
 
@@ -55,7 +55,7 @@ export function CompareSheet({ result, onApplyMethod, onClose }: Props): ReactEl
               </Caption>
             </View>
             {[loss, ...rows].map((row) => (
-              <View key={row.label} {...describeRow(row)}>
+              <View key={row.label} {...getRowAccessibilityProps(row)}>
                 <Caption>{row.label}</Caption>
                 <MeasureText measure={row} variant={row === loss ? 'input' : 'bodyStrong'} />
               </View>

@@ -17,12 +17,15 @@ function listSections(result: CalculationResult, unitSystem: UnitSystem): Report
   if (result.segments.length > 1) return [{ title: 'Calculation', rows: conditionRows }];
 
   const segment = getFirstSegment(result);
+  // Under Hazen-Williams the only coefficient is C, which is among the inputs.
+  const coefficientRows =
+    result.method === 'dw' ? buildSegmentRows(segment, unitSystem).coefficients : [];
   return [
     { title: 'Inputs', rows: listSegmentInputRows(segment, unitSystem) },
     ...listFixtureSections(segment, 'Fixtures', unitSystem),
     {
       title: 'Calculation',
-      rows: [...conditionRows, ...buildSegmentRows(segment, unitSystem).coefficients],
+      rows: [...conditionRows, ...coefficientRows],
     },
   ];
 }

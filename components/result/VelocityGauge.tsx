@@ -10,7 +10,7 @@ import { useTheme } from '../../providers/ThemeProvider';
 import { createStyleHook } from '../ui/createStyleHook';
 import { layout } from '../ui/layout';
 import { MeasureText } from '../ui/MeasureText';
-import { describeRow } from '../ui/RowList';
+import { getRowAccessibilityProps } from '../ui/RowList';
 import { StatusBadge } from '../ui/StatusBadge';
 import { Caption, Label } from '../ui/Text';
 import { VELOCITY_STATUSES } from './velocityStatuses';
@@ -39,7 +39,7 @@ export function VelocityGauge({ segment }: { segment: SegmentResult }): ReactEle
   return (
     <View style={styles.gauge}>
       <View style={layout.spread}>
-        <View style={layout.shrink} {...describeRow(velocity)}>
+        <View style={layout.shrink} {...getRowAccessibilityProps(velocity)}>
           <Label>{velocity.label}</Label>
           <MeasureText
             measure={{ value: velocity.value, unit: `${velocity.unit} · ${velocity.si}`, si: null }}

@@ -13,6 +13,7 @@ import { Touchable } from './Touchable';
 export interface ChipOption {
   value: number;
   label: string;
+  hint?: string;
   materialId?: MaterialId;
   hasError?: boolean;
 }
@@ -74,7 +75,7 @@ export const ChipStrip = memo(function ChipStrip({
               key={option.value}
               role="radio"
               label={option.label}
-              accessibilityHint={option.hasError ? 'Has an error' : undefined}
+              accessibilityHint={option.hasError ? 'Has an error' : option.hint}
               aria-checked={isSelected}
               style={[styles.chip, isSelected && styles.selected]}
               onPress={() => {

@@ -8,7 +8,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Copy from 'lucide-react-native/icons/copy';
 import Cylinder from 'lucide-react-native/icons/cylinder';
@@ -51,7 +51,7 @@ const ICONS = {
   'chevron-right': ChevronRight,
   'chevrons-up-down': ChevronsUpDown,
   'circle-alert': CircleAlert,
-  'circle-check': CircleCheck,
+
   'columns-2': Columns2,
   copy: Copy,
   cylinder: Cylinder,

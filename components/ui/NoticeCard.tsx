@@ -1,14 +1,15 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../lib/report/rows';
 import type { ColorName } from '../../lib/theme/colors';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { useTheme } from '../../providers/ThemeProvider';
-import { TextButton } from './Button';
+import { Announcement } from './Announcement';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface NoticeAction {
   label: string;
@@ -39,16 +40,16 @@ export function NoticeCard({ tone, title, body, action }: Props): ReactElement {
           {title}
         </Text>
         {body !== undefined && <Text variant="detail">{body}</Text>}
-        {action && <TextButton {...action} style={styles.action} />}
+        {action && (
+          <Touchable {...action} style={styles.action}>
+            <Text variant="bodyMedium" color="primary">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
     </View>
   );
-}
-
-/** Reads `message` out when it appears or changes. */
-function Announcement({ message, children }: PropsWithChildren<{ message: string }>): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
-  return <View role="alert">{children}</View>;
 }
 
 /** A notice about something that has just happened. */
@@ -56,20 +57,6 @@ export function StatusNotice(props: Props): ReactElement {
   return (
     <Announcement message={props.title}>
       <NoticeCard {...props} />
-    </Announcement>
-  );
-}
-
-export function FieldErrorText({ message }: { message: string | undefined }): ReactElement | null {
-  if (message === undefined) return null;
-  return (
-    <Announcement message={message}>
-      <View style={styles.fieldError}>
-        <Icon name="circle-alert" color="danger" size={17} />
-        <Text variant="caption" color="danger" style={layout.fill}>
-          {message}
-        </Text>
-      </View>
     </Announcement>
   );
 }
@@ -82,6 +69,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md + 2,
     borderRadius: RADII.card,
   },
-  action: { alignSelf: 'flex-start', marginBottom: -SPACING.md },
-  fieldError: { flexDirection: 'row', gap: SPACING.xs },
+  action: { paddingVertical: SPACING.sm, marginBottom: -SPACING.sm },
 });

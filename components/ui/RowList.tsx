@@ -8,7 +8,7 @@ import { MeasureText } from './MeasureText';
 import { Text } from './Text';
 
 /** Accessibility props that make a label and its value read as one item. */
-export function describeRow(row: ReportRow): {
+export function getRowAccessibilityProps(row: ReportRow): {
   accessible: true;
   role: 'group';
   'aria-label': string;
@@ -26,7 +26,7 @@ export function ValueRow({
   isStrong?: boolean;
 }): ReactElement {
   return (
-    <View style={styles.row} {...describeRow(row)}>
+    <View style={styles.row} {...getRowAccessibilityProps(row)}>
       {leading}
       <Text color={isStrong ? 'text' : 'textSecondary'} style={styles.label}>
         {row.label}

@@ -17,7 +17,7 @@ export interface SegmentOption<Value> {
 }
 
 interface Props<Value> {
-  /** The accessible name of the group. */
+  /** The name of the group. Phones do not speak it, so it is also each option's default hint. */
   label: string;
   options: readonly SegmentOption<Value>[];
   value: Value | null;
@@ -40,7 +40,7 @@ export function SegmentedControl<Value>({
             key={option.label}
             role="radio"
             label={option.label}
-            accessibilityHint={option.hint}
+            accessibilityHint={option.hint ?? label}
             aria-checked={isSelected}
             onPress={() => {
               playSelectionHaptic();

@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import {
+  AccessibilityInfo,
   BackHandler,
   Keyboard,
   Platform,
@@ -73,12 +74,18 @@ export function Sheet({ title, isHeaderHidden, onClose, footer, children }: Prop
     });
 
   useAndroidBackButton(onClose);
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
+      collapsable={false}
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={layout.fill}

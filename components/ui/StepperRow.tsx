@@ -1,12 +1,12 @@
 import type { ReactElement, Ref } from 'react';
-import { View, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { IconButton } from './Button';
 import { createStyleHook } from './createStyleHook';
+import { FieldErrorText } from './FieldErrorText';
 import { playSelectionHaptic } from './haptics';
 import { layout } from './layout';
-import { FieldErrorText } from './NoticeCard';
 import { Caption, Text } from './Text';
 import { Input } from './TextField';
 
@@ -24,6 +24,8 @@ export interface StepperRowProps {
   ref?: Ref<TextInput>;
 }
 
+const COUNT_WIDTH = 46;
+
 /** A count that can be stepped or typed. */
 export function StepperRow({
   label,
@@ -37,6 +39,7 @@ export function StepperRow({
   ref,
 }: StepperRowProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const setCount = (nextCount: number): void => {
     playSelectionHaptic();
     onChangeText(nextCount === 0 ? '' : String(nextCount));
@@ -63,12 +66,12 @@ export function StepperRow({
             inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus
-            maxFontSizeMultiplier={1.1}
+
             placeholder="0"
             value={text}
             onChangeText={onChangeText}
             onBlur={onBlur}
-            style={styles.count}
+            style={[layout.centeredText, { width: COUNT_WIDTH * fontScale }]}
           />
           <IconButton
             label={`Add one ${label}`}
@@ -88,5 +91,4 @@ const useStyles = createStyleHook((colors) => ({
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   stepper: { flexDirection: 'row', borderRadius: RADII.control, backgroundColor: colors.field },
   counted: { backgroundColor: colors.primarySurface },
-  count: { width: 46, textAlign: 'center' },
 }));

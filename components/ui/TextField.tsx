@@ -4,8 +4,8 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { RADII, SPACING, TYPOGRAPHY, type TextVariant } from '../../lib/theme/metrics';
 import { useTheme } from '../../providers/ThemeProvider';
 import { createStyleHook } from './createStyleHook';
+import { FieldErrorText } from './FieldErrorText';
 import { layout, useIsNarrow } from './layout';
-import { FieldErrorText } from './NoticeCard';
 import { Caption, Label } from './Text';
 
 export interface InputProps extends TextInputProps {

@@ -94,7 +94,7 @@ function UpgradeSheet({ reason, onClose }: { reason?: string; onClose: () => voi
   );
 }
 
-/** Shows the upgrade sheet on request. Once Pro unlocks, the action that asked for it goes ahead. */
+/** Shows the upgrade sheet on request. Once Pro unlocks, it runs the request's `onUnlock`. */
 export function UpgradeOverlay(): ReactElement | null {
   const { request, closeUpgrade } = useUpgradeState();
   const { isPro } = useEntitlement();

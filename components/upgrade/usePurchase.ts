@@ -34,7 +34,7 @@ export function usePurchase(): Purchase {
     });
   }, [loadPrice]);
 
-  async function askStore(action: StoreAction): Promise<void> {
+  async function runStoreAction(action: StoreAction): Promise<void> {
     setRunningAction(action);
     setMessage(null);
     // The phone may be back online. If it is not, the action's own outcome says so.
@@ -43,5 +43,10 @@ export function usePurchase(): Purchase {
     setRunningAction(null);
   }
 
-  return { price, runningAction, message, runAction: (action) => runTask(() => askStore(action)) };
+  return {
+    price,
+    runningAction,
+    message,
+    runAction: (action) => runTask(() => runStoreAction(action)),
+  };
 }

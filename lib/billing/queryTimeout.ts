@@ -1,4 +1,4 @@
-export const QUERY_TIMEOUT_MS = 15_000;
+const QUERY_TIMEOUT_MS = 15_000;
 
 /**
  * Settles as `query` does, or rejects after `QUERY_TIMEOUT_MS`. A value that `query` resolves to

@@ -1,7 +1,6 @@
 import { MATERIALS } from '../catalog/materials';
 import { formatMaterialProperties } from '../catalog/pipeNames';
 import { calculateVelocityFps } from '../hydraulics/pipeLoss';
-import { sumBy } from '../hydraulics/supplyRun';
 import {
   getVelocityLimitFps,
   getVelocityStatus,
@@ -10,6 +9,7 @@ import {
 import { describeRise } from '../report/descriptions';
 import { formatCount, formatInUnit } from '../units/formatNumber';
 import type { DecimalSeparator } from '../units/parseNumber';
+import { sumBy } from '../units/sumBy';
 import { DEFAULT_TEMP_F } from './emptyForm';
 import type { CalculatorFormValues, SegmentFormValues, SupplyFormValues } from './formValues';
 import { RANGES } from './limits';

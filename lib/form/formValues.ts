@@ -4,7 +4,8 @@ import { FITTING_IDS, JOINT_TYPE_IDS } from '../catalog/fittings';
 import { MATERIAL_IDS, MATERIALS } from '../catalog/materials';
 import { findPipeType } from '../catalog/pipeSizes';
 import { EQUIPMENT_FIELD_NAMES, EQUIPMENT_KINDS } from '../equipment/equipment';
-import { fixtureDemandSchema, supplyKindSchema, unitSchema } from '../storage/sharedSchemas';
+
+import { METHODS } from '../hydraulics/pipeLoss';
 import {
   DIAMETER_UNITS,
   FLOW_UNITS,
@@ -14,6 +15,7 @@ import {
   type Unit,
 } from '../units/units';
 import { MAX_DEVICE_COUNT, MAX_SEGMENT_COUNT } from './limits';
+import { fixtureDemandSchema, supplyKindSchema, unitSchema } from './sharedSchemas';
 
 /** A number field: the text exactly as typed, and the selected unit. */
 export interface QuantityText<FieldUnit extends Unit = Unit> {
@@ -97,7 +99,7 @@ export const calculatorFormSchema = v.pipe(
   v.object({
     segments: v.pipe(v.array(segmentSchema), v.maxLength(MAX_SEGMENT_COUNT)),
     selectedIndex: v.number(),
-    method: v.picklist(['hw', 'dw']),
+    method: v.picklist(METHODS),
     temperature: createQuantitySchema(TEMPERATURE_UNITS),
     supply: supplySchema,
     equipment: equipmentSchema,

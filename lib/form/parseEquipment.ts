@@ -172,9 +172,11 @@ export function parseEquipment(context: EquipmentContext): ParsedEquipment {
 }
 
 /** The equipment that belongs in the report: included by the user, and with valid input. */
-export function collectEquipment(context: EquipmentContext): Equipment {
+export function collectEquipment(
+  context: EquipmentContext,
+  parsed = parseEquipment(context),
+): Equipment {
   const { values, decimalSeparator } = context;
-  const parsed = parseEquipment(context);
   const equipment: Equipment = { entries: {} };
 
   for (const kind of values.includedKinds) {

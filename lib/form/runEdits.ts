@@ -23,11 +23,12 @@ export function insertSegment(form: Form, index: number, segment: SegmentFormVal
   return { ...form, segments, selectedIndex };
 }
 
-/** Appends a pipe with the last one's flow, material and units. */
+/** Appends a pipe with the last one's flow, material, overrides and units. */
 export function addSegment(form: Form): Form {
   const emptySegment = createEmptySegment();
   const previous = form.segments.at(-1) ?? emptySegment;
   const { flow, fixtures, fixtureDemand, materialId, pipeTypeId, jointTypeId } = previous;
+  const { cValue, roughness } = previous;
   return insertSegment(form, form.segments.length, {
     ...emptySegment,
     flow,
@@ -36,6 +37,8 @@ export function addSegment(form: Form): Form {
     materialId,
     pipeTypeId,
     jointTypeId,
+    cValue,
+    roughness,
     diameter: { ...previous.diameter, text: '' },
     length: { ...previous.length, text: '' },
     elevation: { ...previous.elevation, text: '' },

@@ -1,6 +1,7 @@
+import { sumBy } from '../units/sumBy';
 import { calculatePipeLoss } from './pipeLoss';
 import { findExceededAllowanceIndex, listFrictionAllowancesPsi } from './pressure';
-import { getFirstSegment, sumBy } from './supplyRun';
+import { getFirstSegment } from './supplyRun';
 import type { CalculationResult } from './types';
 
 // Everything here scales each pipe's flow by one factor and holds device losses as entered. Flows

@@ -2,8 +2,9 @@ import { getKinematicViscosity, PSI_PER_FOOT_OF_HEAD } from '../catalog/water';
 import { exceedsLimit } from '../units/compare';
 import { METERS_PER_FOOT, MM_PER_INCH } from '../units/units';
 
-/** Hazen-Williams or Darcy-Weisbach. */
-export type Method = 'hw' | 'dw';
+/** Hazen-Williams and Darcy-Weisbach. */
+export const METHODS = ['hw', 'dw'] as const;
+export type Method = (typeof METHODS)[number];
 
 export interface PipeLossInput {
   flowGpm: number;

@@ -1,13 +1,16 @@
 import { PSI_PER_FOOT_OF_HEAD } from '../catalog/water';
+import { sumBy } from '../units/sumBy';
 import { findExceededAllowanceIndex, listFrictionAllowancesPsi } from './pressure';
 import { listSizeOptions, type SizeOption } from './sizeOptions';
-import { sumBy } from './supplyRun';
 import type { CalculationResult, SegmentResult } from './types';
 import { getVelocityStatus } from './velocityLimit';
 
+/** A trade size or, with a null `nominalSizeIn`, the pipe's own typed bore. */
+type Candidate = Omit<SizeOption, 'nominalSizeIn'> & Pick<SegmentResult, 'nominalSizeIn'>;
+
 export type RunSizing =
   /** One size per pipe, and the pressure that they leave at the fixture. */
-  | { status: 'proposed'; sizes: SizeOption[]; residualPressurePsi: number | null }
+  | { status: 'proposed'; sizes: Candidate[]; residualPressurePsi: number | null }
   /** The present sizes meet every limit, and no smaller set was found. */
   | { status: 'unchanged' }
   /** The largest size of this pipe's type is still too fast. */
@@ -20,29 +23,35 @@ export type RunSizing =
 /** A pipe during the search. `selected` is one of `options`. */
 interface SizeChoice {
   lengthFt: number;
-  options: SizeOption[];
-  selected: SizeOption;
+  options: Candidate[];
+  selected: Candidate;
 }
 
-/** Sizes within the velocity limit, each losing less than the one before. */
-function listUsefulOptions(segment: SegmentResult, result: CalculationResult): SizeOption[] {
-  const options: SizeOption[] = [];
-  for (const option of listSizeOptions(segment, result)) {
-    const previousLossPsi = options.at(-1)?.pressureLossPsi ?? Infinity;
-    if (option.velocityStatus === 'ok' && option.pressureLossPsi < previousLossPsi)
-      options.push(option);
-  }
-  if (result.supplyPressurePsi !== null && result.requiredPressurePsi !== null) return options;
+/** The trade sizes and a typed bore, smallest first. */
+function listCandidates(segment: SegmentResult, result: CalculationResult): Candidate[] {
+  const { nominalSizeIn, diameterIn, velocityFps, velocityLimitFps, pressureLossPsi } = segment;
+  const tradeSizes = listSizeOptions(segment, result);
+  if (nominalSizeIn !== null) return tradeSizes;
+  const velocityStatus = getVelocityStatus(velocityFps, velocityLimitFps);
+  const typedBore = { nominalSizeIn, diameterIn, velocityFps, velocityStatus, pressureLossPsi };
+  return [typedBore, ...tradeSizes].sort((a, b) => a.diameterIn - b.diameterIn);
+}
+
+/** Candidates within the velocity limit, each losing less than the one before. */
+function listUsefulOptions(segment: SegmentResult, result: CalculationResult): Candidate[] {
   // Without both pressures nothing bounds the loss of a smaller size, so none is proposed.
-  return options.filter(
-    (option) => option.diameterIn >= segment.diameterIn || option === options.at(-1),
-  );
+  const canShrink = result.supplyPressurePsi !== null && result.requiredPressurePsi !== null;
+  const minDiameterIn = canShrink ? 0 : segment.diameterIn;
+  const options: Candidate[] = [];
+  for (const option of listCandidates(segment, result)) {
+    const isAllowed = option.velocityStatus === 'ok' && option.diameterIn >= minDiameterIn;
+    const previousLossPsi = options.at(-1)?.pressureLossPsi ?? Infinity;
+    if (isAllowed && option.pressureLossPsi < previousLossPsi) options.push(option);
+  }
+  return options;
 }
 
-function getAdjacentOption(
-  { options, selected }: SizeChoice,
-  step: 1 | -1,
-): SizeOption | undefined {
+function getAdjacentOption({ options, selected }: SizeChoice, step: 1 | -1): Candidate | undefined {
   return options[options.indexOf(selected) + step];
 }
 
@@ -55,7 +64,7 @@ function findFailingIndex(choices: SizeChoice[], allowancesPsi: number[]): numbe
 
 /** Enlarges the pipe that saves the most pressure per added material. False if none can grow. */
 function enlargeBestPipe(choices: SizeChoice[]): boolean {
-  let best: { choice: SizeChoice; larger: SizeOption; gain: number } | undefined;
+  let best: { choice: SizeChoice; larger: Candidate; gain: number } | undefined;
   for (const choice of choices) {
     const larger = getAdjacentOption(choice, 1);
     if (!larger) continue;
@@ -114,22 +123,18 @@ export function proposeRunSizes(result: CalculationResult): RunSizing {
     return { status: 'no-friction-allowance' };
 
   const choices: SizeChoice[] = [];
-  // A typed bore can meet the limits where no trade size does.
-  const reportFailure = (failure: RunSizing): RunSizing =>
-    meetsAllLimits(result) ? { status: 'unchanged' } : failure;
 
   for (const [segmentIndex, segment] of result.segments.entries()) {
     const options = listUsefulOptions(segment, result);
     const [selected] = options;
-    if (!selected) return reportFailure({ status: 'velocity-unmet', segmentIndex });
+    if (!selected) return { status: 'velocity-unmet', segmentIndex };
     choices.push({ lengthFt: segment.lengthFt, options, selected });
   }
 
   let failingIndex = findFailingIndex(choices, allowancesPsi);
   while (failingIndex !== -1) {
     // Only the pipes upstream of a junction can raise its pressure.
-    if (!enlargeBestPipe(choices.slice(0, failingIndex + 1)))
-      return reportFailure({ status: 'pressure-unmet' });
+    if (!enlargeBestPipe(choices.slice(0, failingIndex + 1))) return { status: 'pressure-unmet' };
     failingIndex = findFailingIndex(choices, allowancesPsi);
   }
   shrinkOversizedPipes(choices, allowancesPsi);

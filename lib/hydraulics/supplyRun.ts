@@ -1,4 +1,5 @@
 import { PSI_PER_FOOT_OF_HEAD } from '../catalog/water';
+import { sumBy } from '../units/sumBy';
 import { calculateEquivalentLength } from './equivalentLength';
 import { findRunFlags, findSegmentFlags } from './flags';
 import { calculatePipeLoss } from './pipeLoss';
@@ -16,10 +17,6 @@ import { getVelocityLimitFps } from './velocityLimit';
 // long as the calculation itself.
 
 type Junction = Pick<SegmentResult, 'cumulativeDropPsi' | 'cumulativeRiseFt'>;
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
 
 function calculateSegment(
   segment: SegmentInput,

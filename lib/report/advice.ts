@@ -12,8 +12,8 @@ export interface SizingAdvice {
   text: string;
   /** One row for each pipe whose size would change. */
   changeRows: ReportRow[];
-  /** The proposed trade size of every pipe, or null where there is nothing to apply. */
-  nominalSizesIn: number[] | null;
+  /** Each pipe's proposed trade size; null keeps a typed bore. Null as a whole without a proposal. */
+  nominalSizesIn: (number | null)[] | null;
   /** True where no pipe size gives enough pressure. */
   needsPump: boolean;
 }
@@ -59,7 +59,7 @@ export function buildSizingAdvice(result: CalculationResult, unitSystem: UnitSys
 
   const changeRows = result.segments.flatMap((segment, index) => {
     const sizeIn = sizing.sizes[index]?.nominalSizeIn;
-    if (sizeIn === undefined || sizeIn === segment.nominalSizeIn) return [];
+    if (!sizeIn || sizeIn === segment.nominalSizeIn) return [];
     return createTextRow(
       `Pipe ${index + 1}, ${formatPipeTypeName(segment)}`,
       `${describeSize(segment)} → ${formatInchSize(sizeIn)}`,

@@ -1,8 +1,9 @@
 import { formatInchSize, formatMaterialName, formatPipeTypeName } from '../catalog/pipeNames';
 import type { Method } from '../hydraulics/pipeLoss';
-import { getFirstSegment, sumBy } from '../hydraulics/supplyRun';
+import { getFirstSegment } from '../hydraulics/supplyRun';
 import type { CalculationResult, SegmentInput } from '../hydraulics/types';
 import { formatCount, formatInUnit } from '../units/formatNumber';
+import { sumBy } from '../units/sumBy';
 
 export const METHOD_NAMES: Record<Method, string> = { hw: 'Hazen-Williams', dw: 'Darcy-Weisbach' };
 
@@ -31,7 +32,7 @@ export function describeFlow({ flowGpm, flowUnit, fixtureDemand }: SegmentInput)
   return formatInUnit(flowGpm, flowUnit, fixtureDemand ? 2 : undefined);
 }
 
-export function describeTotalLength(result: CalculationResult): string {
+function describeTotalLength(result: CalculationResult): string {
   return formatInUnit(
     sumBy(result.segments, (segment) => segment.lengthFt),
     getFirstSegment(result).lengthUnit,

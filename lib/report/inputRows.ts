@@ -24,7 +24,7 @@ function describeOverride(value: number, materialValue: number, symbol: string):
     : `${format(value)} (overrides ${format(materialValue)})`;
 }
 
-export function listFittingRows(segment: SegmentResult, unitSystem: UnitSystem): ReportRow[] {
+function listFittingRows(segment: SegmentResult, unitSystem: UnitSystem): ReportRow[] {
   const { materialId, jointTypeId, fittingCounts, fittingLengthsFt, extraLengthFt } = segment;
   const rows = FITTING_IDS.flatMap((id) => {
     const count = fittingCounts[id];
@@ -112,7 +112,7 @@ export function listConditionRows(
   ];
 }
 
-export function describeDemandColumn({ hasFlushometers }: FixtureDemand): string {
+function describeDemandColumn({ hasFlushometers }: FixtureDemand): string {
   return hasFlushometers ? 'flushometer column' : 'flush tank column';
 }
 

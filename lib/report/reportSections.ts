@@ -1,4 +1,9 @@
-import type { Equipment } from '../equipment/equipment';
+import {
+  EQUIPMENT_KINDS,
+  type Equipment,
+  type EquipmentKind,
+  type EquipmentSizings,
+} from '../equipment/equipment';
 import type { CalculationResult, SegmentResult } from '../hydraulics/types';
 import type { CalculationDetails } from '../storage/calculationSchema';
 import type { UnitSystem } from '../units/units';
@@ -22,16 +27,31 @@ export interface ReportSubject extends CalculationResult, CalculationDetails {
 export const DISCLAIMER =
   'Verify this result against the plumbing code in force and the makers’ data before you rely on it.';
 
+/** Undefined if `sizings` has none of this kind. */
+export function findEquipmentReport(
+  kind: EquipmentKind,
+  result: CalculationResult,
+  { pump, valve, tank }: Partial<EquipmentSizings>,
+  unitSystem: UnitSystem,
+): EquipmentReport | undefined {
+  switch (kind) {
+    case 'pump':
+      return pump && buildPumpReport(pump, result, unitSystem);
+    case 'valve':
+      return valve && buildValveReport(valve, result, unitSystem, pump);
+    case 'tank':
+      return tank && buildTankReport(tank, unitSystem);
+  }
+}
+
 export function listEquipmentReports(
   result: CalculationResult,
-  { pump, valve, tank }: Equipment,
+  equipment: Equipment,
   unitSystem: UnitSystem,
 ): EquipmentReport[] {
-  return [
-    ...(pump ? [buildPumpReport(pump, result, unitSystem)] : []),
-    ...(valve ? [buildValveReport(valve, result, unitSystem)] : []),
-    ...(tank ? [buildTankReport(tank, unitSystem)] : []),
-  ];
+  return EQUIPMENT_KINDS.flatMap(
+    (kind) => findEquipmentReport(kind, result, equipment, unitSystem) ?? [],
+  );
 }
 
 /** The fixture list of one pipe, if its flow came from fixtures. */

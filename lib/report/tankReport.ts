@@ -1,11 +1,16 @@
 import type { TankSizing } from '../equipment/pressureTank';
 import { MAX_STATIC_PRESSURE_PSI } from '../hydraulics/pressure';
-import { exceedsLimit } from '../units/compare';
+import { exceedsLimit, roundUp } from '../units/compare';
 import { formatFixed, formatInUnit } from '../units/formatNumber';
-import { formatMeasure, formatQuantity } from '../units/measure';
+import { formatMeasure } from '../units/measure';
 import type { UnitSystem } from '../units/units';
 import type { EquipmentReport } from './equipmentReport';
-import { createRow, createTextRow, type Notice } from './rows';
+import { createRow, createTextRow, type Notice, type ReportRow } from './rows';
+
+/** Rounded up, so that a tank of the displayed volume is large enough. */
+function createMinVolumeRow({ minVolumeGal }: TankSizing, unitSystem: UnitSystem): ReportRow {
+  return createRow('Smallest tank', 'volume', roundUp(minVolumeGal, 1), unitSystem);
+}
 
 function listNotices(tank: TankSizing, unitSystem: UnitSystem): Notice[] {
   const notices: Notice[] = [];
@@ -13,7 +18,7 @@ function listNotices(tank: TankSizing, unitSystem: UnitSystem): Notice[] {
     notices.push({
       tone: 'warning',
       title: 'The pump will short-cycle',
-      body: `It needs a tank of ${formatQuantity('volume', tank.minVolumeGal, unitSystem)} to run ${formatInUnit(tank.runTimeMin, 'min')} per cycle.`,
+      body: `It needs a tank of ${formatMeasure(createMinVolumeRow(tank, unitSystem))} to run ${formatInUnit(tank.runTimeMin, 'min')} per cycle.`,
     });
   }
   if (exceedsLimit(tank.cutOutPsi, MAX_STATIC_PRESSURE_PSI)) {
@@ -28,7 +33,7 @@ function listNotices(tank: TankSizing, unitSystem: UnitSystem): Notice[] {
 
 export function buildTankReport(tank: TankSizing, unitSystem: UnitSystem): EquipmentReport {
   const { existingVolumeGal, existingDrawdownGal } = tank;
-  const minVolume = createRow('Smallest tank', 'volume', tank.minVolumeGal, unitSystem);
+  const minVolume = createMinVolumeRow(tank, unitSystem);
   const neededDrawdown = createRow('Drawdown needed', 'volume', tank.neededDrawdownGal, unitSystem);
   const precharge = createRow('Precharge', 'pressureSetting', tank.prechargePsi, unitSystem);
   const shared = { kind: 'tank', notices: listNotices(tank, unitSystem) } as const;

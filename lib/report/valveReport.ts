@@ -1,3 +1,4 @@
+import type { PumpSizing } from '../equipment/boosterPump';
 import { MAX_REDUCTION_RATIO, type ValveSizing } from '../equipment/reducingValve';
 import { calculateNeededSupplyPsi, MAX_STATIC_PRESSURE_PSI } from '../hydraulics/pressure';
 import type { CalculationResult } from '../hydraulics/types';
@@ -22,8 +23,27 @@ function formatRatio(ratio: number): string {
   return `${formatFixed(ratio, 2)}:1`;
 }
 
-function describeValveNotRequired(maxStaticPressurePsi: number, unitSystem: UnitSystem): string {
-  return `Not needed at ${formatQuantity('pressureSetting', maxStaticPressurePsi, unitSystem)}`;
+function listNotRequiredNotices(
+  valve: ValveSizing,
+  result: CalculationResult,
+  hasPumpOverpressure: boolean,
+): Notice[] {
+  const notices: Notice[] = [];
+  if (hasPumpOverpressure) {
+    notices.push({
+      tone: 'warning',
+      title: 'The pump changes this',
+      body: `After the pump, the lower floors are above ${MAX_STATIC_PRESSURE_PSI} psi and need a valve. See the booster pump.`,
+    });
+  }
+  if (valve.highestSupplyPsi === result.supplyPressurePsi) {
+    notices.push({
+      tone: 'note',
+      title: 'Assumes a steady supply',
+      body: 'The run’s lowest supply pressure is also taken as its highest. Mains are often higher at night.',
+    });
+  }
+  return notices;
 }
 
 function listStageNotices(
@@ -89,10 +109,12 @@ function explainNoSetting(valve: ValveSizing, unitSystem: UnitSystem): string {
     : `${need}, which puts the lowest point above ${MAX_STATIC_PRESSURE_PSI} psi. Use larger pipe, or give the lower part of the run its own valve.`;
 }
 
+/** The valve is at the source, before `pump` if the report has one. */
 export function buildValveReport(
   valve: ValveSizing,
   result: CalculationResult,
   unitSystem: UnitSystem,
+  pump?: PumpSizing,
 ): EquipmentReport {
   const { status, reductionRatios } = valve;
   const maxStatic = createRow(
@@ -108,13 +130,20 @@ export function buildValveReport(
   ];
 
   if (status === 'not-required') {
+    const hasPumpOverpressure = pump !== undefined && pump.overpressureBelowFt !== null;
+    const location = hasPumpOverpressure
+      ? 'before the pump'
+      : `at ${formatQuantity('pressureSetting', valve.maxStaticPressurePsi, unitSystem)}`;
     return {
       kind: 'valve',
-      answer: createTextRow(ANSWER_LABEL, 'No valve needed'),
-      summary: describeValveNotRequired(valve.maxStaticPressurePsi, unitSystem),
+      answer: createTextRow(
+        ANSWER_LABEL,
+        hasPumpOverpressure ? 'None before the pump' : 'No valve needed',
+      ),
+      summary: `Not needed ${location}`,
       explanation: `Static pressure peaks at ${formatMeasure(maxStatic)}, within the ${MAX_STATIC_PRESSURE_PSI} psi limit.`,
       keyRows: [],
-      notices: [],
+      notices: listNotRequiredNotices(valve, result, hasPumpOverpressure),
       workingRows: staticRows,
     };
   }

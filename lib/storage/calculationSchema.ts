@@ -4,6 +4,8 @@ import { FITTING_IDS, JOINT_TYPE_IDS } from '../catalog/fittings';
 import { MATERIAL_IDS } from '../catalog/materials';
 import { EQUIPMENT_FIELD_NAMES, type Equipment } from '../equipment/equipment';
 import { VALVE_STATUSES } from '../equipment/reducingValve';
+import { fixtureDemandSchema, unitSchema } from '../form/sharedSchemas';
+import { METHODS } from '../hydraulics/pipeLoss';
 import {
   PRESSURE_STATUSES,
   RUN_FLAGS,
@@ -17,7 +19,6 @@ import {
   PRESSURE_UNITS,
   TEMPERATURE_UNITS,
 } from '../units/units';
-import { fixtureDemandSchema, unitSchema } from './sharedSchemas';
 
 export interface CalculationDetails {
   name: string | null;
@@ -124,7 +125,7 @@ export const calculationSchema: v.GenericSchema<SavedCalculation> = v.object({
   createdAt: timestamp,
   updatedAt: timestamp,
   segments: v.pipe(v.array(segmentSchema), v.minLength(1)),
-  method: v.picklist(['hw', 'dw']),
+  method: v.picklist(METHODS),
   tempF: number,
   tempUnit: v.picklist(TEMPERATURE_UNITS),
   supplyPressurePsi: nullableNumber,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 export function encodeValue(value: object): string {
   return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...value });

@@ -21,7 +21,7 @@ export function createLatestValueWriter<Value extends object>(
   let isWriting = false;
   let isFailing = false;
 
-  async function flush(): Promise<void> {
+  async function flushPendingValue(): Promise<void> {
     if (isWriting || !unwritten) return;
     const attempted = unwritten;
     isWriting = true;
@@ -34,14 +34,14 @@ export function createLatestValueWriter<Value extends object>(
       isFailing = true;
     }
     isWriting = false;
-    if (unwritten !== attempted) void flush();
+    if (unwritten !== attempted) void flushPendingValue();
   }
 
   return {
     write(value) {
       unwritten = { value };
-      void flush();
+      void flushPendingValue();
     },
-    retry: () => void flush(),
+    retry: () => void flushPendingValue(),
   };
 }

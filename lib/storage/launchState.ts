@@ -14,7 +14,7 @@ export interface LaunchState {
   settings: Settings;
   entitlement: Entitlement;
   draft: CalculatorFormValues;
-  /** True if the store rejected a read, so that a default stands in for a stored value. */
+  /** True if the store rejected a read, so that a default replaces a stored value. */
   hasReadFailure: boolean;
 }
 

@@ -52,18 +52,18 @@ export function createEpanetModel(workspace: Workspace, result: CalculationResul
   project.openH();
   const lastNodeIndex = project.getNodeIndex(`N${result.segments.length}`);
 
-  function solve(): void {
+  function solveNetwork(): void {
     project.initH(InitHydOption.NoSave);
     project.runH();
   }
 
   return {
     solveHeadLossFt() {
-      solve();
+      solveNetwork();
       return RESERVOIR_HEAD_FT - project.getNodeValue(lastNodeIndex, NodeProperty.Head);
     },
     solvePipes() {
-      solve();
+      solveNetwork();
       return result.segments.map((_, index) => ({
         velocityFps: project.getLinkValue(index + 1, LinkProperty.Velocity),
         headLossFt: project.getLinkValue(index + 1, LinkProperty.Headloss),

@@ -1,5 +1,6 @@
-import { getFirstSegment, sumBy } from '../../hydraulics/supplyRun';
+import { getFirstSegment } from '../../hydraulics/supplyRun';
 import type { CalculationResult } from '../../hydraulics/types';
+import { sumBy } from '../../units/sumBy';
 import type { UnitSystem } from '../../units/units';
 import { buildLossChart } from '../charts';
 import { listConditionRows, listSegmentInputRows } from '../inputRows';

@@ -1,8 +1,8 @@
-import { sumBy } from '../../hydraulics/supplyRun';
 import type { CalculationResult, SegmentResult } from '../../hydraulics/types';
 import { getVelocityStatus } from '../../hydraulics/velocityLimit';
 import { formatTrimmed } from '../../units/formatNumber';
 import { createMeasure, type Measure, type QuantityKind } from '../../units/measure';
+import { sumBy } from '../../units/sumBy';
 import type { UnitSystem } from '../../units/units';
 import { buildSegmentRows, listSegmentPressureRows } from '../resultRows';
 import { createRow, type ReportRow } from '../rows';
