@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 
-import { createEmptyForm } from '../../lib/form/emptyForm';
+import { clearForm } from '../../lib/form/runEdits';
 import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
 import { TextButton } from '../ui/Button';
 import { Screen, type ScreenScrollView } from '../ui/Screen';
@@ -13,7 +13,7 @@ import { RunOptionsCard } from './RunOptionsCard';
 import { useAddPipe } from './useAddPipe';
 
 export function CalculatorScreen(): ReactElement {
-  const { editFormWithUndo } = useCalculatorForm();
+  const { editFormWithUndo, decimalSeparator } = useCalculatorForm();
   const scrollView = useRef<ScreenScrollView>(null);
   const addPipe = useAddPipe(() => scrollView.current?.scrollTo({ y: 0 }));
 
@@ -23,7 +23,9 @@ export function CalculatorScreen(): ReactElement {
       titleAccessory={
         <TextButton
           label="Clear"
-          onPress={() => editFormWithUndo('Form cleared', createEmptyForm)}
+          onPress={() =>
+            editFormWithUndo('Form cleared', (values) => clearForm(values, decimalSeparator))
+          }
         />
       }
       footer={<CalculatorFooter />}

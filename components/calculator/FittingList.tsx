@@ -10,7 +10,11 @@ import { calculateFittingLengthFt } from '../../lib/hydraulics/equivalentLength'
 import { describePipe } from '../../lib/report/descriptions';
 import { SPACING } from '../../lib/theme/metrics';
 import { formatQuantity } from '../../lib/units/measure';
-import { useCalculatorForm, useSelectedSegment } from '../../providers/CalculatorFormProvider';
+import {
+  useCalculatorForm,
+  useFormSelector,
+  useSelectedSegment,
+} from '../../providers/CalculatorFormProvider';
 import { useUnitSystem } from '../../providers/SettingsProvider';
 import { ListCard } from '../ui/Card';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -22,6 +26,9 @@ export function FittingList(): ReactElement {
   const { editSegment, decimalSeparator } = useCalculatorForm();
   const unitSystem = useUnitSystem();
   const { segment, path } = useSelectedSegment();
+  const title = useFormSelector(({ segments, selectedIndex }) =>
+    segments.length > 1 ? `Fittings on pipe ${selectedIndex + 1}` : 'Fittings',
+  );
   const { materialId, jointTypeId } = segment;
   const { jointTypeIds } = MATERIALS[materialId];
   const diameterIn = readDiameter(segment, decimalSeparator);
@@ -34,7 +41,7 @@ export function FittingList(): ReactElement {
       : 'Length depends on the size';
 
   return (
-    <ListCard title="Fittings" caption={pipe ? describePipe(pipe) : 'No size yet'}>
+    <ListCard title={title} caption={pipe ? describePipe(pipe) : 'No size yet'}>
       <View style={styles.joints}>
         {jointTypeIds.length > 1 ? (
           <SegmentedControl

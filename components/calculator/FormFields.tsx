@@ -50,7 +50,7 @@ export function FormQuantityField<FieldUnit extends Unit>({
   ...props
 }: QuantityFieldProps<FieldUnit> & { path: string }): ReactElement {
   const binding = useFieldBinding(path, props.value.text);
-  return <QuantityField {...props} {...binding} error={binding.error ?? error} />;
+  return <QuantityField key={path} {...props} {...binding} error={binding.error ?? error} />;
 }
 
 export function FormTextField({

@@ -75,6 +75,7 @@ export function PipeStrip({ onAddPipe }: { onAddPipe: () => void }): ReactElemen
       />
       <View style={styles.toolbar}>
         <Label style={layout.fill}>{describePosition(selectedIndex, pipeCount)}</Label>
+        <Label aria-hidden>Move</Label>
         <IconButton
           label="Move toward the source"
           icon="arrow-left"

@@ -7,6 +7,7 @@ import { FLOW_UNITS, PRESSURE_UNITS, VOLUME_UNITS, type Unit } from '../../lib/u
 import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
 import { QuantityField } from '../ui/QuantityField';
 import type { EquipmentState } from './useEquipment';
+import { useIncludeEquipment } from './useIncludeEquipment';
 
 interface FieldDefinition {
   label: string;
@@ -60,6 +61,7 @@ export function EquipmentField({
   ...overrides
 }: Props): ReactElement {
   const { form, decimalSeparator } = useCalculatorForm();
+  const setIncluded = useIncludeEquipment(kind);
   const value = values.fields[name];
   return (
     <QuantityField
@@ -68,7 +70,10 @@ export function EquipmentField({
       isInline
       placeholder={createQuantityText(defaults[name] ?? null, value.unit, decimalSeparator, 2).text}
       value={value}
-      onChange={(next) => form.setValue(`equipment.fields.${name}`, next)}
+      onChange={(next) => {
+        form.setValue(`equipment.fields.${name}`, next);
+        setIncluded(true);
+      }}
       error={isBlank(value) ? undefined : findErrorMessage(parsed[kind], name)}
     />
   );

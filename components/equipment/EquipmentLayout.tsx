@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { EquipmentKind } from '../../lib/equipment/equipment';
 
 import { SPACING } from '../../lib/theme/metrics';
-import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
+
 import { useUnitSystem } from '../../providers/SettingsProvider';
 import { useCloseScreen } from '../navigation/routes';
 import { Button, TextButton } from '../ui/Button';
@@ -15,6 +15,7 @@ import { RowList } from '../ui/RowList';
 import { Screen } from '../ui/Screen';
 import { EquipmentAnswer } from './EquipmentAnswer';
 import type { EquipmentState } from './useEquipment';
+import { useIncludeEquipment } from './useIncludeEquipment';
 
 interface Props {
   kind: EquipmentKind;
@@ -27,7 +28,10 @@ interface Props {
   chart?: ReactNode;
 }
 
-/** The shape of every equipment screen: one live answer, then its warnings and working. */
+/**
+ * The shape of every equipment screen: one live answer, then its warnings and working. Done or any
+ * edit puts the equipment in the report. Looking and going back does not.
+ */
 export function EquipmentLayout({
   kind,
   state,
@@ -36,14 +40,11 @@ export function EquipmentLayout({
   chart,
 }: Props): ReactElement {
   const closeScreen = useCloseScreen();
-  const { form } = useCalculatorForm();
+  const setIncluded = useIncludeEquipment(kind);
   const report = state.findReport(kind, useUnitSystem());
 
-  function excludeEquipment(): void {
-    form.setValue(
-      'equipment.includedKinds',
-      state.values.includedKinds.filter((includedKind) => includedKind !== kind),
-    );
+  function finishSizing(isIncluded: boolean): void {
+    setIncluded(isIncluded);
     closeScreen();
   }
 
@@ -53,10 +54,10 @@ export function EquipmentLayout({
         <View style={layout.spread}>
           <TextButton
             label="Leave out of report"
-            onPress={excludeEquipment}
+            onPress={() => finishSizing(false)}
             style={styles.excludeButton}
           />
-          <Button label="Done" onPress={closeScreen} style={styles.doneButton} />
+          <Button label="Done" onPress={() => finishSizing(true)} style={styles.doneButton} />
         </View>
       }
     >

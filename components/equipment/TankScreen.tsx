@@ -11,6 +11,7 @@ import { Label } from '../ui/Text';
 import { EquipmentField } from './EquipmentField';
 import { EquipmentLayout } from './EquipmentLayout';
 import { useEquipment } from './useEquipment';
+import { useIncludeEquipment } from './useIncludeEquipment';
 
 const TASK_OPTIONS = [
   { value: false, label: 'Size a tank' },
@@ -24,6 +25,7 @@ const SWITCH_OPTIONS = SWITCH_SETTINGS.map((value) => ({
 
 function TankView({ result }: { result: CalculationResult }): ReactElement {
   const { form } = useCalculatorForm();
+  const setIncluded = useIncludeEquipment('tank');
   const state = useEquipment(result);
   const { isExistingTank, switchSetting } = state.values;
   const field = { kind: 'tank', state } as const;
@@ -52,7 +54,10 @@ function TankView({ result }: { result: CalculationResult }): ReactElement {
               label="Switch setting"
               options={SWITCH_OPTIONS}
               value={switchSetting}
-              onChange={(value) => form.setValue('equipment.switchSetting', value)}
+              onChange={(value) => {
+                form.setValue('equipment.switchSetting', value);
+                setIncluded(true);
+              }}
             />
           </View>
           {switchSetting === 'custom' && (

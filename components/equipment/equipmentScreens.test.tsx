@@ -9,6 +9,7 @@ import {
   doublePressButton,
   fillFields,
   getField,
+  navigateBack,
   openTab,
   pressButton,
   saveResult,
@@ -39,23 +40,48 @@ describe('pump', () => {
     expect(screen.queryByText(/Water will not get there/)).toBeNull();
   });
 
-  it('boosts by 49.81 psi when friction is negligible, and warns for the lower floors', async () => {
-    const draft = createSampleForm([{ ...COPPER_PIPE, sizeIn: 12, lengthFt: 115, riseFt: 115 }], {
-      supplyPsi: 40,
-      requiredPsi: 20,
-      devices: { Meter: 8, 'Backflow preventer': 12 },
-    });
-    await renderEquipment(PUMP, { draft });
+  const TOWER_FORM = createSampleForm(
+    [{ ...COPPER_PIPE, sizeIn: 12, lengthFt: 115, riseFt: 115 }],
+    { supplyPsi: 40, requiredPsi: 20, devices: { Meter: 8, 'Backflow preventer': 12 } },
+  );
+
+  it('boosts by 49.81 psi when friction is negligible', async () => {
+    await renderEquipment(PUMP, { draft: TOWER_FORM });
 
     expectRow('Boost: 49.81 psi');
+  });
+
+  it('warns when the boost overpressures the lower floors', async () => {
+    await renderEquipment(PUMP, { draft: TOWER_FORM });
+
     expect(screen.getByText('Above 80 psi on the lower floors')).toBeOnTheScreen();
   });
 
-  it('asks for the missing pressures, and says when no pump is needed', async () => {
-    await renderEquipment(PUMP);
-    expect(screen.getByText(/Enter the supply pressure/)).toBeOnTheScreen();
+  it('enters the pressure budget once it is sized', async () => {
+    await renderEquipment(PUMP, { draft: TOWER_FORM });
+    await pressButton('Done');
 
+    expectRow('Pump: +49.81 psi');
+    expectRow('Pressure at the fixture: 20.00 psi');
+  });
+
+  it('stays out of the report when it is only looked at', async () => {
+    await renderEquipment(PUMP, { draft: TOWER_FORM });
+    await navigateBack();
+
+    expect(screen.queryByText(/in the report/)).toBeNull();
+  });
+
+  it('asks for a missing pressure', async () => {
+    await renderEquipment(PUMP);
+
+    expect(screen.getByText(/Enter the supply pressure/)).toBeOnTheScreen();
+  });
+
+  it('says when no pump is needed', async () => {
+    await renderEquipment(PUMP);
     await fillFields({ 'Supply pressure': '60', 'Pressure needed': '20' });
+
     expect(screen.getByText('No pump needed')).toBeOnTheScreen();
   });
 

@@ -10,6 +10,7 @@ import {
   describeRun,
   METHOD_NAMES,
 } from '../../lib/report/descriptions';
+import { buildPressureBudget } from '../../lib/report/pressureBudget';
 import type { SavedCalculation } from '../../lib/storage/calculationSchema';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { createMeasure, formatMeasure } from '../../lib/units/measure';
@@ -51,7 +52,9 @@ export const HistoryRow = memo(function HistoryRow({
   const { id, highVelocity } = calculation;
   const loss = createMeasure('pressure', calculation.pressureLossPsi, useUnitSystem());
   const isFirstOfDay = heading !== null;
-  const subtitle = describeCalculation(calculation);
+  const verdict = buildPressureBudget(calculation, 'us')?.verdict;
+  const subtitle =
+    describeCalculation(calculation) + (verdict?.isMet === false ? ` · ${verdict.text}` : '');
 
   return (
     <View>

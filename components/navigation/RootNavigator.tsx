@@ -78,7 +78,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="Pump"
           component={PumpScreen}
-          options={{ title: EQUIPMENT_TITLES.pump }}
+          options={{ title: 'Booster or well pump' }}
         />
         <Stack.Screen
           name="Valve"

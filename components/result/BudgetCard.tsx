@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { DropKind, PressureBudget } from '../../lib/report/pressureBudget';
-import type { ColorName } from '../../lib/theme/colors';
+import type { ColorName, Colors } from '../../lib/theme/colors';
 import { SPACING } from '../../lib/theme/metrics';
 import { useTheme } from '../../providers/ThemeProvider';
 import { Card, Divider } from '../ui/Card';
@@ -17,32 +17,40 @@ const DROP_COLORS: Record<DropKind, ColorName> = {
   fittings: 'fittings',
   rise: 'accent',
   device: 'devices',
+  pump: 'success',
 };
 
 interface Props {
   budget: PressureBudget;
-  residualPressurePsi: number | null;
 }
 
 /** The losses and what is left, in proportion. The rows under it are its text equivalent. */
-function BudgetBar({ budget, residualPressurePsi }: Props): ReactElement {
+function BudgetBar({ budget }: Props): ReactElement {
   const { colors } = useTheme();
   const parts = [
-    ...budget.drops.map(({ kind, dropPsi }) => ({
-      color: colors[DROP_COLORS[kind]],
+    ...budget.drops.map(({ kind, dropPsi }, index) => ({
+      style: getDropStyle(kind, index, colors),
       psi: dropPsi,
     })),
-    { color: colors.border, psi: residualPressurePsi ?? 0 },
+    { style: { backgroundColor: colors.border }, psi: budget.remainingPsi },
   ].filter((part) => part.psi > 0);
   const largestPsi = Math.max(...parts.map((part) => part.psi));
 
   return (
     <View style={styles.bar} aria-hidden>
-      {parts.map(({ color, psi }, index) => (
-        <View key={index} style={{ flexGrow: psi / largestPsi, backgroundColor: color }} />
+      {parts.map(({ style, psi }, index) => (
+        <View key={index} style={[style, { flexGrow: psi / largestPsi }]} />
       ))}
     </View>
   );
+}
+
+/** Every second device is paler, so that neighbours can be told apart. */
+function getDropStyle(kind: DropKind, index: number, colors: Colors): ViewStyle {
+  return {
+    backgroundColor: colors[DROP_COLORS[kind]],
+    opacity: kind === 'device' && index % 2 === 1 ? 0.6 : 1,
+  };
 }
 
 export function BudgetCard(props: Props): ReactElement {
@@ -66,9 +74,7 @@ export function BudgetCard(props: Props): ReactElement {
           <ValueRow
             key={index}
             row={row}
-            leading={
-              <View style={[styles.swatch, { backgroundColor: colors[DROP_COLORS[kind]] }]} />
-            }
+            leading={<View style={[styles.swatch, getDropStyle(kind, index, colors)]} />}
           />
         ))}
         {closingRows.length > 0 && <Divider />}

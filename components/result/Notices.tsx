@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatInchSize, formatPipeTypeName } from '../../lib/catalog/pipeNames';
 import { findAdvisedSize } from '../../lib/hydraulics/sizeOptions';
 import type { CalculationResult } from '../../lib/hydraulics/types';
+import { METHOD_NAMES } from '../../lib/report/descriptions';
 import { buildNotices, type ResultNotice } from '../../lib/report/notices';
 import type { Tone } from '../../lib/report/rows';
 import { RADII, SPACING } from '../../lib/theme/metrics';
@@ -70,7 +71,18 @@ function addAdvice(
         ...notice,
         action: { label: 'Size the valve', onPress: () => actions.openEquipment('valve') },
       };
+    case 'unused-override': {
+      const method = result.method === 'hw' ? 'dw' : 'hw';
+      return {
+        ...notice,
+        action: {
+          label: `Use ${METHOD_NAMES[method]}`,
+          onPress: () => actions.applyMethod(method),
+        },
+      };
+    }
     case 'straight-pipe-only':
+      if (result.segments.length > 1) return notice;
       return {
         ...notice,
         action: { label: 'Add fittings and rise', onPress: actions.editFittings },

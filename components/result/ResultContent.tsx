@@ -1,8 +1,9 @@
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 
 import { getFirstSegment } from '../../lib/hydraulics/supplyRun';
-import type { CalculationResult } from '../../lib/hydraulics/types';
+
 import { buildPressureBudget } from '../../lib/report/pressureBudget';
+import { getBoostPsi, type BoostedRun } from '../../lib/report/pumpBoost';
 import { useUnitSystem } from '../../providers/SettingsProvider';
 import { Card } from '../ui/Card';
 import { BudgetCard } from './BudgetCard';
@@ -17,7 +18,7 @@ import type { RunActions } from './useRunActions';
 import { VelocityGauge } from './VelocityGauge';
 
 interface Props {
-  result: CalculationResult;
+  result: BoostedRun;
   /** Absent on Detail, which shows a saved calculation and offers no changes. */
   actions?: RunActions;
   equipment: ReactNode;
@@ -26,9 +27,7 @@ interface Props {
 /** With a supply pressure the answer is what is left at the fixture. Without one it is the loss. */
 function Answer({ result, actions }: Props): ReactElement {
   const budget = buildPressureBudget(result, useUnitSystem());
-  const budgetCard = budget && (
-    <BudgetCard budget={budget} residualPressurePsi={result.residualPressurePsi} />
-  );
+  const budgetCard = budget && <BudgetCard budget={budget} />;
   const hasSupply = result.supplyPressurePsi !== null;
   return (
     <>
@@ -46,7 +45,8 @@ function Evidence({ result, actions, equipment }: Props): ReactElement {
   const hasSupply = result.supplyPressurePsi !== null;
   const hasSeveralPipes = result.segments.length > 1;
   const isPressureShort =
-    result.pressureStatus === 'short' || result.pressureStatus === 'unreachable';
+    getBoostPsi(result) === 0 &&
+    (result.pressureStatus === 'short' || result.pressureStatus === 'unreachable');
   const sizingCard = actions && (hasSupply || hasSeveralPipes) && (
     <SizingCard result={result} actions={actions} />
   );

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 
 import type { CalculationResult } from '../../lib/hydraulics/types';
 import { createDefaultTitle } from '../../lib/report/descriptions';
@@ -14,7 +14,7 @@ import { CompareSheet } from './CompareSheet';
 import { DetailsSheet } from './DetailsSheet';
 import { ResultContent } from './ResultContent';
 import { useReportActions } from './useReportActions';
-import { useRunActions } from './useRunActions';
+import { useRunActions, type RunActions } from './useRunActions';
 import { useSaveCalculation } from './useSaveCalculation';
 import { WithCalculation } from './WithCalculation';
 
@@ -70,6 +70,31 @@ function ResultFooter({
   );
 }
 
+/** Of all the equipment, only the pump's boost changes the result, so only that renders it again. */
+function LiveResultContent({
+  result,
+  actions,
+}: {
+  result: CalculationResult;
+  actions: RunActions;
+}): ReactElement {
+  const boostPsi = useEquipment(result).equipment.pump?.boostPsi ?? 0;
+  const boostedRun = useMemo(
+    () => ({ ...result, equipment: { pump: { boostPsi } } }),
+    [result, boostPsi],
+  );
+  return useMemo(
+    () => (
+      <ResultContent
+        result={boostedRun}
+        actions={actions}
+        equipment={<EquipmentList result={result} />}
+      />
+    ),
+    [boostedRun, actions, result],
+  );
+}
+
 function ResultView({ result }: { result: CalculationResult }): ReactElement {
   const scrollView = useRef<ScreenScrollView>(null);
   const actions = useRunActions(() => scrollView.current?.scrollTo({ y: 0 }));
@@ -81,11 +106,7 @@ function ResultView({ result }: { result: CalculationResult }): ReactElement {
       banner={<AdBanner />}
       footer={<ResultFooter result={result} onCompare={() => setIsComparing(true)} />}
     >
-      <ResultContent
-        result={result}
-        actions={actions}
-        equipment={<EquipmentList result={result} />}
-      />
+      <LiveResultContent result={result} actions={actions} />
       {isComparing && (
         <Overlay>
           <CompareSheet

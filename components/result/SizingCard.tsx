@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { meetsAllLimits } from '../../lib/hydraulics/runSizing';
 import type { CalculationResult } from '../../lib/hydraulics/types';
 import { buildSizingAdvice } from '../../lib/report/advice';
+import { getBoostPsi } from '../../lib/report/pumpBoost';
 import { useUnitSystem } from '../../providers/SettingsProvider';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -16,12 +17,14 @@ export function SizingCard({
 }: {
   result: CalculationResult;
   actions: RunActions;
-}): ReactElement {
+}): ReactElement | null {
   const unitSystem = useUnitSystem();
   const { text, changeRows, nominalSizesIn, needsPump } = useMemo(
     () => buildSizingAdvice(result, unitSystem),
     [result, unitSystem],
   );
+  if (needsPump && getBoostPsi(result) > 0) return null;
+
   return (
     <Card title="What to change">
       <Text variant="detail">{text}</Text>

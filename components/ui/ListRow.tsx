@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { ColorName } from '../../lib/theme/colors';
 import { RADII, SPACING } from '../../lib/theme/metrics';
+import { attachUnits } from '../../lib/units/formatNumber';
 import { createStyleHook } from './createStyleHook';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
@@ -39,7 +40,7 @@ export function RowContent({
         <Text variant="bodyStrong">{title}</Text>
         {subtitle !== undefined && (
           <Text variant="caption" color={subtitleColor}>
-            {subtitle}
+            {attachUnits(subtitle)}
           </Text>
         )}
       </View>

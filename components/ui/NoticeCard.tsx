@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../lib/report/rows';
 import type { ColorName } from '../../lib/theme/colors';
 import { RADII, SPACING } from '../../lib/theme/metrics';
+import { attachUnits } from '../../lib/units/formatNumber';
 import { useTheme } from '../../providers/ThemeProvider';
 import { Announcement } from './Announcement';
 import { Icon, type IconName } from './Icon';
@@ -39,7 +40,7 @@ export function NoticeCard({ tone, title, body, action }: Props): ReactElement {
         <Text variant="bodyStrong" color={tone === 'note' ? 'text' : content}>
           {title}
         </Text>
-        {body !== undefined && <Text variant="detail">{body}</Text>}
+        {body !== undefined && <Text variant="detail">{attachUnits(body)}</Text>}
         {action && (
           <Touchable {...action} style={styles.action}>
             <Text variant="bodyMedium" color="primary">

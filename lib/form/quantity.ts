@@ -86,3 +86,15 @@ export function createQuantityText<FieldUnit extends Unit>(
     unit,
   };
 }
+
+/** The same quantity in another unit, to five significant digits. Null unless the text is a plain number. */
+export function convertQuantityText<FieldUnit extends Unit>(
+  field: QuantityText<FieldUnit>,
+  unit: FieldUnit,
+  decimalSeparator: DecimalSeparator,
+): QuantityText<FieldUnit> | null {
+  const parsed = parseNumber(field.text, { decimalSeparator });
+  if ('error' in parsed) return null;
+  const value = convertFromBase(convertToBase(parsed.value, field.unit), unit);
+  return { text: formatFieldText(Number(value.toPrecision(5)), decimalSeparator), unit };
+}

@@ -1,6 +1,6 @@
 import { findFixturePressure } from '../catalog/fixturePressures';
 import type { DecimalSeparator } from '../units/parseNumber';
-import { createEmptySegment, DEFAULT_TEMP_F } from './emptyForm';
+import { createEmptyForm, createEmptySegment, DEFAULT_TEMP_F } from './emptyForm';
 import type {
   CalculatorFormValues,
   DeviceFormValues,
@@ -23,14 +23,42 @@ export function insertSegment(form: Form, index: number, segment: SegmentFormVal
   return { ...form, segments, selectedIndex };
 }
 
+function createSegmentWithUnitsOf(source: SegmentFormValues): SegmentFormValues {
+  return {
+    ...createEmptySegment(),
+    flow: { ...source.flow, text: '' },
+    diameter: { ...source.diameter, text: '' },
+    length: { ...source.length, text: '' },
+    elevation: { ...source.elevation, text: '' },
+    extraLength: { ...source.extraLength, text: '' },
+  };
+}
+
+/** An empty form that keeps the selected units. */
+export function clearForm(
+  { segments, temperature, supply }: Form,
+  decimalSeparator: DecimalSeparator,
+): Form {
+  const emptyForm = createEmptyForm();
+  return {
+    ...emptyForm,
+    segments: segments.slice(0, 1).map(createSegmentWithUnitsOf),
+    temperature: createDefaultTemperature(temperature, decimalSeparator),
+    supply: {
+      ...emptyForm.supply,
+      pressure: { ...supply.pressure, text: '' },
+      required: { ...supply.required, text: '' },
+    },
+  };
+}
+
 /** Appends a pipe with the last one's flow, material, overrides and units. */
 export function addSegment(form: Form): Form {
-  const emptySegment = createEmptySegment();
-  const previous = form.segments.at(-1) ?? emptySegment;
+  const previous = form.segments.at(-1) ?? createEmptySegment();
   const { flow, fixtures, fixtureDemand, materialId, pipeTypeId, jointTypeId } = previous;
   const { cValue, roughness } = previous;
   return insertSegment(form, form.segments.length, {
-    ...emptySegment,
+    ...createSegmentWithUnitsOf(previous),
     flow,
     fixtures,
     fixtureDemand,
@@ -39,10 +67,6 @@ export function addSegment(form: Form): Form {
     jointTypeId,
     cValue,
     roughness,
-    diameter: { ...previous.diameter, text: '' },
-    length: { ...previous.length, text: '' },
-    elevation: { ...previous.elevation, text: '' },
-    extraLength: { ...previous.extraLength, text: '' },
   });
 }
 
@@ -58,17 +82,23 @@ export function moveSegment(form: Form, fromIndex: number, toIndex: number): For
   return segment ? insertSegment(removeSegment(form, fromIndex), toIndex, segment) : form;
 }
 
+function createDefaultTemperature(
+  { unit }: Form['temperature'],
+  decimalSeparator: DecimalSeparator,
+): Form['temperature'] {
+  return createQuantityText(DEFAULT_TEMP_F, unit, decimalSeparator, 1);
+}
+
 /** A new unit converts the default temperature, so that 60 °F does not turn into 60 °C. */
 export function editTemperature(
   previous: Form['temperature'],
   next: Form['temperature'],
   decimalSeparator: DecimalSeparator,
 ): Form['temperature'] {
-  const createDefault = ({ unit }: Form['temperature']): Form['temperature'] =>
-    createQuantityText(DEFAULT_TEMP_F, unit, decimalSeparator, 1);
   const isDefaultInNewUnit =
-    next.unit !== previous.unit && previous.text === createDefault(previous).text;
-  return isDefaultInNewUnit ? createDefault(next) : next;
+    next.unit !== previous.unit &&
+    previous.text === createDefaultTemperature(previous, decimalSeparator).text;
+  return isDefaultInNewUnit ? createDefaultTemperature(next, decimalSeparator) : next;
 }
 
 export function selectRequiredFixture(

@@ -6,6 +6,7 @@ import { roundDown } from '../units/compare';
 import { formatQuantity } from '../units/measure';
 import type { UnitSystem } from '../units/units';
 import { describeSize } from './descriptions';
+import { getBoostPsi, type BoostedRun } from './pumpBoost';
 import { createRow, createTextRow, type ReportRow } from './rows';
 
 export interface SizingAdvice {
@@ -33,7 +34,7 @@ function explainSizing(
       const opening = meetsAllLimits(result)
         ? 'This run works. With less pipe material, these sizes also'
         : 'These sizes';
-      return `${opening} stay within the velocity limits${pressure}.`;
+      return `${opening} stay within the velocity limits${pressure}${getBoostPsi(result) > 0 ? ', with no pump' : ''}.`;
     }
     case 'unchanged':
       return result.pressureStatus === 'met'
@@ -75,11 +76,16 @@ export function buildSizingAdvice(result: CalculationResult, unitSystem: UnitSys
 
 /** The most flow that the run can deliver, rounded down, and what limits it. */
 export function buildMaxFlowAdvice(
-  result: CalculationResult,
+  result: BoostedRun,
   unitSystem: UnitSystem,
 ): { row: ReportRow; text: string } {
   const maxFlow = findMaxFlow(result);
-  const row = createRow('Most flow', 'flow', roundDown(maxFlow.flowGpm, 2), unitSystem);
+  const row = createRow(
+    getBoostPsi(result) > 0 ? 'Most flow without the pump' : 'Most flow',
+    'flow',
+    roundDown(maxFlow.flowGpm, 2),
+    unitSystem,
+  );
   const hasSeveralPipes = result.segments.length > 1;
   const assumptions = [
     hasSeveralPipes ? ' This is the flow in pipe 1, with the others in proportion.' : '',

@@ -27,7 +27,7 @@ describe('pump', () => {
 
   it('warns of high pressure and not of negative pressure in a well', () => {
     expect(listNoticeTitles(buildPumpReport(wellPump, wellResult, 'us'))).toEqual([
-      'Above 80 psi on the lower floors',
+      'Above 80 psi near the pump',
       'Check the maker’s curve',
     ]);
   });

@@ -13,11 +13,12 @@ import { exceedsLimit } from '../units/compare';
 import { formatInUnit } from '../units/formatNumber';
 import { formatQuantity } from '../units/measure';
 import type { UnitSystem } from '../units/units';
-import { describePipe, describePipeNumbers } from './descriptions';
+import { describePipe, describePipeNumbers, METHOD_NAMES } from './descriptions';
+import { getBoostPsi, type BoostedRun } from './pumpBoost';
 import type { Notice } from './rows';
 
 export interface ResultNotice extends Notice {
-  id: SegmentFlag | RunFlag | 'high-velocity';
+  id: SegmentFlag | RunFlag | 'high-velocity' | 'unused-override';
   /** The fastest of the pipes that the notice is about. */
   segmentIndex?: number;
 }
@@ -44,6 +45,10 @@ function findAffectedSegments(
   };
 }
 
+function formatPipePrefix({ segments }: CalculationResult, { indexes }: AffectedSegments): string {
+  return segments.length > 1 ? `${describePipeNumbers(indexes)}. ` : '';
+}
+
 function describeHighVelocity(result: CalculationResult, unitSystem: UnitSystem): ResultNotice[] {
   const affected = findAffectedSegments(result, (segment) => segment.highVelocity);
   if (!affected) return [];
@@ -65,6 +70,26 @@ function describeHighVelocity(result: CalculationResult, unitSystem: UnitSystem)
       title: `Velocity is above ${MAX_VELOCITY_FPS} ft/s`,
       body: `At ${velocity}${pipe} is undersized.${others}`,
       segmentIndex: fastestIndex,
+    },
+  ];
+}
+
+/** Each method reads only one of C and roughness, so overriding the other changes nothing. */
+function describeUnusedOverride(result: CalculationResult): ResultNotice[] {
+  const isHazenWilliams = result.method === 'hw';
+  const affected = findAffectedSegments(result, ({ materialId, cValue, roughnessMm }) => {
+    const hasOwnC = cValue !== MATERIALS[materialId].c;
+    const hasOwnRoughness = roughnessMm !== MATERIALS[materialId].roughnessMm;
+    return isHazenWilliams ? hasOwnRoughness && !hasOwnC : hasOwnC && !hasOwnRoughness;
+  });
+  if (!affected) return [];
+  const [unused, used] = isHazenWilliams ? ['roughness', 'C value'] : ['C value', 'roughness'];
+  return [
+    {
+      id: 'unused-override',
+      tone: 'warning',
+      title: `Your ${unused} is not used`,
+      body: `${formatPipePrefix(result, affected)}${METHOD_NAMES[result.method]} uses the ${used}, which is still that of new pipe.`,
     },
   ];
 }
@@ -175,22 +200,29 @@ function describeRunFlag(flag: RunFlag, result: CalculationResult, unitSystem: U
 }
 
 /** The result's warnings and notes, most serious first. Pipes that share one are named together. */
-export function buildNotices(result: CalculationResult, unitSystem: UnitSystem): ResultNotice[] {
+export function buildNotices(result: BoostedRun, unitSystem: UnitSystem): ResultNotice[] {
   const segmentNotices = SEGMENT_FLAGS.flatMap((flag): ResultNotice[] => {
     const affected = findAffectedSegments(result, (segment) => segment.notesFlags.includes(flag));
     if (!affected) return [];
     const notice = describeSegmentFlag(flag, affected.fastest, result, unitSystem);
-    const prefix = result.segments.length > 1 ? `${describePipeNumbers(affected.indexes)}. ` : '';
+    const prefix = formatPipePrefix(result, affected);
     return [
       { ...notice, id: flag, body: prefix + notice.body, segmentIndex: affected.fastestIndex },
     ];
   });
-  const runNotices = result.notesFlags.map((flag) => ({
+  // A sized pump keeps every junction at or above zero.
+  const runFlags = result.notesFlags.filter(
+    (flag) => flag !== 'negative-pressure' || getBoostPsi(result) === 0,
+  );
+  const runNotices = runFlags.map((flag) => ({
     ...describeRunFlag(flag, result, unitSystem),
     id: flag,
   }));
 
-  return [...describeHighVelocity(result, unitSystem), ...segmentNotices, ...runNotices].sort(
-    (a, b) => TONE_ORDER.indexOf(a.tone) - TONE_ORDER.indexOf(b.tone),
-  );
+  return [
+    ...describeHighVelocity(result, unitSystem),
+    ...segmentNotices,
+    ...describeUnusedOverride(result),
+    ...runNotices,
+  ].sort((a, b) => TONE_ORDER.indexOf(a.tone) - TONE_ORDER.indexOf(b.tone));
 }

@@ -8,21 +8,24 @@ import { formatInUnit } from '../units/formatNumber';
 import { formatQuantity } from '../units/measure';
 import type { UnitSystem } from '../units/units';
 import { describeRise } from './descriptions';
+import { getBoostPsi, type BoostedRun } from './pumpBoost';
 import { hasStaticLosses } from './resultRows';
 import { createRow, type ReportRow } from './rows';
 
-export type DropKind = 'friction' | 'fittings' | 'rise' | 'device';
+export type DropKind = 'friction' | 'fittings' | 'rise' | 'device' | 'pump';
 
 export interface PressureDrop {
   kind: DropKind;
   label: string;
-  /** Negative where the run drops and gains pressure. */
+  /** Negative for a gain: a drop in height, or a pump. */
   dropPsi: number;
 }
 
 export interface PressureBudget {
   /** What is left at the fixture or, without a supply pressure, the total drop. */
   headline: ReportRow;
+  /** What is left at the fixture. 0 without a supply pressure. */
+  remainingPsi: number;
   verdict: { isMet: boolean; text: string } | null;
   supply: ReportRow | null;
   drops: (PressureDrop & { row: ReportRow })[];
@@ -59,11 +62,9 @@ function createChangeRow(label: string, changePsi: number, unitSystem: UnitSyste
   return { ...row, value: addSign(row.value), si: row.si && addSign(row.si) };
 }
 
-function describeVerdict(
-  result: CalculationResult,
-  unitSystem: UnitSystem,
-): PressureBudget['verdict'] {
+function describeVerdict(result: BoostedRun, unitSystem: UnitSystem): PressureBudget['verdict'] {
   const { pressureStatus, supplyPressurePsi, requiredPressurePsi } = result;
+  if (getBoostPsi(result) > 0) return { isMet: true, text: 'Met with the pump' };
   if (pressureStatus === null || supplyPressurePsi === null) return null;
   const neededPsi = calculateNeededSupplyPsi(result, requiredPressurePsi ?? 0);
   const margin = formatQuantity('pressure', Math.abs(supplyPressurePsi - neededPsi), unitSystem);
@@ -100,12 +101,17 @@ function listClosingRows(result: CalculationResult, unitSystem: UnitSystem): Rep
 
 /** Where the pressure goes. Null for a run with nothing to account for but friction. */
 export function buildPressureBudget(
-  result: CalculationResult,
+  result: BoostedRun,
   unitSystem: UnitSystem,
 ): PressureBudget | null {
   const { supplyPressurePsi, requiredPressurePsi, residualPressurePsi, totalDropPsi } = result;
   if (supplyPressurePsi === null && requiredPressurePsi === null && !hasStaticLosses(result))
     return null;
+
+  const boostPsi = getBoostPsi(result);
+  const remainingPsi = (residualPressurePsi ?? 0) + boostPsi;
+  const drops = listPressureDrops(result);
+  if (boostPsi > 0) drops.unshift({ kind: 'pump', label: 'Pump', dropPsi: -boostPsi });
 
   return {
     headline:
@@ -116,16 +122,27 @@ export function buildPressureBudget(
             Math.abs(totalDropPsi),
             unitSystem,
           )
-        : createRow('Pressure at the fixture', 'pressure', residualPressurePsi, unitSystem),
+        : createRow('Pressure at the fixture', 'pressure', remainingPsi, unitSystem),
+    remainingPsi,
     verdict: describeVerdict(result, unitSystem),
     supply:
       supplyPressurePsi === null
         ? null
         : createRow('Supply', 'pressure', supplyPressurePsi, unitSystem),
-    drops: listPressureDrops(result).map((drop) => ({
+    drops: drops.map((drop) => ({
       ...drop,
       row: createChangeRow(drop.label, -drop.dropPsi, unitSystem),
     })),
     closingRows: listClosingRows(result, unitSystem),
   };
+}
+
+/** The budget as one list, from the supply down to what is needed. */
+export function listBudgetRows({
+  supply,
+  drops,
+  headline,
+  closingRows,
+}: PressureBudget): ReportRow[] {
+  return [...(supply ? [supply] : []), ...drops.map((drop) => drop.row), headline, ...closingRows];
 }

@@ -41,7 +41,7 @@ function listPressureRows(
 }
 
 function listNotices(
-  { overpressureBelowFt, maxPressurePsi }: PumpSizing,
+  { overpressureBelowFt, maxPressurePsi, supplyPressurePsi }: PumpSizing,
   unitSystem: UnitSystem,
 ): Notice[] {
   const notices: Notice[] = [];
@@ -51,7 +51,7 @@ function listNotices(
       overpressureBelowFt < 0 ? `more than ${height} below` : `less than ${height} above`;
     notices.push({
       tone: 'warning',
-      title: `Above ${MAX_STATIC_PRESSURE_PSI} psi on the lower floors`,
+      title: `Above ${MAX_STATIC_PRESSURE_PSI} psi ${supplyPressurePsi === 0 ? 'near the pump' : 'on the lower floors'}`,
       body: `The boosted pressure reaches ${formatQuantity('pressure', maxPressurePsi, unitSystem)}. Any fixture ${location} the pump needs a pressure reducing valve (IPC 604.8). Check the pipe’s pressure rating too.`,
     });
   }

@@ -10,7 +10,7 @@ import type { UnitSystem } from '../units/units';
 import { describePipe } from './descriptions';
 import type { EquipmentReport } from './equipmentReport';
 import { listConditionRows, listFixtureRows, listSegmentInputRows } from './inputRows';
-import { buildPressureBudget } from './pressureBudget';
+import { buildPressureBudget, listBudgetRows } from './pressureBudget';
 import { buildPumpReport } from './pumpReport';
 import { buildLossRows, listSegmentPressureRows, listSegmentRows } from './resultRows';
 import { createTextRow, type ReportSection } from './rows';
@@ -40,7 +40,7 @@ export function findEquipmentReport(
     case 'valve':
       return valve && buildValveReport(valve, result, unitSystem, pump);
     case 'tank':
-      return tank && buildTankReport(tank, unitSystem);
+      return tank && buildTankReport(tank, unitSystem, pump);
   }
 }
 
@@ -66,14 +66,8 @@ export function listFixtureSections(
 function listBudgetSections(result: CalculationResult, unitSystem: UnitSystem): ReportSection[] {
   const budget = buildPressureBudget(result, unitSystem);
   if (!budget) return [];
-  const { supply, drops, headline, closingRows, verdict } = budget;
-  const rows = [
-    ...(supply ? [supply] : []),
-    ...drops.map((drop) => drop.row),
-    headline,
-    ...closingRows,
-    ...(verdict ? [createTextRow('Outcome', verdict.text)] : []),
-  ];
+  const rows = listBudgetRows(budget);
+  if (budget.verdict) rows.push(createTextRow('Outcome', budget.verdict.text));
   return [{ title: 'Pressure budget', rows }];
 }
 

@@ -3,6 +3,7 @@ import type { CalculationResult, SegmentResult } from '../hydraulics/types';
 import { formatTrimmed } from '../units/formatNumber';
 import { formatFrictionFactor, formatReynolds } from '../units/measure';
 import type { UnitSystem } from '../units/units';
+import { getBoostPsi, type BoostedRun } from './pumpBoost';
 import { createRow, createTextRow, type ReportRow } from './rows';
 
 export interface LossRows {
@@ -64,18 +65,11 @@ export function listSegmentRows(segment: SegmentResult, unitSystem: UnitSystem):
 /** A pipe's share of a run of several: its friction, and the pressure at its end. */
 export function listSegmentPressureRows(
   segment: SegmentResult,
-  { supplyPressurePsi }: CalculationResult,
+  result: BoostedRun,
   unitSystem: UnitSystem,
 ): ReportRow[] {
   const lossRow = createRow('Friction loss', 'pressure', segment.pressureLossPsi, unitSystem);
-  if (supplyPressurePsi === null) return [lossRow];
-  return [
-    lossRow,
-    createRow(
-      'Pressure at its end',
-      'pressure',
-      supplyPressurePsi - segment.cumulativeDropPsi,
-      unitSystem,
-    ),
-  ];
+  if (result.supplyPressurePsi === null) return [lossRow];
+  const endPressurePsi = result.supplyPressurePsi + getBoostPsi(result) - segment.cumulativeDropPsi;
+  return [lossRow, createRow('Pressure at its end', 'pressure', endPressurePsi, unitSystem)];
 }

@@ -1,8 +1,9 @@
+import type { PumpSizing } from '../equipment/boosterPump';
 import type { TankSizing } from '../equipment/pressureTank';
 import { MAX_STATIC_PRESSURE_PSI } from '../hydraulics/pressure';
 import { exceedsLimit, roundUp } from '../units/compare';
 import { formatFixed, formatInUnit } from '../units/formatNumber';
-import { formatMeasure } from '../units/measure';
+import { formatMeasure, formatQuantity } from '../units/measure';
 import type { UnitSystem } from '../units/units';
 import type { EquipmentReport } from './equipmentReport';
 import { createRow, createTextRow, type Notice, type ReportRow } from './rows';
@@ -12,8 +13,17 @@ function createMinVolumeRow({ minVolumeGal }: TankSizing, unitSystem: UnitSystem
   return createRow('Smallest tank', 'volume', roundUp(minVolumeGal, 1), unitSystem);
 }
 
-function listNotices(tank: TankSizing, unitSystem: UnitSystem): Notice[] {
+function listNotices(tank: TankSizing, unitSystem: UnitSystem, pump?: PumpSizing): Notice[] {
   const notices: Notice[] = [];
+  if (pump?.isNeeded && exceedsLimit(tank.cutOutPsi, pump.requiredPressurePsi)) {
+    const formatSetting = (psi: number): string =>
+      formatQuantity('pressureSetting', psi, unitSystem);
+    notices.push({
+      tone: 'warning',
+      title: 'Check that the pump reaches cut-out',
+      body: `The pump is sized for ${formatSetting(pump.requiredPressurePsi)} at the end of the run. If the tank is there, size the pump for ${formatSetting(tank.cutOutPsi)}.`,
+    });
+  }
   if (exceedsLimit(tank.neededDrawdownGal, tank.existingDrawdownGal ?? Infinity)) {
     notices.push({
       tone: 'warning',
@@ -31,12 +41,16 @@ function listNotices(tank: TankSizing, unitSystem: UnitSystem): Notice[] {
   return notices;
 }
 
-export function buildTankReport(tank: TankSizing, unitSystem: UnitSystem): EquipmentReport {
+export function buildTankReport(
+  tank: TankSizing,
+  unitSystem: UnitSystem,
+  pump?: PumpSizing,
+): EquipmentReport {
   const { existingVolumeGal, existingDrawdownGal } = tank;
   const minVolume = createMinVolumeRow(tank, unitSystem);
   const neededDrawdown = createRow('Drawdown needed', 'volume', tank.neededDrawdownGal, unitSystem);
   const precharge = createRow('Precharge', 'pressureSetting', tank.prechargePsi, unitSystem);
-  const shared = { kind: 'tank', notices: listNotices(tank, unitSystem) } as const;
+  const shared = { kind: 'tank', notices: listNotices(tank, unitSystem, pump) } as const;
   const workingRows = [
     createRow('Pump flow', 'flow', tank.pumpFlowGpm, unitSystem),
     createTextRow('Run time', formatInUnit(tank.runTimeMin, 'min')),

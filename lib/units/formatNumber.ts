@@ -61,3 +61,8 @@ export function formatFieldText(
 export function formatCount(count: number, singular: string): string {
   return `${formatTrimmed(count)} ${singular}${count === 1 ? '' : 's'}`;
 }
+
+/** Joins each number to the word after it, so that a line never breaks between "12" and "GPM". */
+export function attachUnits(text: string): string {
+  return text.replace(/(\d) (?=[A-Za-z°])/g, '$1\u00a0');
+}

@@ -2,11 +2,16 @@ import { EQUIPMENT_KINDS } from '../../equipment/equipment';
 import { hasOverride } from '../../hydraulics/methodComparison';
 import type { SegmentResult } from '../../hydraulics/types';
 import { describePipeNumbers } from '../descriptions';
+import { getBoostPsi } from '../pumpBoost';
 import type { ReportSubject } from '../reportSections';
 
 /** What the figure leaves out, given what was entered. */
 export function listExclusions(subject: ReportSubject): string[] {
   const { segments, deviceLosses, supplyPressurePsi, requiredPressurePsi, equipment } = subject;
+  const isPumpCounted = getBoostPsi(subject) > 0;
+  const uncountedKinds = EQUIPMENT_KINDS.filter(
+    (kind) => equipment[kind] && !(kind === 'pump' && isPumpCounted),
+  );
   /** `text` if any pipe matches, with their numbers unless all do. */
   const describeForSegments = (
     text: string,
@@ -18,8 +23,10 @@ export function listExclusions(subject: ReportSubject): string[] {
   };
 
   return [
-    EQUIPMENT_KINDS.some((kind) => equipment[kind]) &&
-      'The effect of the equipment sized in this report',
+    uncountedKinds.length > 0 &&
+      (isPumpCounted
+        ? 'The effect of any valve or tank sized in this report'
+        : 'The effect of the equipment sized in this report'),
     describeForSegments('Fittings and valves', (segment) => segment.equivalentLengthFt === 0),
     segments.every((segment) => segment.elevationRiseFt === 0) && 'Rise or drop along the run',
     deviceLosses.length === 0

@@ -5,7 +5,7 @@ import type { UnitSystem } from '../../units/units';
 import { buildLossChart } from '../charts';
 import { listConditionRows, listSegmentInputRows } from '../inputRows';
 import { buildNotices } from '../notices';
-import { buildPressureBudget } from '../pressureBudget';
+import { buildPressureBudget, listBudgetRows } from '../pressureBudget';
 import { listFixtureSections, type ReportSubject } from '../reportSections';
 import { buildLossRows, listSegmentRows } from '../resultRows';
 import type { ReportRow, ReportSection } from '../rows';
@@ -48,14 +48,9 @@ function createRowBlock({ title, rows }: ReportSection, totalRow?: ReportRow): B
 function listBudgetBlocks(result: CalculationResult, unitSystem: UnitSystem): Block[] {
   const budget = buildPressureBudget(result, unitSystem);
   if (!budget) return [];
-  const { supply, drops, headline, closingRows } = budget;
-  const rows = [
-    ...(supply ? [supply] : []),
-    ...drops.map(({ row }) => row),
-    headline,
-    ...closingRows,
+  return [
+    createRowBlock({ title: 'Pressure budget', rows: listBudgetRows(budget) }, budget.headline),
   ];
-  return [createRowBlock({ title: 'Pressure budget', rows }, headline)];
 }
 
 /** The blocks that end every run: the chart, the method and what is left out. */
