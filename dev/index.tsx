@@ -4,17 +4,17 @@ import 'react-native-get-random-values';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Appearance, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { App } from '../components/App';
 import type { Services } from '../providers/ServicesProvider';
+import { prepareBrowser } from './prepareBrowser';
 import { previewPdf } from './previewPdf';
 import { parseScenario } from './scenarios';
 import { createScenarioServices } from './scenarioServices';
 import { addReadLatency, createScenarioStore } from './scenarioStore';
 
-// react-native-web has no setColorScheme. The preview has no native controls for it to recolour.
-if (Platform.OS === 'web') Appearance.setColorScheme = () => undefined;
+if (Platform.OS === 'web') prepareBrowser();
 
 /** A scenario runs in memory, so it never touches what was saved without one. */
 async function createDevServices(): Promise<Services> {

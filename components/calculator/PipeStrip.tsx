@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MaterialId } from '../../lib/catalog/materials';
@@ -34,16 +34,12 @@ export function PipeStrip({ onAddPipe }: { onAddPipe: () => void }): ReactElemen
   const hasErrorWithin = useHasErrorWithin();
   const { materialIds, selectedIndex } = useFormSelector(selectStrip);
   const selectPipe = useCallback((index: number) => form.setValue('selectedIndex', index), [form]);
-  const options = useMemo(
-    () =>
-      materialIds.map((materialId, index) => ({
-        value: index,
-        label: `Pipe ${index + 1}`,
-        materialId,
-        hasError: hasErrorWithin(`segments.${index}`),
-      })),
-    [materialIds, hasErrorWithin],
-  );
+  const options = materialIds.map((materialId, index) => ({
+    value: index,
+    label: `Pipe ${index + 1}`,
+    materialId,
+    hasError: hasErrorWithin(`segments.${index}`),
+  }));
   const pipeCount = materialIds.length;
   if (pipeCount === 1) return null;
 
@@ -66,13 +62,7 @@ export function PipeStrip({ onAddPipe }: { onAddPipe: () => void }): ReactElemen
 
   return (
     <View>
-      <ChipStrip
-        label="Pipes"
-        options={options}
-        value={selectedIndex}
-        onChange={selectPipe}
-        bleed={SPACING.lg}
-      />
+      <ChipStrip label="Pipes" options={options} value={selectedIndex} onChange={selectPipe} />
       <View style={styles.toolbar}>
         <Label style={layout.fill}>{describePosition(selectedIndex, pipeCount)}</Label>
         <Label aria-hidden>Move</Label>

@@ -4,7 +4,7 @@ import { formatTradeSize } from '../../lib/catalog/pipeNames';
 import { findPipeType, listPipeSizes, listPipeTypes } from '../../lib/catalog/pipeSizes';
 import type { SegmentFormValues } from '../../lib/form/formValues';
 import { selectPipeType, selectSize } from '../../lib/form/segmentEdits';
-import { SPACING } from '../../lib/theme/metrics';
+
 import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
 import { ChipStrip } from '../ui/ChipStrip';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -56,7 +56,6 @@ export const SizePicker = memo(function SizePicker({
         onChange={(sizeIn) =>
           editSegment((segment) => selectSize(segment, sizeIn, decimalSeparator))
         }
-        bleed={SPACING.lg}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 
 import type { MaterialId } from '../../lib/catalog/materials';
@@ -10,7 +10,7 @@ import { MaterialRing } from './MaterialRing';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface ChipOption {
+interface ChipOption {
   value: number;
   label: string;
   hint?: string;
@@ -18,38 +18,76 @@ export interface ChipOption {
   hasError?: boolean;
 }
 
+interface ChipProps extends ChipOption {
+  isSelected: boolean;
+  onSelect: (value: number) => void;
+  /** Called with the chip's frame while it is the selected one. */
+  onReveal: (frame: LayoutRectangle) => void;
+}
+
+const Chip = memo(function Chip({
+  value,
+  label,
+  hint,
+  materialId,
+  hasError,
+  isSelected,
+  onSelect,
+  onReveal,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const frame = useRef<LayoutRectangle>(null);
+  useEffect(() => {
+    if (isSelected && frame.current) onReveal(frame.current);
+  }, [isSelected, onReveal]);
+
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      accessibilityHint={hasError ? 'Has an error' : hint}
+      aria-checked={isSelected}
+      style={[styles.chip, isSelected && styles.selected]}
+      onPress={() => {
+        playSelectionHaptic();
+        onSelect(value);
+      }}
+      onLayout={({ nativeEvent }) => {
+        frame.current = nativeEvent.layout;
+        if (isSelected) onReveal(nativeEvent.layout);
+      }}
+    >
+      {materialId && <MaterialRing materialId={materialId} size={16} />}
+      <Text variant="bodyMedium" color={isSelected ? 'onPrimary' : 'text'}>
+        {label}
+      </Text>
+      {hasError && (
+        <Icon name="circle-alert" color={isSelected ? 'onPrimary' : 'danger'} size={16} />
+      )}
+    </Touchable>
+  );
+});
+
 interface Props {
   /** The accessible name of the group. */
   label: string;
   options: readonly ChipOption[];
   value: number | null;
   onChange: (value: number) => void;
-  /** The parent's horizontal padding, into which the chips scroll. */
-  bleed: number;
 }
 
-/** A scrolling row of choices that keeps the selected one in view. */
-export const ChipStrip = memo(function ChipStrip({
-  label,
-  options,
-  value,
-  onChange,
-  bleed,
-}: Props): ReactElement {
+/** A row of choices that scrolls into its parent's padding and keeps the selected one centred. */
+export function ChipStrip({ label, options, value, onChange }: Props): ReactElement {
   const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
-  const frames = useRef(new Map<number | null, LayoutRectangle>());
-  const stripWidth = useRef(0);
-
-  function scrollToChip(chipValue: number | null): void {
-    const frame = frames.current.get(chipValue);
-    if (!frame || stripWidth.current === 0) return;
-    scrollView.current?.scrollTo({
-      x: Math.max(0, frame.x + (frame.width - stripWidth.current) / 2),
-    });
-  }
-
-  useEffect(() => scrollToChip(value), [value]);
+  const [width, setWidth] = useState(0);
+  const scrollToFrame = useCallback(
+    (frame: LayoutRectangle) => {
+      if (width > 0)
+        scrollView.current?.scrollTo({ x: Math.max(0, frame.x + (frame.width - width) / 2) });
+    },
+    [width],
+  );
 
   return (
     <ScrollView
@@ -57,55 +95,27 @@ export const ChipStrip = memo(function ChipStrip({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
-      style={{ flexGrow: 0, marginHorizontal: -bleed }}
-      onLayout={({ nativeEvent }) => {
-        stripWidth.current = nativeEvent.layout.width;
-        scrollToChip(value);
-      }}
+      style={styles.scrollView}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View
-        role="radiogroup"
-        aria-label={label}
-        style={[styles.strip, { paddingHorizontal: bleed }]}
-      >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              label={option.label}
-              accessibilityHint={option.hasError ? 'Has an error' : option.hint}
-              aria-checked={isSelected}
-              style={[styles.chip, isSelected && styles.selected]}
-              onPress={() => {
-                playSelectionHaptic();
-                onChange(option.value);
-              }}
-              onLayout={({ nativeEvent }) => {
-                frames.current.set(option.value, nativeEvent.layout);
-                if (isSelected) scrollToChip(value);
-              }}
-            >
-              {option.materialId && !isSelected && (
-                <MaterialRing materialId={option.materialId} size={16} />
-              )}
-              <Text variant="bodyMedium" color={isSelected ? 'onPrimary' : 'text'}>
-                {option.label}
-              </Text>
-              {option.hasError && (
-                <Icon name="circle-alert" color={isSelected ? 'onPrimary' : 'danger'} size={16} />
-              )}
-            </Touchable>
-          );
-        })}
+      <View role="radiogroup" aria-label={label} style={styles.strip}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            {...option}
+            isSelected={option.value === value}
+            onSelect={onChange}
+            onReveal={scrollToFrame}
+          />
+        ))}
       </View>
     </ScrollView>
   );
-});
+}
 
 const useStyles = createStyleHook((colors) => ({
-  strip: { flexDirection: 'row', gap: SPACING.sm },
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  strip: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   chip: {
     minWidth: 54,
     flexDirection: 'row',
