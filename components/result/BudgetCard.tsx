@@ -56,6 +56,8 @@ function getDropStyle(kind: DropKind, index: number, colors: Colors): ViewStyle 
 export function BudgetCard(props: Props): ReactElement {
   const { colors } = useTheme();
   const { headline, verdict, supply, drops, closingRows } = props.budget;
+  // A pump is resized whenever the run changes, so green would hide a new shortfall.
+  const metTone = drops.some((drop) => drop.kind === 'pump') ? 'warning' : 'success';
   return (
     <Card>
       <View style={layout.spread}>
@@ -63,9 +65,7 @@ export function BudgetCard(props: Props): ReactElement {
           <Label>{headline.label}</Label>
           <MeasureText measure={headline} variant="figure" />
         </View>
-        {verdict && (
-          <StatusBadge tone={verdict.isMet ? 'success' : 'danger'} label={verdict.text} />
-        )}
+        {verdict && <StatusBadge tone={verdict.isMet ? metTone : 'danger'} label={verdict.text} />}
       </View>
       <BudgetBar {...props} />
       <View style={styles.rows}>

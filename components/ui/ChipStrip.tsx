@@ -57,7 +57,11 @@ const Chip = memo(function Chip({
         if (isSelected) onReveal(nativeEvent.layout);
       }}
     >
-      {materialId && <MaterialRing materialId={materialId} size={16} />}
+      {materialId && (
+        <View style={styles.ring}>
+          <MaterialRing materialId={materialId} size={16} />
+        </View>
+      )}
       <Text variant="bodyMedium" color={isSelected ? 'onPrimary' : 'text'}>
         {label}
       </Text>
@@ -127,5 +131,7 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  // Keeps a blue ring visible on the selected chip.
+  ring: { padding: 1.5, borderRadius: RADII.pill, backgroundColor: colors.surface },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { QuantityText } from '../../lib/form/formValues';
 import { convertQuantityText } from '../../lib/form/quantity';
+import { attachUnits } from '../../lib/units/formatNumber';
 import { UNITS, type Unit } from '../../lib/units/units';
 import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
 import { Text } from './Text';
@@ -25,7 +26,7 @@ export function ConversionOffer<FieldUnit extends Unit>({
   return (
     <Touchable label={label} onPress={() => onConvert(converted)}>
       <Text variant="labelStrong" color="primary">
-        {label}
+        {attachUnits(label)}
       </Text>
     </Touchable>
   );

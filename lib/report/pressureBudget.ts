@@ -64,7 +64,7 @@ function createChangeRow(label: string, changePsi: number, unitSystem: UnitSyste
 
 function describeVerdict(result: BoostedRun, unitSystem: UnitSystem): PressureBudget['verdict'] {
   const { pressureStatus, supplyPressurePsi, requiredPressurePsi } = result;
-  if (getBoostPsi(result) > 0) return { isMet: true, text: 'Met with the pump' };
+  if (getBoostPsi(result) > 0) return { isMet: true, text: 'Met only with the pump' };
   if (pressureStatus === null || supplyPressurePsi === null) return null;
   const neededPsi = calculateNeededSupplyPsi(result, requiredPressurePsi ?? 0);
   const margin = formatQuantity('pressure', Math.abs(supplyPressurePsi - neededPsi), unitSystem);

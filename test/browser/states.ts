@@ -43,6 +43,7 @@ const calculate = press('Calculate');
 const openUpgrade = [tab('Settings'), press('Upgrade to Pro')];
 const openDetail = [tab('History'), press(/^Riser A/)];
 const save: Step = (page) => page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+const selectMeters: Step = (page) => page.getByLabel('Length unit').selectOption('m');
 const openPump = [calculate, press('Booster pump')];
 const openValve = [calculate, press('Pressure reducing valve')];
 const openTank = [calculate, press('Pressure tank')];
@@ -62,6 +63,7 @@ export const STATES = {
   'calculator-filled': createState('one-pipe', [], '6.63'),
   'calculator-errors': createState('', [fill('Flow', '12abc'), fill('Internal diameter', '0'), fill('Length', '30 m'), calculate], 'not meters'),
   'calculator-hint': createState('one-pipe', [fill('Internal diameter', '3/4')], 'Use 0.785'),
+  'calculator-convert': createState('one-pipe', [selectMeters], 'to 30.48 m'),
   'calculator-several-pipes': createState('short-run', [select('Pipe 2')], 'At the fixture'),
   'calculator-material-sheet': createState('one-pipe', [openMaterialSheet], 'Asbestos cement'),
   'calculator-fittings': createState('short-run', [select('Pipe 2'), press('Fittings and rise')], '18.9 ft'),
@@ -86,6 +88,8 @@ export const STATES = {
   'result-copied': createState('one-pipe,no-ad', [calculate, press('Copy')], 'Copied'),
   'result-exporting': createState('one-pipe,slow-pdf', [calculate, press('Export PDF')], 'PDF'),
   'result-export-failed': createState('one-pipe,failing-pdf', [calculate, press('Export PDF')], 'Could not export'),
+
+  'result-with-pump': createState('well,no-ad', [...openPump, press('Done')], 'Met only with the pump'),
 
   'pump-needed': createState('well', openPump, 'System curve'),
   'pump-not-needed': createState('one-pipe', [...openPump, fill('Supply pressure', '60'), fill('Pressure needed', '20')], 'No pump needed'),
