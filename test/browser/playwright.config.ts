@@ -9,6 +9,8 @@ export default defineConfig({
   outputDir: '../../test-results',
   fullyParallel: true,
   workers: 2,
+  // A toast lasts 5 s, which a busy machine can overrun.
+  retries: process.env.CI ? 1 : 0,
   // The first page load waits for Metro to build the bundle.
   timeout: 180_000,
   reporter: 'list',
