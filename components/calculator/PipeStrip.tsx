@@ -63,32 +63,33 @@ export function PipeStrip({ onAddPipe }: { onAddPipe: () => void }): ReactElemen
   return (
     <View>
       <ChipStrip label="Pipes" options={options} value={selectedIndex} onChange={selectPipe} />
-      <View style={styles.toolbar}>
-        <Label style={layout.fill}>{describePosition(selectedIndex, pipeCount)}</Label>
-        <Label aria-hidden>Move</Label>
-        <IconButton
-          label="Move toward the source"
-          icon="arrow-left"
-          isDisabled={selectedIndex === 0}
-          onPress={() => movePipe(-1)}
-        />
-        <IconButton
-          label="Move toward the fixture"
-          icon="arrow-right"
-          isDisabled={selectedIndex === pipeCount - 1}
-          onPress={() => movePipe(1)}
-        />
-        <IconButton label="Remove this pipe" icon="trash-2" onPress={removePipe} />
-        <IconButton label="Add a pipe" icon="plus" onPress={onAddPipe} />
+      <View style={[layout.spread, styles.toolbar]}>
+        <Label>{describePosition(selectedIndex, pipeCount)}</Label>
+        <View style={styles.buttons}>
+          <Label aria-hidden>Move</Label>
+          <IconButton
+            label="Move toward the source"
+            icon="arrow-left"
+            isDisabled={selectedIndex === 0}
+            onPress={() => movePipe(-1)}
+          />
+          <IconButton
+            label="Move toward the fixture"
+            icon="arrow-right"
+            isDisabled={selectedIndex === pipeCount - 1}
+            onPress={() => movePipe(1)}
+          />
+          <IconButton label="Remove this pipe" icon="trash-2" onPress={removePipe} />
+          <IconButton label="Add a pipe" icon="plus" onPress={onAddPipe} />
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingLeft: SPACING.xs,
     marginTop: SPACING.xs,
     marginBottom: -SPACING.sm,

@@ -25,6 +25,8 @@ export interface StepperRowProps {
 }
 
 const COUNT_WIDTH = 46;
+/** With less room than this, the stepper moves under its label. */
+const MIN_LABEL_WIDTH = 110;
 
 /** A count that can be stepped or typed. */
 export function StepperRow({
@@ -47,7 +49,7 @@ export function StepperRow({
   return (
     <View style={styles.row}>
       <View style={layout.spread}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
           <Text variant={count > 0 ? 'bodyStrong' : 'body'}>{label}</Text>
           <Caption>{caption}</Caption>
         </View>
@@ -88,7 +90,7 @@ export function StepperRow({
 
 const useStyles = createStyleHook((colors) => ({
   row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm + 2 },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  labels: { flexGrow: 1, flexShrink: 1 },
   stepper: { flexDirection: 'row', borderRadius: RADII.control, backgroundColor: colors.field },
   counted: { backgroundColor: colors.primarySurface },
 }));

@@ -89,7 +89,7 @@ export const STATES = {
   'result-exporting': createState('one-pipe,slow-pdf', [calculate, press('Export PDF')], 'PDF'),
   'result-export-failed': createState('one-pipe,failing-pdf', [calculate, press('Export PDF')], 'Could not export'),
 
-  'result-with-pump': createState('well,no-ad', [...openPump, press('Done')], 'Met only with the pump'),
+  'result-with-pump': createState('well,no-ad', [calculate, press('Size a pump'), press('Done')], 'Met only with the pump'),
 
   'pump-needed': createState('well', openPump, 'System curve'),
   'pump-not-needed': createState('one-pipe', [...openPump, fill('Supply pressure', '60'), fill('Pressure needed', '20')], 'No pump needed'),
