@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 
-import { clearForm } from '../../lib/form/runEdits';
+import { addSegment, clearForm } from '../../lib/form/runEdits';
 import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
 import { TextButton } from '../ui/Button';
 import { Screen, type ScreenScrollView } from '../ui/Screen';
@@ -10,12 +10,16 @@ import { MethodCard } from './MethodCard';
 import { PipeCard } from './PipeCard';
 import { PipeStrip } from './PipeStrip';
 import { RunOptionsCard } from './RunOptionsCard';
-import { useAddPipe } from './useAddPipe';
+import { useInsertPipe } from './useInsertPipe';
 
 export function CalculatorScreen(): ReactElement {
   const { editFormWithUndo, decimalSeparator } = useCalculatorForm();
   const scrollView = useRef<ScreenScrollView>(null);
-  const addPipe = useAddPipe(() => scrollView.current?.scrollTo({ y: 0 }));
+  const insertPipe = useInsertPipe();
+
+  function addPipe(): void {
+    if (insertPipe(addSegment)) scrollView.current?.scrollTo({ y: 0 });
+  }
 
   return (
     <Screen

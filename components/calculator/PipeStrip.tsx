@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MaterialId } from '../../lib/catalog/materials';
 import type { CalculatorFormValues } from '../../lib/form/formValues';
-import { MAX_SEGMENT_COUNT } from '../../lib/form/limits';
 import { insertSegment, moveSegment, removeSegment } from '../../lib/form/runEdits';
 import { SPACING } from '../../lib/theme/metrics';
 import { useCalculatorForm, useFormSelector } from '../../providers/CalculatorFormProvider';
@@ -13,6 +12,7 @@ import { IconButton } from '../ui/Button';
 import { ChipStrip } from '../ui/ChipStrip';
 import { layout } from '../ui/layout';
 import { Label } from '../ui/Text';
+import { useInsertPipe } from './useInsertPipe';
 
 /** Leaves out typed text, so that a keystroke does not render the strip again. */
 function selectStrip({ segments, selectedIndex }: CalculatorFormValues): {
@@ -31,6 +31,7 @@ function describePosition(index: number, pipeCount: number): string {
 export function PipeStrip({ onAddPipe }: { onAddPipe: () => void }): ReactElement | null {
   const { form, editForm } = useCalculatorForm();
   const showToast = useShowToast();
+  const insertPipe = useInsertPipe();
   const hasErrorWithin = useHasErrorWithin();
   const { materialIds, selectedIndex } = useFormSelector(selectStrip);
   const selectPipe = useCallback((index: number) => form.setValue('selectedIndex', index), [form]);
@@ -53,11 +54,9 @@ export function PipeStrip({ onAddPipe }: { onAddPipe: () => void }): ReactElemen
     // The second half of a double tap finds the pipe already gone.
     if (!segment || segments.length !== pipeCount) return;
     editForm((values) => removeSegment(values, selectedIndex));
-    showToast(`Removed pipe ${selectedIndex + 1}`, () => {
-      if (form.getValues('segments').length < MAX_SEGMENT_COUNT)
-        editForm((values) => insertSegment(values, selectedIndex, segment));
-      else showToast(`A run can have at most ${MAX_SEGMENT_COUNT} pipes`);
-    });
+    showToast(`Removed pipe ${selectedIndex + 1}`, () =>
+      insertPipe((values) => insertSegment(values, selectedIndex, segment)),
+    );
   }
 
   return (

@@ -10,7 +10,7 @@ import {
   describeRun,
   METHOD_NAMES,
 } from '../../lib/report/descriptions';
-import { buildPressureBudget } from '../../lib/report/pressureBudget';
+import { describePressureVerdict } from '../../lib/report/pressureBudget';
 import type { SavedCalculation } from '../../lib/storage/calculationSchema';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { createMeasure, formatMeasure } from '../../lib/units/measure';
@@ -52,7 +52,7 @@ export const HistoryRow = memo(function HistoryRow({
   const { id, highVelocity } = calculation;
   const loss = createMeasure('pressure', calculation.pressureLossPsi, useUnitSystem());
   const isFirstOfDay = heading !== null;
-  const verdict = buildPressureBudget(calculation, 'us')?.verdict;
+  const verdict = describePressureVerdict(calculation, 'us');
   const subtitle =
     describeCalculation(calculation) + (verdict?.isMet === false ? ` · ${verdict.text}` : '');
 

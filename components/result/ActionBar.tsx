@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '../../lib/theme/colors';
 import { LIMITED_FONT_SCALE, SPACING } from '../../lib/theme/metrics';
 import { useTheme } from '../../providers/ThemeProvider';
 import { Icon, type IconName } from '../ui/Icon';
@@ -13,7 +12,7 @@ export interface BarAction {
   /** Shown under the icon where `label` is too long. */
   shortLabel?: string;
   icon: IconName;
-  color?: ColorName;
+
   isBusy?: boolean;
   onPress: () => void;
 }
@@ -27,7 +26,7 @@ export function ActionBar({
   return (
     <View style={styles.bar}>
       <View style={styles.actions}>
-        {actions.map(({ label, shortLabel = label, icon, color = 'primary', isBusy, onPress }) => (
+        {actions.map(({ label, shortLabel = label, icon, isBusy, onPress }) => (
           <Touchable
             key={label}
             label={label}
@@ -37,11 +36,15 @@ export function ActionBar({
             style={styles.action}
           >
             {isBusy ? (
-              <ActivityIndicator color={colors[color]} style={styles.spinner} aria-hidden />
+              <ActivityIndicator color={colors.primary} style={styles.spinner} aria-hidden />
             ) : (
-              <Icon name={icon} color={color} size={22} />
+              <Icon name={icon} size={22} />
             )}
-            <Text variant="captionStrong" color={color} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            <Text
+              variant="captionStrong"
+              color="primary"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
               {shortLabel}
             </Text>
           </Touchable>

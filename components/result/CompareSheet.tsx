@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getOtherMethod } from '../../lib/hydraulics/methodComparison';
 import type { Method } from '../../lib/hydraulics/pipeLoss';
 import type { CalculationResult } from '../../lib/hydraulics/types';
 import { buildComparisonReport } from '../../lib/report/comparisonReport';
@@ -24,7 +25,7 @@ interface Props {
 export function CompareSheet({ result, onApplyMethod, onClose }: Props): ReactElement {
   const styles = useStyles();
   const { columns, conclusion } = buildComparisonReport(result, useUnitSystem());
-  const otherMethod = result.method === 'hw' ? 'dw' : 'hw';
+  const otherMethod = getOtherMethod(result.method);
 
   function applyOtherMethod(): void {
     onApplyMethod(otherMethod);

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { CalculationResult } from '../../lib/hydraulics/types';
 import { buildMaxFlowAdvice } from '../../lib/report/advice';
 import { buildLossChart } from '../../lib/report/charts';
+import type { BoostedRun } from '../../lib/report/pumpBoost';
 import { useUnitSystem } from '../../providers/SettingsProvider';
 import { Card, Divider } from '../ui/Card';
 import { layout } from '../ui/layout';
@@ -15,7 +15,7 @@ import { ChartView } from './ChartView';
 export const FlowRangeCard = memo(function FlowRangeCard({
   result,
 }: {
-  result: CalculationResult;
+  result: BoostedRun;
 }): ReactElement {
   const unitSystem = useUnitSystem();
   const chart = buildLossChart(result, unitSystem);

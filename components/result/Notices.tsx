@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatInchSize, formatPipeTypeName } from '../../lib/catalog/pipeNames';
+import { getOtherMethod } from '../../lib/hydraulics/methodComparison';
 import { findAdvisedSize } from '../../lib/hydraulics/sizeOptions';
 import type { CalculationResult } from '../../lib/hydraulics/types';
 import { METHOD_NAMES } from '../../lib/report/descriptions';
 import { buildNotices, type ResultNotice } from '../../lib/report/notices';
+import type { BoostedRun } from '../../lib/report/pumpBoost';
 import type { Tone } from '../../lib/report/rows';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { formatQuantity } from '../../lib/units/measure';
@@ -59,20 +61,16 @@ function addAdvice(
     case 'erosion':
       // The red banner already advises a size within the erosion limit.
       return result.highVelocity ? notice : addSizeAdvice(notice, result, actions, unitSystem);
-    case 'hw-temperature':
-    case 'hw-high-velocity':
-    case 'hw-low-reynolds':
-      return {
-        ...notice,
-        action: { label: 'Use Darcy-Weisbach', onPress: () => actions.applyMethod('dw') },
-      };
     case 'high-static-pressure':
       return {
         ...notice,
         action: { label: 'Size the valve', onPress: () => actions.openEquipment('valve') },
       };
+    case 'hw-temperature':
+    case 'hw-high-velocity':
+    case 'hw-low-reynolds':
     case 'unused-override': {
-      const method = result.method === 'hw' ? 'dw' : 'hw';
+      const method = getOtherMethod(result.method);
       return {
         ...notice,
         action: {
@@ -114,7 +112,7 @@ function VelocityBanner({ title, body, action }: AdvisedNotice): ReactElement {
 
 interface Props {
   tone: Tone;
-  result: CalculationResult;
+  result: BoostedRun;
   /** Absent for a saved calculation, which cannot be changed. */
   actions?: RunActions;
 }

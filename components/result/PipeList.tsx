@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CalculationResult, SegmentResult } from '../../lib/hydraulics/types';
+import type { SegmentResult } from '../../lib/hydraulics/types';
 import { getVelocityStatus } from '../../lib/hydraulics/velocityLimit';
 import { describeFlow, describePipe } from '../../lib/report/descriptions';
 import { listSegmentInputRows } from '../../lib/report/inputRows';
+import type { BoostedRun } from '../../lib/report/pumpBoost';
 import { listFixtureSections } from '../../lib/report/reportSections';
 import { listSegmentPressureRows, listSegmentRows } from '../../lib/report/resultRows';
 import { SPACING } from '../../lib/theme/metrics';
@@ -26,7 +27,7 @@ import { VelocityGauge } from './VelocityGauge';
 import { VELOCITY_STATUSES } from './velocityStatuses';
 
 interface Props {
-  result: CalculationResult;
+  result: BoostedRun;
   actions?: RunActions;
 }
 

@@ -20,17 +20,17 @@ import { WithCalculation } from './WithCalculation';
 
 const NO_DETAILS: CalculationDetails = { name: null, notes: null };
 
-function ResultFooter({
-  result,
-  onCompare,
-}: {
+interface Props {
   result: CalculationResult;
-  onCompare: () => void;
-}): ReactElement {
+  actions: RunActions;
+}
+
+/** Holds the state of its sheets, so that opening one does not render the result again. */
+function ResultFooter({ result, actions }: Props): ReactElement {
   const { equipment } = useEquipment(result);
   const { savedCalculation, saveCalculation } = useSaveCalculation(result, equipment);
   const [details, setDetails] = useState(NO_DETAILS);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'save' | 'compare' | null>(null);
   const reportActions = useReportActions({
     ...(savedCalculation ?? { ...result, ...NO_DETAILS, createdAt: null }),
     equipment,
@@ -39,7 +39,7 @@ function ResultFooter({
     label: 'Compare method',
     shortLabel: 'Compare',
     icon: 'columns-2',
-    onPress: onCompare,
+    onPress: () => setOpenSheet('compare'),
   };
   const isSaved = savedCalculation?.equipment === equipment;
 
@@ -50,9 +50,9 @@ function ResultFooter({
         icon={isSaved ? 'check' : 'bookmark'}
         variant={isSaved ? 'success' : 'primary'}
         isDisabled={isSaved}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setOpenSheet('save')}
       />
-      {isSheetOpen && (
+      {openSheet === 'save' && (
         <Overlay>
           <DetailsSheet
             title="Save calculation"
@@ -61,8 +61,17 @@ function ResultFooter({
             onSave={saveCalculation}
             onClose={(typedDetails) => {
               setDetails(typedDetails);
-              setIsSheetOpen(false);
+              setOpenSheet(null);
             }}
+          />
+        </Overlay>
+      )}
+      {openSheet === 'compare' && (
+        <Overlay>
+          <CompareSheet
+            result={result}
+            onApplyMethod={actions.applyMethod}
+            onClose={() => setOpenSheet(null)}
           />
         </Overlay>
       )}
@@ -71,13 +80,7 @@ function ResultFooter({
 }
 
 /** Of all the equipment, only the pump's boost changes the result, so only that renders it again. */
-function LiveResultContent({
-  result,
-  actions,
-}: {
-  result: CalculationResult;
-  actions: RunActions;
-}): ReactElement {
+function LiveResultContent({ result, actions }: Props): ReactElement {
   const boostPsi = useEquipment(result).equipment.pump?.boostPsi ?? 0;
   const boostedRun = useMemo(
     () => ({ ...result, equipment: { pump: { boostPsi } } }),
@@ -98,24 +101,14 @@ function LiveResultContent({
 function ResultView({ result }: { result: CalculationResult }): ReactElement {
   const scrollView = useRef<ScreenScrollView>(null);
   const actions = useRunActions(() => scrollView.current?.scrollTo({ y: 0 }));
-  const [isComparing, setIsComparing] = useState(false);
 
   return (
     <Screen
       scrollRef={scrollView}
       banner={<AdBanner />}
-      footer={<ResultFooter result={result} onCompare={() => setIsComparing(true)} />}
+      footer={<ResultFooter result={result} actions={actions} />}
     >
       <LiveResultContent result={result} actions={actions} />
-      {isComparing && (
-        <Overlay>
-          <CompareSheet
-            result={result}
-            onApplyMethod={actions.applyMethod}
-            onClose={() => setIsComparing(false)}
-          />
-        </Overlay>
-      )}
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { meetsAllLimits } from '../../lib/hydraulics/runSizing';
-import type { CalculationResult } from '../../lib/hydraulics/types';
 import { buildSizingAdvice } from '../../lib/report/advice';
-import { getBoostPsi } from '../../lib/report/pumpBoost';
+import { getBoostPsi, type BoostedRun } from '../../lib/report/pumpBoost';
 import { useUnitSystem } from '../../providers/SettingsProvider';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -15,7 +14,7 @@ export function SizingCard({
   result,
   actions,
 }: {
-  result: CalculationResult;
+  result: BoostedRun;
   actions: RunActions;
 }): ReactElement | null {
   const unitSystem = useUnitSystem();

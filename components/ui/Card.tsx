@@ -23,11 +23,11 @@ function CardHeader({ title, caption }: { title: string; caption?: string }): Re
   );
 }
 
-export function Card({ title, caption, isCompact, children }: Props): ReactElement {
+export function Card({ title, isCompact, children }: Omit<Props, 'caption'>): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.card, styles.padded, isCompact && styles.compact]}>
-      {title !== undefined && <CardHeader title={title} caption={caption} />}
+      {title !== undefined && <CardHeader title={title} />}
       {children}
     </View>
   );

@@ -1,6 +1,7 @@
 import { getDayKey } from '../report/dates';
 import { getCalculationTitle } from '../report/descriptions';
 import type { SavedCalculation } from '../storage/calculationSchema';
+import { normalizePunctuation } from '../units/normalizePunctuation';
 
 /** A record with what the list needs precomputed, so that a search only compares strings. */
 export interface HistoryEntry {
@@ -12,14 +13,8 @@ export interface HistoryEntry {
 
 /** Ignores case, accents, spacing, and whether quotes are straight, curly or primes. */
 function normalizeForSearch(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[″“”]/g, '"')
-    .replace(/[′‘’]/g, "'")
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toLowerCase();
+  const unaccented = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+  return normalizePunctuation(unaccented).toLowerCase();
 }
 
 export function createHistoryEntry(calculation: SavedCalculation): HistoryEntry {

@@ -18,6 +18,10 @@ export interface MethodComparison {
 
 const MAX_RELATIVE_DIFFERENCE = 0.2;
 
+export function getOtherMethod(method: Method): Method {
+  return method === 'hw' ? 'dw' : 'hw';
+}
+
 export function hasOverride({ materialId, cValue, roughnessMm }: SegmentInput): boolean {
   return cValue !== MATERIALS[materialId].c || roughnessMm !== MATERIALS[materialId].roughnessMm;
 }

@@ -3,7 +3,7 @@ import { sumBy } from '../units/sumBy';
 import { findExceededAllowanceIndex, listFrictionAllowancesPsi } from './pressure';
 import { listSizeOptions, type SizeOption } from './sizeOptions';
 import type { CalculationResult, SegmentResult } from './types';
-import { getVelocityStatus } from './velocityLimit';
+import { getVelocityStatus, isOverVelocityLimit } from './velocityLimit';
 
 /** A trade size or, with a null `nominalSizeIn`, the pipe's own typed bore. */
 type Candidate = Omit<SizeOption, 'nominalSizeIn'> & Pick<SegmentResult, 'nominalSizeIn'>;
@@ -96,10 +96,7 @@ function shrinkOversizedPipes(choices: SizeChoice[], allowancesPsi: number[]): v
 
 export function meetsAllLimits({ segments, pressureStatus }: CalculationResult): boolean {
   return (
-    (pressureStatus === null || pressureStatus === 'met') &&
-    segments.every(
-      (segment) => getVelocityStatus(segment.velocityFps, segment.velocityLimitFps) === 'ok',
-    )
+    (pressureStatus === null || pressureStatus === 'met') && !segments.some(isOverVelocityLimit)
   );
 }
 

@@ -1,6 +1,7 @@
 import type { MaterialId } from '../catalog/materials';
 import { exceedsLimit } from '../units/compare';
 import { MAX_VELOCITY_FPS } from './pipeLoss';
+import type { SegmentResult } from './types';
 
 export type VelocityStatus = 'ok' | 'erosion' | 'high';
 
@@ -19,4 +20,8 @@ export function getVelocityLimitFps(materialId: MaterialId, tempF: number): numb
 export function getVelocityStatus(velocityFps: number, limitFps: number): VelocityStatus {
   if (exceedsLimit(velocityFps, MAX_VELOCITY_FPS)) return 'high';
   return exceedsLimit(velocityFps, limitFps) ? 'erosion' : 'ok';
+}
+
+export function isOverVelocityLimit({ velocityFps, velocityLimitFps }: SegmentResult): boolean {
+  return getVelocityStatus(velocityFps, velocityLimitFps) !== 'ok';
 }

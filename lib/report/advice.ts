@@ -1,7 +1,6 @@
 import { formatInchSize, formatPipeTypeName } from '../catalog/pipeNames';
 import { findMaxFlow } from '../hydraulics/flowRange';
 import { meetsAllLimits, proposeRunSizes, type RunSizing } from '../hydraulics/runSizing';
-import type { CalculationResult } from '../hydraulics/types';
 import { roundDown } from '../units/compare';
 import { formatQuantity } from '../units/measure';
 import type { UnitSystem } from '../units/units';
@@ -19,11 +18,7 @@ export interface SizingAdvice {
   needsPump: boolean;
 }
 
-function explainSizing(
-  sizing: RunSizing,
-  result: CalculationResult,
-  unitSystem: UnitSystem,
-): string {
+function explainSizing(sizing: RunSizing, result: BoostedRun, unitSystem: UnitSystem): string {
   switch (sizing.status) {
     case 'proposed': {
       const { residualPressurePsi } = sizing;
@@ -51,7 +46,7 @@ function explainSizing(
   }
 }
 
-export function buildSizingAdvice(result: CalculationResult, unitSystem: UnitSystem): SizingAdvice {
+export function buildSizingAdvice(result: BoostedRun, unitSystem: UnitSystem): SizingAdvice {
   const sizing = proposeRunSizes(result);
   const text = explainSizing(sizing, result, unitSystem);
   const needsPump = sizing.status === 'no-friction-allowance' || sizing.status === 'pressure-unmet';

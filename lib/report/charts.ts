@@ -10,7 +10,7 @@ import { calculateNeededSupplyPsi } from '../hydraulics/pressure';
 import { findAdvisedSize } from '../hydraulics/sizeOptions';
 import { calculateSupplyRun, getFirstSegment } from '../hydraulics/supplyRun';
 import type { CalculationResult } from '../hydraulics/types';
-import { exceedsLimit } from '../units/compare';
+import { isOverVelocityLimit } from '../hydraulics/velocityLimit';
 import { formatInUnit } from '../units/formatNumber';
 import { formatQuantity } from '../units/measure';
 import {
@@ -77,8 +77,7 @@ function findAdvisedRun(
   result: CalculationResult,
 ): { label: string; run: CalculationResult } | null {
   const segment = getFirstSegment(result);
-  if (result.segments.length > 1 || !exceedsLimit(segment.velocityFps, segment.velocityLimitFps))
-    return null;
+  if (result.segments.length > 1 || !isOverVelocityLimit(segment)) return null;
   const size = findAdvisedSize(segment, result);
   if (!size) return null;
   const { nominalSizeIn, diameterIn } = size;

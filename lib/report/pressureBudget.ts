@@ -62,7 +62,11 @@ function createChangeRow(label: string, changePsi: number, unitSystem: UnitSyste
   return { ...row, value: addSign(row.value), si: row.si && addSign(row.si) };
 }
 
-function describeVerdict(result: BoostedRun, unitSystem: UnitSystem): PressureBudget['verdict'] {
+/** Whether the pressure is met, and by how much. Null where there is nothing to check against. */
+export function describePressureVerdict(
+  result: BoostedRun,
+  unitSystem: UnitSystem,
+): PressureBudget['verdict'] {
   const { pressureStatus, supplyPressurePsi, requiredPressurePsi } = result;
   if (getBoostPsi(result) > 0) return { isMet: true, text: 'Met only with the pump' };
   if (pressureStatus === null || supplyPressurePsi === null) return null;
@@ -124,7 +128,7 @@ export function buildPressureBudget(
           )
         : createRow('Pressure at the fixture', 'pressure', remainingPsi, unitSystem),
     remainingPsi,
-    verdict: describeVerdict(result, unitSystem),
+    verdict: describePressureVerdict(result, unitSystem),
     supply:
       supplyPressurePsi === null
         ? null

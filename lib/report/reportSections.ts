@@ -11,6 +11,7 @@ import { describePipe } from './descriptions';
 import type { EquipmentReport } from './equipmentReport';
 import { listConditionRows, listFixtureRows, listSegmentInputRows } from './inputRows';
 import { buildPressureBudget, listBudgetRows } from './pressureBudget';
+import type { BoostedRun } from './pumpBoost';
 import { buildPumpReport } from './pumpReport';
 import { buildLossRows, listSegmentPressureRows, listSegmentRows } from './resultRows';
 import { createTextRow, type ReportSection } from './rows';
@@ -63,7 +64,7 @@ export function listFixtureSections(
   return fixtureDemand ? [{ title, rows: listFixtureRows(fixtureDemand, unitSystem) }] : [];
 }
 
-function listBudgetSections(result: CalculationResult, unitSystem: UnitSystem): ReportSection[] {
+function listBudgetSections(result: BoostedRun, unitSystem: UnitSystem): ReportSection[] {
   const budget = buildPressureBudget(result, unitSystem);
   if (!budget) return [];
   const rows = listBudgetRows(budget);
@@ -72,10 +73,7 @@ function listBudgetSections(result: CalculationResult, unitSystem: UnitSystem): 
 }
 
 /** Every input and output of a run, as titled lists of rows. */
-export function buildReportSections(
-  result: CalculationResult,
-  unitSystem: UnitSystem,
-): ReportSection[] {
+export function buildReportSections(result: BoostedRun, unitSystem: UnitSystem): ReportSection[] {
   const { pressureLoss, headLoss } = buildLossRows(result, unitSystem);
   const budgetSections = listBudgetSections(result, unitSystem);
   const conditionRows = listConditionRows(result, unitSystem);

@@ -1,3 +1,4 @@
+import { normalizePunctuation } from './normalizePunctuation';
 import { UNITS, type Unit } from './units';
 
 export type DecimalSeparator = '.' | ',';
@@ -27,7 +28,7 @@ const GROUPED_FORMATS = [
 
 /** Replaces typographic, full-width and Arabic-Indic characters with their ASCII equivalents. */
 export function normalizeNumberText(text: string): string {
-  return text
+  const asciiText = text
     .replace(/[\u200b-\u200f]/g, '')
     .replace(/[！-～]/g, (character) => character.normalize('NFKC'))
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
@@ -35,11 +36,8 @@ export function normalizeNumberText(text: string): string {
     .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKC')}`)
     .replace(/⁄/g, '/')
     .replace(/[−–‑]/g, '-')
-    .replace(/[″“”]/g, '"')
-    .replace(/[′‘’]/g, "'")
-    .replace(/º/g, '°')
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(/º/g, '°');
+  return normalizePunctuation(asciiText);
 }
 
 function parseFraction([text, whole, numerator, denominator]: RegExpExecArray): ParsedNumber {

@@ -1,11 +1,12 @@
 import { getFirstSegment } from '../../hydraulics/supplyRun';
 import type { CalculationResult } from '../../hydraulics/types';
-import { getVelocityStatus } from '../../hydraulics/velocityLimit';
+import { isOverVelocityLimit } from '../../hydraulics/velocityLimit';
 import type { Preparer } from '../../storage/storedValues';
 import { formatQuantity } from '../../units/measure';
 import type { UnitSystem } from '../../units/units';
 import { describeRun, METHOD_NAMES } from '../descriptions';
 import { buildPressureBudget } from '../pressureBudget';
+import type { BoostedRun } from '../pumpBoost';
 import type { ReportSubject } from '../reportSections';
 import { buildLossRows, buildSegmentRows } from '../resultRows';
 import type { ReportRow } from '../rows';
@@ -60,7 +61,7 @@ function renderVelocityFigure(result: CalculationResult, unitSystem: UnitSystem)
     getFirstSegment(result),
   );
   const { velocity } = buildSegmentRows(governing, unitSystem);
-  const isMet = getVelocityStatus(governing.velocityFps, governing.velocityLimitFps) === 'ok';
+  const isMet = !isOverVelocityLimit(governing);
   const limit = formatQuantity('velocityLimit', governing.velocityLimitFps, 'us');
   const suffix = segments.length > 1 ? ` in pipe ${segments.indexOf(governing) + 1}` : '';
   return renderFigure(
@@ -70,7 +71,7 @@ function renderVelocityFigure(result: CalculationResult, unitSystem: UnitSystem)
 }
 
 /** The three figures that a reader looks for first. */
-export function renderKeyFigures(result: CalculationResult, unitSystem: UnitSystem): Markup {
+export function renderKeyFigures(result: BoostedRun, unitSystem: UnitSystem): Markup {
   const budget = buildPressureBudget(result, unitSystem);
   const { pressureLoss, headLoss } = buildLossRows(result, unitSystem);
   const figures = budget

@@ -6,6 +6,7 @@ import { buildLossChart } from '../charts';
 import { listConditionRows, listSegmentInputRows } from '../inputRows';
 import { buildNotices } from '../notices';
 import { buildPressureBudget, listBudgetRows } from '../pressureBudget';
+import type { BoostedRun } from '../pumpBoost';
 import { listFixtureSections, type ReportSubject } from '../reportSections';
 import { buildLossRows, listSegmentRows } from '../resultRows';
 import type { ReportRow, ReportSection } from '../rows';
@@ -45,7 +46,7 @@ function createRowBlock({ title, rows }: ReportSection, totalRow?: ReportRow): B
   };
 }
 
-function listBudgetBlocks(result: CalculationResult, unitSystem: UnitSystem): Block[] {
+function listBudgetBlocks(result: BoostedRun, unitSystem: UnitSystem): Block[] {
   const budget = buildPressureBudget(result, unitSystem);
   if (!budget) return [];
   return [

@@ -1,14 +1,16 @@
 import { MATERIALS } from '../../catalog/materials';
 import { findPipeType } from '../../catalog/pipeSizes';
 import type { CalculationResult, SegmentResult } from '../../hydraulics/types';
+import { isOverVelocityLimit } from '../../hydraulics/velocityLimit';
 import { formatInUnit } from '../../units/formatNumber';
 import type { UnitSystem } from '../../units/units';
 import { describePipe } from '../descriptions';
 import { listSegmentInputRows } from '../inputRows';
+import type { BoostedRun } from '../pumpBoost';
 import type { ReportRow } from '../rows';
 import { renderMeasure, renderTableSection } from './blocks';
 import { markup, type Content, type Markup } from './markup';
-import { isOverVelocityLimit, listWorksheetColumns, OVER_LIMIT_MARK } from './worksheetColumns';
+import { listWorksheetColumns, OVER_LIMIT_MARK } from './worksheetColumns';
 
 /** Leaves room on a page for some rows to wrap onto a third line. */
 const MAX_ROWS_PER_TABLE = 20;
@@ -27,7 +29,7 @@ function renderPipeCell(segment: SegmentResult, { method }: CalculationResult): 
  * The worksheet, as one table per page. WebKit does not repeat a `thead` after a page break, so
  * each table has its own.
  */
-export function renderWorksheetTables(result: CalculationResult, unitSystem: UnitSystem): Markup[] {
+export function renderWorksheetTables(result: BoostedRun, unitSystem: UnitSystem): Markup[] {
   const { segments } = result;
   const columns = listWorksheetColumns(result, unitSystem);
   const header = markup`<tr><th class="text number">No.</th><th class="text pipe">Pipe</th>${columns.map((column) => markup`<th>${column.label}</th>`)}</tr>

@@ -1,9 +1,10 @@
-import type { CalculationResult, SegmentResult } from '../../hydraulics/types';
-import { getVelocityStatus } from '../../hydraulics/velocityLimit';
+import type { SegmentResult } from '../../hydraulics/types';
+import { isOverVelocityLimit } from '../../hydraulics/velocityLimit';
 import { formatTrimmed } from '../../units/formatNumber';
 import { createMeasure, type Measure, type QuantityKind } from '../../units/measure';
 import { sumBy } from '../../units/sumBy';
 import type { UnitSystem } from '../../units/units';
+import type { BoostedRun } from '../pumpBoost';
 import { buildSegmentRows, listSegmentPressureRows } from '../resultRows';
 import { createRow, type ReportRow } from '../rows';
 import { markup, type Content } from './markup';
@@ -38,13 +39,9 @@ function createHeader({ label, unit, si }: ReportRow): Pick<WorksheetColumn, 'la
   return { label, units: markup`<small>${unit}</small><small>${splitSiText(si).unit}</small>` };
 }
 
-export function isOverVelocityLimit({ velocityFps, velocityLimitFps }: SegmentResult): boolean {
-  return getVelocityStatus(velocityFps, velocityLimitFps) !== 'ok';
-}
-
 /** The numeric columns of the worksheet, from left to right. */
 export function listWorksheetColumns(
-  result: CalculationResult,
+  result: BoostedRun,
   unitSystem: UnitSystem,
 ): WorksheetColumn[] {
   const { segments } = result;

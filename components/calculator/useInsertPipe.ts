@@ -1,17 +1,20 @@
+import type { CalculatorFormValues } from '../../lib/form/formValues';
 import { MAX_SEGMENT_COUNT } from '../../lib/form/limits';
-import { addSegment } from '../../lib/form/runEdits';
 import { useCalculatorForm } from '../../providers/CalculatorFormProvider';
 import { useShowToast } from '../../providers/ToastProvider';
 
-export function useAddPipe(onAdded: () => void): () => void {
+type InsertPipe = (insert: (values: CalculatorFormValues) => CalculatorFormValues) => boolean;
+
+/** Applies an edit that inserts a pipe. At `MAX_SEGMENT_COUNT` it shows the limit and returns false. */
+export function useInsertPipe(): InsertPipe {
   const { form, editForm } = useCalculatorForm();
   const showToast = useShowToast();
-  return () => {
+  return (insert) => {
     if (form.getValues('segments').length >= MAX_SEGMENT_COUNT) {
       showToast(`A run can have at most ${MAX_SEGMENT_COUNT} pipes`);
-      return;
+      return false;
     }
-    editForm(addSegment);
-    onAdded();
+    editForm(insert);
+    return true;
   };
 }
