@@ -10,18 +10,25 @@ const ES_MODULE_PACKAGES = [
   'uuid',
 ];
 
-function createProject(platform, testMatch) {
+/** Tests of code that imports a native module, and so needs a phone preset without rendering. */
+const NATIVE_TESTS = ['**/*.native.test.ts', '**/lib/billing/*.test.ts'];
+
+const SHARED_OPTIONS = {
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+};
+
+function createPhoneProject(platform, testMatch) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
+    ...SHARED_OPTIONS,
     testMatch,
     resolver: '<rootDir>/test/setup/resolver.js',
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [
-      `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
-      '/node_modules/@react-native/babel-preset/',
-    ],
-    modulePathIgnorePatterns: ['<rootDir>/dist'],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/nativeMocks.js',
@@ -33,9 +40,13 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first screen test transforms all of React Native when the cache is cold.
   testTimeout: 120_000,
-  // Screen tests (.tsx) run under both presets. Pure logic (.ts) is platform-independent.
   projects: [
-    createProject('ios', ['**/*.test.{ts,tsx}']),
-    createProject('android', ['**/*.test.tsx']),
+    {
+      ...SHARED_OPTIONS,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts', ...NATIVE_TESTS.map((pattern) => `!${pattern}`)],
+    },
+    createPhoneProject('ios', ['**/*.test.tsx', ...NATIVE_TESTS]),
+    createPhoneProject('android', ['**/*.test.tsx']),
   ],
 };
