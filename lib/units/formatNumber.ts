@@ -1,15 +1,10 @@
-import type { DecimalSeparator } from './parseNumber';
-import { convertFromBase, UNITS, type Unit } from './units';
+import type { DecimalSeparator, NumberLocale } from './numberLocale';
 
 const MINUS_SIGN = '−';
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-/** From this magnitude a number is written with a power of ten, so that it fits on a phone. */
+/** From this magnitude, above every field's range, a number is written with a power of ten. */
 const SCIENTIFIC_THRESHOLD = 1e9;
 const MAX_FIELD_DECIMALS = 20;
-
-function groupThousands(fixed: string): string {
-  return fixed.replace(/^\d{4,}/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
-}
 
 function formatScientific(magnitude: number): string {
   const [mantissa, exponent = ''] = magnitude.toExponential(2).split('e+');
@@ -20,8 +15,8 @@ function trimZeros(fixed: string): string {
   return fixed.replace(/(\.\d*?)0+$/, '$1').replace(/\.$/, '');
 }
 
-/** A fixed number of decimals. A non-zero value that would round to zero shows as "< 0.01". */
-export function formatFixed(value: number, decimalCount: number): string {
+/** Without grouping, and with a decimal point. */
+function formatPlain(value: number, decimalCount: number): string {
   const magnitude = Math.abs(value);
   const sign = value < 0 ? MINUS_SIGN : '';
   if (magnitude >= SCIENTIFIC_THRESHOLD) return sign + formatScientific(magnitude);
@@ -30,18 +25,27 @@ export function formatFixed(value: number, decimalCount: number): string {
   if (value !== 0 && Number(fixed) === 0) {
     return `${value < 0 ? '>' : '<'} ${sign}${(10 ** -decimalCount).toFixed(decimalCount)}`;
   }
-  return sign + groupThousands(fixed);
+  return sign + fixed;
+}
+
+function applyLocale(plain: string, { decimalSeparator, groupSeparator }: NumberLocale): string {
+  const [whole = '', fraction] = plain.split('.');
+  const grouped = whole.length > 3 ? whole.replace(/\B(?=(\d{3})+$)/g, groupSeparator) : whole;
+  return fraction === undefined ? grouped : grouped + decimalSeparator + fraction;
+}
+
+/** A fixed number of decimals. A non-zero value that would round to zero shows as "< 0.01". */
+export function formatFixed(value: number, decimalCount: number, locale: NumberLocale): string {
+  return applyLocale(formatPlain(value, decimalCount), locale);
 }
 
 /** As `formatFixed`, without trailing zeros: for inputs and limits. */
-export function formatTrimmed(value: number, maxDecimalCount = 4): string {
-  return trimZeros(formatFixed(value, maxDecimalCount));
-}
-
-/** A value in base units, shown in the unit it was entered in: "30 m". */
-export function formatInUnit(baseValue: number, unit: Unit, maxDecimalCount?: number): string {
-  const text = formatTrimmed(convertFromBase(baseValue, unit), maxDecimalCount);
-  return `${text} ${UNITS[unit].symbol}`.trim();
+export function formatTrimmed(
+  value: number,
+  maxDecimalCount: number,
+  locale: NumberLocale,
+): string {
+  return applyLocale(trimZeros(formatPlain(value, maxDecimalCount)), locale);
 }
 
 /** Text for a form field, which `parseNumber` reads back as `value`. */
@@ -57,9 +61,9 @@ export function formatFieldText(
   return text.replace('.', decimalSeparator);
 }
 
-/** "1 pipe", "3 pipes". */
-export function formatCount(count: number, singular: string): string {
-  return `${formatTrimmed(count)} ${singular}${count === 1 ? '' : 's'}`;
+/** "1 pipe", "3 pipes". The count is not grouped, so it is correct in every locale. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins each number to the word after it, so that a line never breaks between "12" and "GPM". */
