@@ -6,8 +6,8 @@ type LengthsBySize = Record<number, number>;
  * Equivalent length in feet, by joint type, fitting and trade size in inches.
  *
  * Sources: IPC Table E103.3(6) (soldered), IPC Table E103.3(5) (threaded), Spears Engineering and
- * Design Data (socket), Viega PEX Installation Manual IM-PF 724596 (inserts). docs/formulas.md
- * lists the derived rows.
+ * Design Data (socket), Viega PEX Installation Manual IM-PF 724596 (inserts), Uponor's design
+ * manual (ASTM F1960 expansion fittings). docs/formulas.md lists the derived rows.
  */
 // prettier-ignore
 export const FITTING_LENGTHS_FT: Record<JointTypeId, Partial<Record<FittingId, LengthsBySize>>> = {
@@ -97,6 +97,17 @@ export const FITTING_LENGTHS_FT: Record<JointTypeId, Partial<Record<FittingId, L
     },
     'foot-valve': {
       0.375: 23.1, 0.5: 23.7, 0.75: 28.3, 1: 34.7, 1.25: 40.9, 1.5: 48.7, 2: 65.9, 2.5: 81.4,
+    },
+  },
+  'plastic-expansion': {
+    'elbow-90': {
+      0.5: 10.4, 0.75: 10.8, 1: 11.5, 1.25: 10, 1.5: 11.5, 2: 17.1, 2.5: 20, 3: 23.2,
+    },
+    'tee-run': {
+      0.5: 1, 0.75: 1.5, 1: 1.3, 1.25: 3.8, 1.5: 1.8, 2: 0.8, 2.5: 2.7, 3: 2.8,
+    },
+    'tee-branch': {
+      0.5: 6.3, 0.75: 15.6, 1: 12.7, 1.25: 8.6, 1.5: 10.6, 2: 15.5, 2.5: 22.3, 3: 23.9,
     },
   },
   'socket': {

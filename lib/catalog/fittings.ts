@@ -26,5 +26,6 @@ export const JOINT_TYPE_IDS = [
   'socket',
   'plastic-insert',
   'metal-insert',
+  'plastic-expansion',
 ] as const;
 export type JointTypeId = (typeof JOINT_TYPE_IDS)[number];

@@ -22,7 +22,7 @@ export interface Material {
   c: number;
   /** Absolute roughness for Darcy-Weisbach. */
   roughnessMm: number;
-  /** Null where no dependable table of bores exists. */
+  /** Null where no dependable table of diameters exists. */
   defaultPipeTypeId: string | null;
   /** The default comes first. Empty where only the Crane ratios apply. */
   jointTypeIds: readonly JointTypeId[];
@@ -59,7 +59,7 @@ export const MATERIALS: Record<MaterialId, Material> = {
     c: 150,
     roughnessMm: 0.007,
     defaultPipeTypeId: 'pex-sdr-9',
-    jointTypeIds: ['plastic-insert', 'metal-insert'],
+    jointTypeIds: ['plastic-insert', 'metal-insert', 'plastic-expansion'],
     maxServiceTempF: 180,
   },
   hdpe: {

@@ -1,5 +1,9 @@
+import { interpolate } from './interpolate';
+
 /** Pressure of one foot of water at 60 °F. */
 export const PSI_PER_FOOT_OF_HEAD = 0.4331;
+
+const MAX_TEMP_F = 210;
 
 type ViscosityRow = readonly [tempF: number, viscosityM2PerS: number];
 
@@ -17,22 +21,8 @@ const VISCOSITY_TABLE: readonly ViscosityRow[] = [
   [210, 2.9704e-7],
 ];
 
-function interpolateViscosity(tempF: number): number {
-  for (let index = 1; index < VISCOSITY_TABLE.length; index += 1) {
-    const lower = VISCOSITY_TABLE[index - 1];
-    const upper = VISCOSITY_TABLE[index];
-    if (lower && upper && tempF <= upper[0]) {
-      return lower[1] + ((upper[1] - lower[1]) * (tempF - lower[0])) / (upper[0] - lower[0]);
-    }
-  }
-  throw new RangeError(`tempF ${tempF} is above the viscosity table`);
-}
-
-// Every pipe, size and chart point of a run asks for the same temperature.
-let latest = { tempF: NaN, viscosityM2PerS: NaN };
-
 /** Kinematic viscosity in m²/s by linear interpolation, for `tempF` from 32 to 210. */
 export function getKinematicViscosity(tempF: number): number {
-  if (tempF !== latest.tempF) latest = { tempF, viscosityM2PerS: interpolateViscosity(tempF) };
-  return latest.viscosityM2PerS;
+  if (!(tempF <= MAX_TEMP_F)) throw new RangeError(`tempF ${tempF} is above the viscosity table`);
+  return interpolate(VISCOSITY_TABLE, tempF);
 }
