@@ -10,7 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { loadLaunchState, type LaunchState } from '../lib/storage/launchState';
+import { loadLaunchState, type LaunchState } from '../providers/launchState';
 import { AppProviders } from '../providers/AppProviders';
 import type { Services } from '../providers/ServicesProvider';
 import { useTheme } from '../providers/ThemeProvider';
@@ -18,6 +18,7 @@ import { useShowToast } from '../providers/ToastProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { OverlayHost } from './ui/Overlay';
+import { PressGuardProvider } from './ui/PressGuard';
 import { UpgradeOverlay } from './upgrade/UpgradeSheet';
 
 const FONT_ASSETS = { IBMPlexSans_400Regular, IBMPlexSans_500Medium, IBMPlexSans_600SemiBold };
@@ -39,10 +40,12 @@ function AppContent({ hasReadFailure }: Pick<LaunchState, 'hasReadFailure'>): Re
       <StatusBar style={barContentStyle} />
       <NavigationBar style={barContentStyle} />
       <ErrorBoundary>
-        <OverlayHost>
-          <RootNavigator />
-          <UpgradeOverlay />
-        </OverlayHost>
+        <PressGuardProvider>
+          <OverlayHost>
+            <RootNavigator />
+            <UpgradeOverlay />
+          </OverlayHost>
+        </PressGuardProvider>
       </ErrorBoundary>
     </>
   );

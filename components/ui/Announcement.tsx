@@ -1,5 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+
+import { announce } from './announce';
 
 /** Has screen readers speak `message` when it appears or changes. */
 export function Announcement({
@@ -7,7 +9,7 @@ export function Announcement({
   children,
 }: PropsWithChildren<{ message: string }>): ReactElement {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    announce(message);
   }, [message]);
   return <View role="alert">{children}</View>;
 }

@@ -13,6 +13,7 @@ const VARIANTS = {
   secondary: { fill: 'primarySurface', content: 'primary' },
   success: { fill: 'successSurface', content: 'success' },
   danger: { fill: 'dangerFill', content: 'onDangerFill' },
+  dangerSecondary: { fill: 'dangerSurface', content: 'danger' },
   onDanger: { fill: 'onDangerFill', content: 'dangerFill' },
   disabled: { fill: 'field', content: 'textSecondary' },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
@@ -22,6 +23,8 @@ interface BaseProps {
   onPress: () => void;
   icon?: IconName;
   isDisabled?: boolean;
+  /** See `Touchable`. */
+  isGuarded?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +39,7 @@ export function Button({
   onPress,
   icon,
   isDisabled,
+  isGuarded,
   isBusy,
   variant = isDisabled ? 'disabled' : 'primary',
   style,
@@ -46,6 +50,7 @@ export function Button({
     <Touchable
       label={label}
       onPress={onPress}
+      isGuarded={isGuarded}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
       style={[styles.content, styles.filled, { backgroundColor: colors[fill] }, style]}
@@ -67,6 +72,7 @@ export function TextButton({
   onPress,
   icon,
   isDisabled,
+  isGuarded,
   color = 'primary',
   style,
 }: BaseProps & { color?: ColorName }): ReactElement {
@@ -75,6 +81,7 @@ export function TextButton({
     <Touchable
       label={label}
       onPress={onPress}
+      isGuarded={isGuarded}
       disabled={isDisabled}
       style={[styles.content, style]}
     >
@@ -91,6 +98,7 @@ export function IconButton({
   onPress,
   icon,
   isDisabled,
+  isGuarded,
   color = 'primary',
   style,
 }: BaseProps & { icon: IconName; color?: ColorName }): ReactElement {
@@ -98,6 +106,7 @@ export function IconButton({
     <Touchable
       label={label}
       onPress={onPress}
+      isGuarded={isGuarded}
       disabled={isDisabled}
       style={[styles.content, isDisabled && styles.faded, style]}
     >

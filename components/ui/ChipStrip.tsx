@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 
 import type { MaterialId } from '../../lib/catalog/materials';
@@ -10,23 +10,22 @@ import { MaterialRing } from './MaterialRing';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ChipOption {
-  value: number;
+export interface ChipOption<Value> {
+  value: Value;
   label: string;
   hint?: string;
   materialId?: MaterialId;
   hasError?: boolean;
 }
 
-interface ChipProps extends ChipOption {
+interface ChipProps extends Omit<ChipOption<never>, 'value'> {
   isSelected: boolean;
-  onSelect: (value: number) => void;
+  onSelect: () => void;
   /** Called with the chip's frame while it is the selected one. */
   onReveal: (frame: LayoutRectangle) => void;
 }
 
-const Chip = memo(function Chip({
-  value,
+function Chip({
   label,
   hint,
   materialId,
@@ -50,7 +49,7 @@ const Chip = memo(function Chip({
       style={[styles.chip, isSelected && styles.selected]}
       onPress={() => {
         playSelectionHaptic();
-        onSelect(value);
+        onSelect();
       }}
       onLayout={({ nativeEvent }) => {
         frame.current = nativeEvent.layout;
@@ -70,18 +69,18 @@ const Chip = memo(function Chip({
       )}
     </Touchable>
   );
-});
-
-interface Props {
-  /** The accessible name of the group. */
-  label: string;
-  options: readonly ChipOption[];
-  value: number | null;
-  onChange: (value: number) => void;
 }
 
-/** A row of choices that scrolls into its parent's padding and keeps the selected one centred. */
-export function ChipStrip({ label, options, value, onChange }: Props): ReactElement {
+interface Props<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly ChipOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+/** A row of choices that scrolls into its parent's padding and keeps the selected one centered. */
+export function ChipStrip<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
   const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
@@ -105,10 +104,10 @@ export function ChipStrip({ label, options, value, onChange }: Props): ReactElem
       <View role="radiogroup" aria-label={label} style={styles.strip}>
         {options.map((option) => (
           <Chip
-            key={option.value}
+            key={String(option.value)}
             {...option}
             isSelected={option.value === value}
-            onSelect={onChange}
+            onSelect={() => onChange(option.value)}
             onReveal={scrollToFrame}
           />
         ))}

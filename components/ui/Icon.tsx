@@ -33,6 +33,24 @@ import Sigma from 'lucide-react-native/icons/sigma';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flame from 'lucide-react-native/icons/flame';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Bath from 'lucide-react-native/icons/bath';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import GitFork from 'lucide-react-native/icons/git-fork';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Ruler from 'lucide-react-native/icons/ruler';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Waves from 'lucide-react-native/icons/waves';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import Funnel from 'lucide-react-native/icons/funnel';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 
@@ -76,6 +94,24 @@ const ICONS = {
   'trash-2': Trash2,
   'triangle-alert': TriangleAlert,
   'user-round': UserRound,
+  'undo-2': Undo2,
+  'redo-2': Redo2,
+  ellipsis: Ellipsis,
+  flame: Flame,
+  droplets: Droplets,
+  bath: Bath,
+  'corner-down-right': CornerDownRight,
+  'git-fork': GitFork,
+  'lock-open': LockOpen,
+  ruler: Ruler,
+  'layout-template': LayoutTemplate,
+  'refresh-cw': RefreshCw,
+  waves: Waves,
+  'arrow-up': ArrowUp,
+  'arrow-down': ArrowDown,
+  funnel: Funnel,
+  'shield-check': ShieldCheck,
+  'circle-dashed': CircleDashed,
   x: X,
 };
 
@@ -95,5 +131,5 @@ export const Icon = memo(function Icon({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const LucideIcon = ICONS[name];
-  return <LucideIcon color={colors[color]} size={size} style={{ flexShrink: 0 }} aria-hidden />;
+  return <LucideIcon color={colors[color]} size={size} aria-hidden />;
 });

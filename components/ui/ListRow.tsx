@@ -14,6 +14,9 @@ interface ContentProps {
   title: string;
   subtitle?: string;
   subtitleColor?: ColorName;
+  /** Marks a row whose screen holds an error. */
+  hasError?: boolean;
+  titleColor?: ColorName;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -29,7 +32,9 @@ export function IconTile({ name }: { name: IconName }): ReactElement {
 export function RowContent({
   title,
   subtitle,
-  subtitleColor = 'textSecondary',
+  hasError,
+  titleColor,
+  subtitleColor = hasError ? 'danger' : 'textSecondary',
   leading,
   trailing,
 }: ContentProps): ReactElement {
@@ -37,13 +42,16 @@ export function RowContent({
     <View style={useStyles().content}>
       {leading}
       <View style={layout.fill}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" color={titleColor}>
+          {title}
+        </Text>
         {subtitle !== undefined && (
           <Text variant="caption" color={subtitleColor}>
             {attachUnits(subtitle)}
           </Text>
         )}
       </View>
+      {hasError && <Icon name="circle-alert" color="danger" />}
       {trailing}
     </View>
   );
@@ -53,6 +61,8 @@ export function RowContent({
 export function ListRow({
   title,
   subtitle,
+  hasError,
+  titleColor,
   subtitleColor,
   leading,
   trailing = <Icon name="chevron-right" color="textSecondary" />,
@@ -62,10 +72,13 @@ export function ListRow({
   return (
     <Touchable
       label={subtitle === undefined ? title : `${title}, ${subtitle}`}
+      accessibilityHint={hasError ? 'Has an error' : undefined}
       style={[useStyles().row, style]}
       {...props}
     >
-      <RowContent {...{ title, subtitle, subtitleColor, leading, trailing }} />
+      <RowContent
+        {...{ title, subtitle, hasError, titleColor, subtitleColor, leading, trailing }}
+      />
     </Touchable>
   );
 }

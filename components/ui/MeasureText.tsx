@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../../lib/theme/colors';
 import { TYPOGRAPHY, type TextVariant } from '../../lib/theme/metrics';
-import type { Measure } from '../../lib/units/measure';
+import { joinUnit, type Measure } from '../../lib/units/amount';
 import { Text } from './Text';
 
 interface Props {
@@ -25,7 +25,7 @@ function fitVariant(variant: TextVariant, text: string): TextVariant {
   return text.length > MAX_RESULT_LENGTH ? 'figure' : variant;
 }
 
-/** A value with its smaller unit, and the SI value under it when there is one. */
+/** A value with its smaller unit, and its secondary value under it when there is one. */
 export function MeasureText({
   measure,
   variant = 'bodyStrong',
@@ -33,7 +33,7 @@ export function MeasureText({
   unitColor = 'textSecondary',
   align = 'left',
 }: Props): ReactElement {
-  const { value, unit, si } = measure;
+  const { value, unit, secondary } = measure;
   const isLarge = TYPOGRAPHY[variant].fontSize >= TYPOGRAPHY.title.fontSize;
   const unitVariant = isLarge ? 'bodyMedium' : 'caption';
   return (
@@ -41,12 +41,14 @@ export function MeasureText({
       <Text variant={fitVariant(variant, value)} color={color} style={{ textAlign: align }}>
         {value}
         {unit !== '' && (
-          <Text variant={unitVariant} color={unitColor} style={styles.unit}>{` ${unit}`}</Text>
+          <Text variant={unitVariant} color={unitColor} style={styles.unit}>
+            {joinUnit('', unit)}
+          </Text>
         )}
       </Text>
-      {si !== null && (
+      {secondary !== null && (
         <Text variant={unitVariant} color={unitColor} style={{ textAlign: align }}>
-          {si}
+          {secondary}
         </Text>
       )}
     </View>

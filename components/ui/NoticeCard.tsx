@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '../../lib/report/rows';
 import type { ColorName } from '../../lib/theme/colors';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { attachUnits } from '../../lib/units/formatNumber';
@@ -12,27 +11,32 @@ import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+export type NoticeTone = 'danger' | 'warning' | 'note' | 'success';
+
 export interface NoticeAction {
   label: string;
   onPress: () => void;
 }
 
 interface Props {
-  tone: Tone;
+  tone: NoticeTone;
   title: string;
   body?: string;
   action?: NoticeAction;
+  secondaryAction?: NoticeAction;
 }
 
-const TONES: Record<Tone, { icon: IconName; fill: ColorName; content: ColorName }> = {
+const TONES: Record<NoticeTone, { icon: IconName; fill: ColorName; content: ColorName }> = {
   danger: { icon: 'circle-alert', fill: 'dangerSurface', content: 'danger' },
   warning: { icon: 'triangle-alert', fill: 'warningSurface', content: 'warning' },
   note: { icon: 'info', fill: 'primarySurface', content: 'primary' },
+  success: { icon: 'check', fill: 'successSurface', content: 'success' },
 };
 
-export function NoticeCard({ tone, title, body, action }: Props): ReactElement {
+export function NoticeCard({ tone, title, body, action, secondaryAction }: Props): ReactElement {
   const { colors } = useTheme();
   const { icon, fill, content } = TONES[tone];
+  const actions = [action, secondaryAction].filter((candidate) => candidate !== undefined);
   return (
     <View style={[styles.card, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} color={content} size={22} />
@@ -41,12 +45,16 @@ export function NoticeCard({ tone, title, body, action }: Props): ReactElement {
           {title}
         </Text>
         {body !== undefined && <Text variant="detail">{attachUnits(body)}</Text>}
-        {action && (
-          <Touchable {...action} style={styles.action}>
-            <Text variant="bodyMedium" color="primary">
-              {action.label}
-            </Text>
-          </Touchable>
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map(({ label, onPress }) => (
+              <Touchable key={label} label={label} onPress={onPress} style={styles.action}>
+                <Text variant="bodyMedium" color="primary">
+                  {label}
+                </Text>
+              </Touchable>
+            ))}
+          </View>
         )}
       </View>
     </View>
@@ -70,5 +78,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md + 2,
     borderRadius: RADII.card,
   },
-  action: { paddingVertical: SPACING.sm, marginBottom: -SPACING.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xl,
+    marginBottom: -SPACING.sm,
+  },
+  action: { flexShrink: 1, paddingVertical: SPACING.sm },
 });

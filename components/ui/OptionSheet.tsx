@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SPACING } from '../../lib/theme/metrics';
+import { announce } from './announce';
 import { createStyleHook } from './createStyleHook';
 import { playSelectionHaptic } from './haptics';
 import { Icon } from './Icon';
@@ -11,7 +12,7 @@ import { Sheet } from './Sheet';
 
 interface Props<Id> {
   title: string;
-  options: readonly { id: Id; title: string; subtitle: string; leading?: ReactNode }[];
+  options: readonly { id: Id; title: string; subtitle?: string; leading?: ReactNode }[];
   selectedId: Id | null;
   onSelect: (id: Id) => void;
   onClose: () => void;
@@ -42,6 +43,7 @@ export function OptionSheet<Id extends string>({
                 playSelectionHaptic();
                 onSelect(id);
                 onClose();
+                announce(`${content.title} selected`);
               }}
             />
           ))}

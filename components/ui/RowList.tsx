@@ -1,14 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ReportRow } from '../../lib/report/rows';
 import { SPACING } from '../../lib/theme/metrics';
-import { formatMeasure } from '../../lib/units/measure';
+import { formatMeasure, type Measure } from '../../lib/units/amount';
 import { MeasureText } from './MeasureText';
 import { Text } from './Text';
 
+export interface ValueRowData extends Measure {
+  label: string;
+}
+
 /** Accessibility props that make a label and its value read as one item. */
-export function getRowAccessibilityProps(row: ReportRow): {
+export function getRowAccessibilityProps(row: ValueRowData): {
   accessible: true;
   role: 'group';
   'aria-label': string;
@@ -21,7 +24,7 @@ export function ValueRow({
   leading,
   isStrong,
 }: {
-  row: ReportRow;
+  row: ValueRowData;
   leading?: ReactNode;
   isStrong?: boolean;
 }): ReactElement {
@@ -38,7 +41,7 @@ export function ValueRow({
   );
 }
 
-export function RowList({ rows }: { rows: readonly ReportRow[] }): ReactElement {
+export function RowList({ rows }: { rows: readonly ValueRowData[] }): ReactElement {
   return (
     <View style={styles.list}>
       {rows.map((row, index) => (

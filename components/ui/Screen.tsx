@@ -20,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../lib/theme/metrics';
 import { IconButton } from './Button';
 import { createStyleHook } from './createStyleHook';
+import { FRACTION_KEYS_HEIGHT, FractionKeyHost, FractionKeys } from './FractionKeys';
 import { layout } from './layout';
 import { Text } from './Text';
 import { ToastList } from './ToastList';
@@ -39,7 +40,7 @@ interface Props extends PropsWithChildren {
   scrollRef?: Ref<ScreenScrollView>;
 }
 
-/** Room under a focused field for the rest of its frame and a three-line error. */
+/** The space under a focused input for the rest of its frame and a three-line error. */
 const FIELD_CLEARANCE = 88;
 
 function HideKeyboardButton(): ReactElement | null {
@@ -80,32 +81,34 @@ export function Screen({
           {titleAccessory}
         </View>
       )}
-      <View style={layout.fill}>
-        {isScrollable ? (
-          <KeyboardAwareScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            bottomOffset={footerHeight + FIELD_CLEARANCE}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={[
-              layout.contentColumn,
-              styles.content,
-              { paddingBottom: contentInset + SPACING.lg },
-            ]}
+      <FractionKeyHost>
+        <View style={layout.fill}>
+          {isScrollable ? (
+            <KeyboardAwareScrollView
+              ref={scrollRef}
+              bottomOffset={footerHeight + FRACTION_KEYS_HEIGHT + FIELD_CLEARANCE}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+              contentContainerStyle={[
+                layout.contentColumn,
+                styles.content,
+                { paddingBottom: contentInset + SPACING.lg },
+              ]}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+          ) : (
+            <View style={[layout.contentColumn, layout.fill]}>{children}</View>
+          )}
+          <KeyboardStickyView
+            offset={{ opened: tabBarHeight ?? insets.bottom }}
+            style={[styles.floating, { bottom: contentInset }]}
           >
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
-          <View style={[layout.contentColumn, layout.fill]}>{children}</View>
-        )}
-        <KeyboardStickyView
-          offset={{ opened: tabBarHeight ?? insets.bottom }}
-          style={styles.toasts}
-        >
-          <ToastList bottomInset={contentInset} />
-        </KeyboardStickyView>
-      </View>
+            <ToastList />
+            <FractionKeys />
+          </KeyboardStickyView>
+        </View>
+      </FractionKeyHost>
       {banner}
       {footer && (
         <KeyboardStickyView
@@ -134,7 +137,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.xs,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  toasts: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  floating: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   footerRow: {
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SPACING } from '../../lib/theme/metrics';
+import { ChipStrip } from './ChipStrip';
 import { createStyleHook } from './createStyleHook';
 import { playSelectionHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
@@ -24,6 +25,9 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
+const MAX_SEGMENT_COUNT = 4;
+
+/** With more than `MAX_SEGMENT_COUNT` options it renders a `ChipStrip`, which scrolls. */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -31,6 +35,10 @@ export function SegmentedControl<Value>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  if (options.length > MAX_SEGMENT_COUNT) {
+    const chips = options.map((option) => ({ hint: label, ...option }));
+    return <ChipStrip label={label} options={chips} value={value} onChange={onChange} />;
+  }
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {

@@ -1,6 +1,7 @@
 import {
   useEffect,
   useEffectEvent,
+  useRef,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -14,6 +15,9 @@ import {
   ScrollView,
   StyleSheet,
   View,
+  type StyleProp,
+  type TextStyle,
+  type Text as NativeText,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -32,12 +36,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { IconButton } from './Button';
 import { createStyleHook } from './createStyleHook';
+import { FractionKeyHost, FractionKeys } from './FractionKeys';
 import { layout } from './layout';
 import { Text } from './Text';
 
 interface Props extends PropsWithChildren {
   title: string;
-  /** For a sheet whose content has its own title and cancel button. */
+  /** For a sheet whose content has its own `SheetTitle` and cancel button. */
   isHeaderHidden?: boolean;
   onClose: () => void;
   /** Pinned under the scrolling content. */
@@ -59,6 +64,28 @@ function useAndroidBackButton(onPress: () => void): void {
   }, []);
 }
 
+/** A sheet's heading. It takes the screen reader's focus once the sheet has opened. */
+export function SheetTitle({
+  children,
+  style,
+}: {
+  children: string;
+  style?: StyleProp<TextStyle>;
+}): ReactElement {
+  const heading = useRef<NativeText>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (heading.current) AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
+    }, TRANSITION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Text ref={heading} accessible variant="input" role="heading" style={style}>
+      {children}
+    </Text>
+  );
+}
+
 /** A bottom sheet. Render it, or the component that holds its state, inside an `Overlay`. */
 export function Sheet({ title, isHeaderHidden, onClose, footer, children }: Props): ReactElement {
   const styles = useStyles();
@@ -74,16 +101,11 @@ export function Sheet({ title, isHeaderHidden, onClose, footer, children }: Prop
     });
 
   useAndroidBackButton(onClose);
-  useEffect(() => {
-    Keyboard.dismiss();
-
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View
       role="dialog"
-      aria-modal
       accessibilityViewIsModal
       collapsable={false}
       aria-label={title}
@@ -95,7 +117,7 @@ export function Sheet({ title, isHeaderHidden, onClose, footer, children }: Prop
         exiting={FadeOut.duration(TRANSITION_MS)}
         style={styles.scrim}
       >
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={layout.fill} />
+        <Pressable accessible={false} focusable={false} onPress={onClose} style={layout.fill} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
@@ -115,21 +137,22 @@ export function Sheet({ title, isHeaderHidden, onClose, footer, children }: Prop
                 <View style={styles.handle} />
                 {!isHeaderHidden && (
                   <View style={styles.header}>
-                    <Text variant="input" role="heading" style={layout.fill}>
-                      {title}
-                    </Text>
+                    <SheetTitle style={layout.fill}>{title}</SheetTitle>
                     <IconButton label="Close" icon="x" color="textSecondary" onPress={onClose} />
                   </View>
                 )}
               </View>
             </GestureDetector>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <FractionKeyHost>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+              <FractionKeys />
+            </FractionKeyHost>
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </Animated.View>

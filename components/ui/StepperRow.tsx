@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useId, type ReactElement, type Ref } from 'react';
 import { useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { RADII, SPACING } from '../../lib/theme/metrics';
@@ -12,10 +12,10 @@ import { Input } from './TextField';
 
 export interface StepperRowProps {
   label: string;
-  caption: string;
+  caption?: string;
   /** The count as typed. */
   text: string;
-  /** What `text` reads as: 0 while it is empty or invalid. */
+  /** The parsed value of `text`: 0 while it is empty or invalid. */
   count: number;
   maxCount: number;
   onChangeText: (text: string) => void;
@@ -42,6 +42,7 @@ export function StepperRow({
 }: StepperRowProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const labelId = useId();
   const setCount = (nextCount: number): void => {
     playSelectionHaptic();
     onChangeText(nextCount === 0 ? '' : String(nextCount));
@@ -50,8 +51,10 @@ export function StepperRow({
     <View style={styles.row}>
       <View style={layout.spread}>
         <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
-          <Text variant={count > 0 ? 'bodyStrong' : 'body'}>{label}</Text>
-          <Caption>{caption}</Caption>
+          <Text nativeID={labelId} variant={count > 0 ? 'bodyStrong' : 'body'}>
+            {label}
+          </Text>
+          {caption !== undefined && <Caption>{caption}</Caption>}
         </View>
         <View style={[styles.stepper, count > 0 && styles.counted]}>
           <IconButton
@@ -63,12 +66,12 @@ export function StepperRow({
           <Input
             ref={ref}
             label={label}
+            labelId={labelId}
             accessibilityHint={error}
             variant="heading"
             inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus
-
             placeholder="0"
             value={text}
             onChangeText={onChangeText}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../lib/theme/colors';
@@ -8,6 +8,7 @@ import { useTheme } from '../../providers/ThemeProvider';
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: Props): ReactElement {

@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADII, SPACING, TYPOGRAPHY, type TextVariant } from '../../lib/theme/metrics';
 import { useTheme } from '../../providers/ThemeProvider';
@@ -11,19 +11,28 @@ import { Caption, Label } from './Text';
 export interface InputProps extends TextInputProps {
   /** The accessible name. */
   label: string;
+  /** The `nativeID` of the visible label. TalkBack ignores `aria-label` once the input has text. */
+  labelId?: string;
   variant?: TextVariant;
   ref?: Ref<TextInput>;
 }
 
 /** A themed input with no frame. */
-export function Input({ label, variant = 'body', style, ...props }: InputProps): ReactElement {
+export function Input({
+  label,
+  labelId,
+  variant = 'body',
+  style,
+  ...props
+}: InputProps): ReactElement {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
-  // A line height shifts single-line text off centre on iOS.
+  // A line height shifts single-line text off center on iOS.
   const { fontFamily, fontSize } = TYPOGRAPHY[variant];
   return (
     <TextInput
       aria-label={label}
+      aria-labelledby={labelId}
       keyboardAppearance={scheme}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
@@ -61,12 +70,14 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const labelId = useId();
   const isBeside = !useIsNarrow() && isInline;
   return (
     <View style={layout.tightStack}>
       <View style={isBeside ? layout.row : layout.tightStack}>
         <View style={[layout.spread, isBeside && layout.fill]}>
-          <Label aria-hidden style={layout.shrink}>
+          {/* TalkBack follows `labelId` only to a view that is in the accessibility tree. */}
+          <Label nativeID={labelId} aria-hidden={Platform.OS !== 'android'} style={layout.shrink}>
             {props.label}
           </Label>
           {labelAccessory}
@@ -80,6 +91,7 @@ export function TextField({
           ]}
         >
           <Input
+            labelId={labelId}
             accessibilityHint={error ?? helperText}
             {...props}
             style={[
@@ -106,7 +118,7 @@ export function TextField({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  input: { minWidth: 0, padding: 0, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+  input: { padding: 0, color: colors.text },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -115,7 +127,7 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.field,
     backgroundColor: colors.field,
   },
-  inlineFrame: { width: 158 },
+  inlineFrame: { width: 172 },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
   framedInput: { flex: 1, minHeight: 46, paddingHorizontal: SPACING.md },

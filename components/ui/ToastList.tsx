@@ -1,36 +1,65 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { useToasts } from '../../providers/ToastProvider';
-import { TextButton } from './Button';
+import type { Toast, ToastSlot } from '../../providers/toastSlots';
+import { IconButton, TextButton } from './Button';
 import { createStyleHook } from './createStyleHook';
 import { layout } from './layout';
 import { Text } from './Text';
 
-/** Each screen has one, so that toasts sit above its own footer. Only the focused one draws. */
-export function ToastList({ bottomInset }: { bottomInset: number }): ReactElement | null {
+function ToastView({ message, undo, dismiss, isPersistent }: Toast): ReactElement {
   const styles = useStyles();
-  const toasts = useToasts();
-  if (!useIsFocused()) return null;
   return (
-    <View style={[layout.contentColumn, styles.list, { paddingBottom: bottomInset + SPACING.md }]}>
-      {toasts.map(({ id, message, undo }) => (
-        <Animated.View key={id} role="status" entering={FadeIn.duration(150)} style={styles.toast}>
-          <Text color="onToast" numberOfLines={3} style={styles.message}>
-            {message}
-          </Text>
-          {undo && <TextButton label="Undo" color="toastAction" onPress={undo} />}
-        </Animated.View>
+    <Animated.View role="status" entering={FadeIn.duration(150)} style={styles.toast}>
+      <Text color="onToast" numberOfLines={4} style={styles.message}>
+        {message}
+      </Text>
+      {undo && <TextButton label="Undo" color="toastAction" isGuarded onPress={undo} />}
+      {isPersistent && <IconButton label="Dismiss" icon="x" color="onToast" onPress={dismiss} />}
+    </Animated.View>
+  );
+}
+
+/** Keeps its height when its toast is dismissed, so that the toasts above it do not move. */
+function Slot({ slot }: { slot: ToastSlot }): ReactElement {
+  const [minHeight, setMinHeight] = useState(0);
+  return (
+    <View
+      collapsable={false}
+      style={{ minHeight, pointerEvents: slot === null ? 'none' : 'auto' }}
+      onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
+    >
+      {slot !== null && !slot.isUndone && <ToastView key={slot.id} {...slot} />}
+    </View>
+  );
+}
+
+/** Each screen has one, so that toasts sit above its own footer. Only the focused one draws. */
+export function ToastList(): ReactElement | null {
+  const styles = useStyles();
+  const slots = useToasts();
+  if (!useIsFocused() || slots.length === 0) return null;
+  return (
+    <View style={[layout.contentColumn, styles.list]}>
+      {slots.map((slot, index) => (
+        <Slot key={index} slot={slot} />
       ))}
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  list: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },
+  list: {
+    flexDirection: 'column-reverse',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,3 @@
-import type { MaterialId } from '../catalog/materials';
-
 export type ColorScheme = 'light' | 'dark';
 export type ThemePreference = ColorScheme | 'system';
 
@@ -33,6 +31,8 @@ const LIGHT_COLORS = {
   toastAction: '#7AB8FF',
   fittings: '#4FA9D6',
   devices: '#8492A2',
+  switchOn: '#2273DB',
+  switchThumb: '#FFFFFF',
   scrim: 'rgba(10, 18, 27, 0.55)',
 };
 
@@ -67,7 +67,8 @@ const DARK_COLORS: Colors = {
 
 export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
-export const MATERIAL_COLORS: Record<MaterialId, Record<ColorScheme, string>> = {
+/** Keyed by material id. */
+export const MATERIAL_COLORS = {
   copper: { light: '#A8561F', dark: '#EDA36F' },
   pvc: { light: '#A9B6C4', dark: '#EAF0F6' },
   cpvc: { light: '#C9A44C', dark: '#E8D398' },
@@ -79,7 +80,7 @@ export const MATERIAL_COLORS: Record<MaterialId, Record<ColorScheme, string>> = 
   'wrought-iron': { light: '#7D2F22', dark: '#CF7868' },
   concrete: { light: '#9A9384', dark: '#C4BDAE' },
   'asbestos-cement': { light: '#6E8B6A', dark: '#9FBF9B' },
-};
+} satisfies Record<string, Record<ColorScheme, string>>;
 
 /** Dark is a Pro feature, so a free user's scheme is light whatever the preference. */
 export function resolveColorScheme(

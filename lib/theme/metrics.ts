@@ -27,7 +27,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as cons
 export const RADII = { control: 12, card: 16, summary: 20, sheet: 24, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
-/** Content is centred at this width on tablets. */
+export const DOUBLE_TAP_INTERVAL_MS = 400;
+/** Content is centered at this width on tablets. */
 export const MAX_CONTENT_WIDTH = 640;
 /** Text that is already large, or shares a fixed row, grows less with the system text size. */
 export const LIMITED_FONT_SCALE = 1.3;

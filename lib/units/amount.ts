@@ -27,6 +27,8 @@ export interface Amount {
   limit?: number;
   /** For a bound, so that the displayed value is on its allowed side. */
   rounding?: 'down' | 'up';
+  /** For the first figure of a range: "52 to 70 psi". */
+  isUnitHidden?: true;
 }
 
 export interface DisplayFormat extends NumberLocale {
@@ -49,6 +51,12 @@ interface DisplayUnit {
 
 const ENTERED_DECIMAL_COUNT = 4;
 const MAX_DECIMAL_COUNT = 9;
+const MOTOR_FRACTIONS = [
+  [1, 4],
+  [1, 3],
+  [1, 2],
+  [3, 4],
+] as const;
 
 export function createAmount(kind: QuantityKind, value: number, unit?: Unit): Amount {
   return unit === undefined ? { kind, value } : { kind, value, unit };
@@ -123,9 +131,22 @@ function findDecimalCount(
   return count;
 }
 
+/** Motors under 1 hp are sold by their fraction. */
+function findMotorFraction(powerHp: number): string | undefined {
+  return MOTOR_FRACTIONS.find(
+    ([numerator, denominator]) => Math.abs(numerator / denominator - powerHp) < 0.005,
+  )?.join('/');
+}
+
 function formatValue(amount: Amount, displayUnit: DisplayUnit, locale: NumberLocale): string {
   const { isTrimmed, isSigned, significantDigitCount }: KindDefinition =
     QUANTITY_KINDS[amount.kind];
+  const motorFraction =
+    displayUnit.symbol === 'hp' && amount.kind === 'motorSize'
+      ? findMotorFraction(amount.value)
+      : undefined;
+  if (motorFraction) return motorFraction;
+
   const decimalCount = findDecimalCount(amount, displayUnit);
   let value = displayUnit.convert(amount.value);
   if (amount.rounding)
@@ -162,7 +183,8 @@ export function formatAmountValue(amount: Amount, format: DisplayFormat): string
 /** The value and its lead unit: "76.33 kPa". */
 export function formatAmount(amount: Amount, format: DisplayFormat): string {
   const displayUnit = resolveDisplayUnit(amount, format);
-  return joinUnit(formatValue(amount, displayUnit, format), displayUnit.symbol);
+  const symbol = amount.isUnitHidden ? '' : displayUnit.symbol;
+  return joinUnit(formatValue(amount, displayUnit, format), symbol);
 }
 
 function formatSecondary(amount: Amount, leadSymbol: string, format: DisplayFormat): string | null {

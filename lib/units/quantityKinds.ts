@@ -1,4 +1,4 @@
-import { METERS_PER_FOOT, type UnitGroup, type UnitSystem } from './units';
+import type { UnitGroup, UnitSystem } from './units';
 
 interface FixedDisplayUnit {
   symbol: string;
@@ -31,13 +31,13 @@ function createUnitPair(
 }
 
 const KW_PER_HP = 0.7457;
-const VELOCITY = createUnitPair('ft/s', 'm/s', METERS_PER_FOOT);
 const POWER = createUnitPair('hp', 'kW', KW_PER_HP);
 const UNITLESS = createUnitPair('');
 
 /** The display unit and precision of every figure. Nothing else rounds them. */
 export const QUANTITY_KINDS = {
   pressure: { unit: 'pressure', decimalCount: 2 },
+  pressureBrief: { unit: 'pressure', decimalCount: 1 },
   pressureChange: { unit: 'pressure', decimalCount: 2, isSigned: true },
   pressureSetting: { unit: 'pressure', decimalCount: 1, isTrimmed: true },
   pressurePer100Ft: { unit: 'pressure', decimalCount: 2, per100: 'label' },
@@ -53,8 +53,8 @@ export const QUANTITY_KINDS = {
   /** The same number in either system: "100 ft" or "100 m". */
   referenceLength: { unit: createUnitPair('ft', 'm'), decimalCount: 0 },
   diameter: { unit: 'diameter', decimalCount: 3, isTrimmed: true },
-  velocity: { unit: VELOCITY, decimalCount: 2 },
-  velocityLimit: { unit: VELOCITY, decimalCount: 2, isTrimmed: true },
+  velocity: { unit: 'velocity', decimalCount: 2 },
+  velocityLimit: { unit: 'velocity', decimalCount: 2, isTrimmed: true },
   flow: { unit: 'flow', decimalCount: 2, isTrimmed: true },
   demand: { unit: 'flow', decimalCount: 1 },
   volume: { unit: 'volume', decimalCount: 1 },

@@ -2,7 +2,7 @@ export const METERS_PER_FOOT = 0.3048;
 export const MM_PER_INCH = 25.4;
 export const KPA_PER_PSI = 6.89476;
 /** The pressure under 1 ft of water at 60 °F. */
-export const PSI_PER_FOOT_OF_HEAD = 0.433;
+export const PSI_PER_FOOT_OF_HEAD = 0.4331;
 const GALLONS_PER_LITER = 0.264172;
 
 export type UnitSystem = 'us' | 'si';
@@ -184,6 +184,20 @@ export const UNIT_TABLE = {
     system: 'si',
     scale: PSI_PER_FOOT_OF_HEAD / METERS_PER_FOOT,
     aliases: listHeadAliases(METER_ALIASES),
+  },
+  fps: {
+    symbol: 'ft/s',
+    name: 'feet per second',
+    system: 'us',
+    scale: 1,
+    aliases: ['fps', ...listRateAliases(FOOT_ALIASES, SECOND_ALIASES)],
+  },
+  mps: {
+    symbol: 'm/s',
+    name: 'meters per second',
+    system: 'si',
+    scale: 1 / METERS_PER_FOOT,
+    aliases: ['mps', ...listRateAliases(METER_ALIASES, SECOND_ALIASES)],
   },
   gal: { symbol: 'gal', name: 'gallons', system: 'us', scale: 1, aliases: GALLON_ALIASES },
   l: {

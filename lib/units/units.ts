@@ -15,7 +15,7 @@ export const UNIT_IDS = Object.keys(UNIT_TABLE) as Unit[];
 
 /** `head` is a pump's head: the units of `pressure`, with another default. */
 export type UnitGroup =
-  'flow' | 'diameter' | 'length' | 'temperature' | 'pressure' | 'head' | 'volume';
+  'flow' | 'diameter' | 'length' | 'temperature' | 'pressure' | 'head' | 'velocity' | 'volume';
 
 export type UnitChoices = Record<UnitGroup, Unit>;
 
@@ -27,6 +27,7 @@ export const UNIT_GROUPS: Record<UnitGroup, readonly Unit[]> = {
   temperature: ['f', 'c'],
   pressure: ['psi', 'kpa', 'bar', 'ftHead', 'mHead'],
   head: ['ftHead', 'mHead', 'psi', 'kpa', 'bar'],
+  velocity: ['fps', 'mps'],
   volume: ['gal', 'l'],
 };
 
@@ -38,6 +39,7 @@ export const DEFAULT_UNITS: Record<UnitSystem, UnitChoices> = {
     temperature: 'f',
     pressure: 'psi',
     head: 'ftHead',
+    velocity: 'fps',
     volume: 'gal',
   },
   si: {
@@ -47,6 +49,7 @@ export const DEFAULT_UNITS: Record<UnitSystem, UnitChoices> = {
     temperature: 'c',
     pressure: 'kpa',
     head: 'mHead',
+    velocity: 'mps',
     volume: 'l',
   },
 };
