@@ -5,6 +5,8 @@ import { version } from './package.json';
 const APPLICATION_ID = 'com.truebore.app';
 // Used in both system appearances: the in-app theme is unknown until the settings have loaded.
 const LAUNCH_BACKGROUND_COLOR = '#0E2A47';
+const PHOTO_LIBRARY_PURPOSE =
+  'Truebore would use your photo library only if you chose to save a shared report there. It never reads your photos.';
 
 /** The union of the reason codes in the installed libraries' PrivacyInfo.xcprivacy files. */
 const REASONS_BY_API_CATEGORY = {
@@ -28,6 +30,12 @@ const config: ExpoConfig = {
     supportsTablet: true,
     icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
     config: { usesNonExemptEncryption: false },
+    // react-native-share links PHPhotoLibrary, so App Store Connect rejects an upload without these
+    // keys (ITMS-90683). The app never requests access.
+    infoPlist: {
+      NSPhotoLibraryUsageDescription: PHOTO_LIBRARY_PURPOSE,
+      NSPhotoLibraryAddUsageDescription: PHOTO_LIBRARY_PURPOSE,
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
@@ -61,6 +69,10 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // An app built with the iOS 27 SDK fails to launch without the UIScene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // The text is English, and a right-to-left layout would mirror the equations and the gauge.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 144, backgroundColor: LAUNCH_BACKGROUND_COLOR },
@@ -70,7 +82,8 @@ const config: ExpoConfig = {
     ['expo-navigation-bar', { style: 'light', enforceContrast: false }],
     ['./lib/plugins/withAsyncStorageSize.ts', { sizeMb: 1024 }],
     './lib/plugins/withDebugInternetPermission.ts',
-    './lib/plugins/withoutDataExtraction.ts',
+    './lib/plugins/withDataExtractionRules.ts',
+    './lib/plugins/withSingleTopLaunchMode.ts',
   ],
 };
 

@@ -9,9 +9,12 @@ import {
 const RESOURCE_NAME = 'data_extraction_rules';
 const STORAGE_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 
-const EXCLUDE_ALL = { exclude: STORAGE_DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) };
-const RULES = {
-  'data-extraction-rules': { 'cloud-backup': EXCLUDE_ALL, 'device-transfer': EXCLUDE_ALL },
+export const DATA_EXTRACTION_RULES = {
+  'data-extraction-rules': {
+    'cloud-backup': { exclude: STORAGE_DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) },
+    // AsyncStorage keeps every value in one SQLite database.
+    'device-transfer': { include: [{ $: { domain: 'database', path: '.' } }] },
+  },
 };
 
 const withRulesResource: ConfigPlugin = (config) =>
@@ -21,7 +24,7 @@ const withRulesResource: ConfigPlugin = (config) =>
       const { platformProjectRoot } = modConfig.modRequest;
       await XML.writeXMLAsync({
         path: `${platformProjectRoot}/app/src/main/res/xml/${RESOURCE_NAME}.xml`,
-        xml: RULES,
+        xml: DATA_EXTRACTION_RULES,
       });
       return modConfig;
     },
@@ -35,10 +38,10 @@ const withRulesAttribute: ConfigPlugin = (config) =>
   });
 
 /**
- * Excludes app data from cloud backup and device-to-device transfer. From Android 12,
- * `allowBackup="false"` alone does not disable the transfer.
+ * Excludes app data from cloud backup, and includes it in device-to-device transfer. The rules
+ * apply from Android 12. Before that, `allowBackup="false"` disables both.
  */
-const withoutDataExtraction: ConfigPlugin = (config) =>
+const withDataExtractionRules: ConfigPlugin = (config) =>
   withRulesAttribute(withRulesResource(config));
 
-export default withoutDataExtraction;
+export default withDataExtractionRules;
