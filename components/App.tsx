@@ -10,8 +10,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { loadLaunchState, type LaunchState } from '../providers/launchState';
 import { AppProviders } from '../providers/AppProviders';
+import { loadLaunchState, type LaunchState } from '../providers/launchState';
 import type { Services } from '../providers/ServicesProvider';
 import { useTheme } from '../providers/ThemeProvider';
 import { useShowToast } from '../providers/ToastProvider';
@@ -23,7 +23,7 @@ import { UpgradeOverlay } from './upgrade/UpgradeSheet';
 
 const FONT_ASSETS = { IBMPlexSans_400Regular, IBMPlexSans_500Medium, IBMPlexSans_600SemiBold };
 
-// The splash stays until the stored theme is on screen, so a dark theme never flashes light.
+// The splash screen is hidden after the stored theme renders, so a dark launch shows no light frame.
 void SplashScreen.preventAutoHideAsync();
 
 function AppContent({ hasReadFailure }: Pick<LaunchState, 'hasReadFailure'>): ReactElement {
@@ -32,7 +32,7 @@ function AppContent({ hasReadFailure }: Pick<LaunchState, 'hasReadFailure'>): Re
 
   useEffect(() => {
     SplashScreen.hide();
-    if (hasReadFailure) showToast('Could not read your settings. Reopen Truebore to try again.');
+    if (hasReadFailure) showToast('Could not read some saved data. Nothing was deleted.');
   }, [hasReadFailure, showToast]);
 
   return (

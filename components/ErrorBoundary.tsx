@@ -21,7 +21,7 @@ function ErrorScreen({ onReset }: { onReset: () => void }): ReactElement {
   );
 }
 
-/** Remounts its children on request. The form and history live above it and are kept. */
+/** Remounts its children on request. The document and history providers are its ancestors, so their state is kept. */
 export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
   state = { hasError: false };
 

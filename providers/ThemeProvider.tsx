@@ -1,11 +1,12 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
+import { useStore } from 'zustand';
 
 import { COLORS, resolveColorScheme, type Colors, type ColorScheme } from '../lib/theme/colors';
 import { useEntitlement } from './EntitlementProvider';
 import { createRequiredContext } from './requiredContext';
-import { useSettings } from './SettingsProvider';
+import { useSettingsStore } from './SettingsProvider';
 
 interface Theme {
   scheme: ColorScheme;
@@ -16,7 +17,7 @@ const [ThemeContext, useTheme] = createRequiredContext<Theme>('ThemeProvider');
 export { useTheme };
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
-  const preference = useSettings().settings.theme;
+  const preference = useStore(useSettingsStore(), (state) => state.settings.theme);
   const { isPro } = useEntitlement();
   const scheme = resolveColorScheme(preference, useColorScheme() === 'dark', isPro);
   const theme = useMemo(() => ({ scheme, colors: COLORS[scheme] }), [scheme]);

@@ -5,7 +5,9 @@ import { createRequiredContext } from './requiredContext';
 export interface UpgradeRequest {
   /** Why the sheet opened, for the user. */
   reason?: string;
-  /** The action that needed Pro. It runs if Pro unlocks while the sheet is open. */
+  /** True for a save that the free limit blocked. It replaces `reason`. */
+  isSaveLimit?: boolean;
+  /** The action that requires Pro. It runs if Pro unlocks while the sheet is open. */
   onUnlock?: () => void;
 }
 

@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import { createDisplayFormat, type DisplayFormat } from '../lib/units/amount';
 import { getNumberLocale } from '../lib/units/locale';
 import type { UnitChoices } from '../lib/units/units';
-import { useSettings } from './SettingsProvider';
+import { useUnitSystem } from './SettingsProvider';
 
 /** How figures are displayed. `preferredUnits` are the units of the calculation on screen. */
 export function useDisplayFormat(preferredUnits: Partial<UnitChoices> = {}): DisplayFormat {
-  const { unitSystem } = useSettings().settings;
+  const unitSystem = useUnitSystem();
   const { flow, pressure } = preferredUnits;
   return useMemo(
     () => createDisplayFormat(unitSystem, getNumberLocale(), { flow, pressure }),

@@ -15,12 +15,13 @@ import { DetailScreen } from '../history/DetailScreen';
 import { ResultScreen } from '../result/ResultScreen';
 import { FormulasScreen } from '../settings/formulas/FormulasScreen';
 import { PreparerScreen } from '../settings/PreparerScreen';
+import { PrivacyScreen } from '../settings/PrivacyScreen';
 import type { StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-// Each weight is its own font family, so none may be emboldened again.
+// Each weight is its own font family, so `fontWeight` must not add synthetic bold.
 const NAVIGATION_FONTS: Theme['fonts'] = {
   regular: { fontFamily: FONTS.regular, fontWeight: 'normal' },
   medium: { fontFamily: FONTS.medium, fontWeight: 'normal' },
@@ -104,6 +105,11 @@ export function RootNavigator(): ReactElement {
           name="Formulas"
           component={FormulasScreen}
           options={{ title: 'About formulas' }}
+        />
+        <Stack.Screen
+          name="Privacy"
+          component={PrivacyScreen}
+          options={{ title: 'Privacy policy' }}
         />
       </Stack.Navigator>
     </NavigationContainer>

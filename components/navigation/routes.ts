@@ -20,6 +20,7 @@ export type StackParams = {
   Detail: { id: string };
   Preparer: undefined;
   Formulas: undefined;
+  Privacy: undefined;
 };
 
 export function useAppNavigation(): NativeStackNavigationProp<StackParams> {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { Settings } from '../../lib/storage/storedValues';
+import type { Settings } from '../../lib/settings/settings';
 import type { ThemePreference } from '../../lib/theme/colors';
-
+import type { UnitSystem } from '../../lib/units/units';
+import { useDocumentActions } from '../../providers/DocumentProvider';
 import { useEntitlement } from '../../providers/EntitlementProvider';
 import { useSettings } from '../../providers/SettingsProvider';
 import { useShowToast } from '../../providers/ToastProvider';
@@ -16,11 +17,17 @@ const UNIT_OPTIONS = [
   { value: 'si', label: 'SI (kPa, m)' },
 ] as const;
 
+const UNIT_CAPTIONS: Record<UnitSystem, string> = {
+  us: 'Fields start in GPM, inches and feet. Any field can take another unit.',
+  si: 'Metric comes first, with the US value beside the main figures.',
+};
+
 export function PreferenceCards(): ReactElement {
   const { settings, updateSettings } = useSettings();
   const { isPro } = useEntitlement();
   const openUpgrade = useOpenUpgrade();
   const showToast = useShowToast();
+  const { applyUnitSystem } = useDocumentActions();
 
   const themeOptions: SegmentOption<ThemePreference>[] = [
     { value: 'light', label: 'Light' },
@@ -28,8 +35,16 @@ export function PreferenceCards(): ReactElement {
     { value: 'dark', label: 'Dark', ...(!isPro && { icon: 'lock', hint: 'Needs Pro' }) },
   ];
 
-  async function applyChanges(changes: Partial<Settings>): Promise<void> {
-    if (!(await updateSettings(changes))) showToast('Could not save');
+  async function applyChanges(changes: Partial<Settings>): Promise<boolean> {
+    const isSaved = await updateSettings(changes);
+    if (!isSaved) showToast('Could not save');
+    return isSaved;
+  }
+
+  async function selectUnitSystem(unitSystem: UnitSystem): Promise<void> {
+    // Selecting the current system again must not reset the units chosen in the calculation.
+    const isChanged = unitSystem !== settings.unitSystem;
+    if ((await applyChanges({ unitSystem })) && isChanged) applyUnitSystem(unitSystem);
   }
 
   function selectTheme(theme: ThemePreference): void {
@@ -49,9 +64,9 @@ export function PreferenceCards(): ReactElement {
           label="Display units"
           options={UNIT_OPTIONS}
           value={settings.unitSystem}
-          onChange={(unitSystem) => applyChanges({ unitSystem })}
+          onChange={selectUnitSystem}
         />
-        {settings.unitSystem === 'si' && <Caption>Results show SI beside the US values.</Caption>}
+        <Caption>{UNIT_CAPTIONS[settings.unitSystem]}</Caption>
       </Card>
       <Card isCompact>
         <Label>Theme</Label>

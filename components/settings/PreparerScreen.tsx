@@ -1,18 +1,20 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { findLengthError, MAX_NAME_LENGTH } from '../../lib/form/limits';
-import type { Preparer } from '../../lib/storage/storedValues';
+import { findLengthError, MAX_NAME_LENGTH } from '../../lib/calculation/limits';
+import type { Preparer } from '../../lib/export/preparer';
 import { useSettings } from '../../providers/SettingsProvider';
 import { useAppNavigation, useCloseScreen } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
 import { StatusNotice } from '../ui/NoticeCard';
 import { Screen } from '../ui/Screen';
 import { Caption } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { useExclusiveTask } from '../ui/useExclusiveTask';
 
 const MOVE_TO_NEXT_FIELD: TextInputProps = {
   returnKeyType: 'next',
@@ -38,20 +40,39 @@ const FIELDS: { key: keyof Preparer; label: string; inputProps: TextInputProps }
   },
 ];
 
-/** Who prepares the PDF reports. Leaving the screen by any route saves it. */
-export function PreparerScreen(): ReactElement {
+function findFieldError(text: string): string | undefined {
+  return findLengthError(text, MAX_NAME_LENGTH);
+}
+
+/** Stores each keystroke. The screen cannot be left while it holds text that is not stored. */
+function PreparerForm(): ReactElement {
   const navigation = useAppNavigation();
   const closeScreen = useCloseScreen();
   const { settings, updateSettings } = useSettings();
   const [preparer, setPreparer] = useState(settings.preparedBy);
   const [hasFailed, setHasFailed] = useState(false);
   const isChanged = FIELDS.some(({ key }) => preparer[key] !== settings.preparedBy[key]);
-  const isValid = FIELDS.every(({ key }) => !findLengthError(preparer[key], MAX_NAME_LENGTH));
+
+  /** A field with an error keeps its stored text. Resolves to true if every field was stored. */
+  async function storePreparer(typed: Preparer): Promise<boolean> {
+    const invalidKeys = FIELDS.map(({ key }) => key).filter((key) => findFieldError(typed[key]));
+    const preparedBy = { ...typed };
+    for (const key of invalidKeys) preparedBy[key] = settings.preparedBy[key];
+    const isStored = await updateSettings({ preparedBy });
+    setHasFailed(!isStored);
+    return isStored && invalidKeys.length === 0;
+  }
+
+  function changeField(key: keyof Preparer, text: string): void {
+    const typed = { ...preparer, [key]: text };
+    setPreparer(typed);
+    void storePreparer(typed);
+  }
 
   usePreventRemove(isChanged, async ({ data }) => {
-    const isSaved = isValid && (await updateSettings({ preparedBy: preparer }));
-    if (isSaved) navigation.dispatch(data.action);
-    else setHasFailed(true);
+    if (!(await storePreparer(preparer))) setHasFailed(true);
+    // A second tap on Done may have closed the screen during the write.
+    else if (navigation.isFocused()) navigation.dispatch(data.action);
   });
 
   return (
@@ -64,11 +85,11 @@ export function PreparerScreen(): ReactElement {
             label={label}
             autoCorrect={false}
             value={preparer[key]}
-            onChangeText={(text) => setPreparer({ ...preparer, [key]: text })}
-            error={findLengthError(preparer[key], MAX_NAME_LENGTH)}
+            onChangeText={(text) => changeField(key, text)}
+            error={findFieldError(preparer[key])}
           />
         ))}
-        <Caption>All optional. They are printed on PDF reports and stay on this phone.</Caption>
+        <Caption>All optional. They are printed on PDF reports and included in backups.</Caption>
       </Card>
       {hasFailed && isChanged && (
         <StatusNotice
@@ -77,6 +98,26 @@ export function PreparerScreen(): ReactElement {
           action={{ label: 'Discard changes', onPress: () => setPreparer(settings.preparedBy) }}
         />
       )}
+    </Screen>
+  );
+}
+
+/** After a failed read the form is withheld, since it would show defaults in place of stored text. */
+export function PreparerScreen(): ReactElement {
+  const { hasReadFailure, reloadSettings } = useSettings();
+  const { isRunning, runTask } = useExclusiveTask();
+  useEffect(() => void reloadSettings(), [reloadSettings]);
+
+  if (!hasReadFailure) return <PreparerForm />;
+  return (
+    <Screen isScrollable={false}>
+      <EmptyState
+        icon="circle-alert"
+        title="Could not read your details"
+        body="Nothing was changed or deleted. If this keeps happening, reopen Truebore."
+      >
+        <Button label="Try again" isBusy={isRunning} onPress={() => runTask(reloadSettings)} />
+      </EmptyState>
     </Screen>
   );
 }

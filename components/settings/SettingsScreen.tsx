@@ -6,6 +6,7 @@ import type { RestoreOutcome } from '../../lib/billing/billing';
 import { useEntitlement } from '../../providers/EntitlementProvider';
 import { useSettings } from '../../providers/SettingsProvider';
 import { useTheme } from '../../providers/ThemeProvider';
+import { BackupCard } from '../history/BackupCard';
 import { useAppNavigation } from '../navigation/routes';
 import { ListCard } from '../ui/Card';
 import { layout } from '../ui/layout';
@@ -18,10 +19,10 @@ import { describeStoreOutcome, type StoreMessage } from '../upgrade/storeMessage
 import { PreferenceCards } from './PreferenceCards';
 import { ProCard } from './ProCard';
 
-/** Null once a later purchase or refund has made the outcome untrue. */
+/** Null once a later purchase or refund has invalidated `outcome`. */
 function describeRestoreOutcome(outcome: RestoreOutcome, isPro: boolean): StoreMessage | null {
   if (outcome.status === 'purchased')
-    return isPro ? { tone: 'note', title: 'Pro is restored' } : null;
+    return isPro ? { tone: 'success', title: 'Pro is restored' } : null;
   return isPro && outcome.status !== 'unavailable' ? null : describeStoreOutcome(outcome);
 }
 
@@ -29,7 +30,7 @@ export function SettingsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const { isPro, restore } = useEntitlement();
-  const { name, company } = useSettings().settings.preparedBy;
+  const { name, company, licenseNumber } = useSettings().settings.preparedBy;
   const { isRunning: isRestoring, runTask } = useExclusiveTask();
   const [outcome, setOutcome] = useState<RestoreOutcome | null>(null);
   const message = outcome && describeRestoreOutcome(outcome, isPro);
@@ -45,10 +46,16 @@ export function SettingsScreen(): ReactElement {
     <Screen title="Settings" scrollRef={scrollView}>
       <ProCard />
       <PreferenceCards />
+      <BackupCard />
       <ListCard>
         <ListRow
           title="Prepared by"
-          subtitle={name || company || 'Your name and license on PDF reports'}
+          subtitle={
+            name.trim() ||
+            company.trim() ||
+            licenseNumber.trim() ||
+            'Your name and license on PDF reports'
+          }
           leading={<IconTile name="user-round" />}
           onPress={() => navigation.navigate('Preparer')}
         />
@@ -56,6 +63,11 @@ export function SettingsScreen(): ReactElement {
           title="About formulas"
           leading={<IconTile name="sigma" />}
           onPress={() => navigation.navigate('Formulas')}
+        />
+        <ListRow
+          title="Privacy policy"
+          leading={<IconTile name="shield-check" />}
+          onPress={() => navigation.navigate('Privacy')}
         />
         <ListRow
           title="Restore purchase"

@@ -2,6 +2,7 @@ import {
   useEffect,
   useEffectEvent,
   useRef,
+  type ComponentProps,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -15,8 +16,6 @@ import {
   ScrollView,
   StyleSheet,
   View,
-  type StyleProp,
-  type TextStyle,
   type Text as NativeText,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -65,13 +64,7 @@ function useAndroidBackButton(onPress: () => void): void {
 }
 
 /** A sheet's heading. It takes the screen reader's focus once the sheet has opened. */
-export function SheetTitle({
-  children,
-  style,
-}: {
-  children: string;
-  style?: StyleProp<TextStyle>;
-}): ReactElement {
+export function SheetTitle(props: ComponentProps<typeof Text>): ReactElement {
   const heading = useRef<NativeText>(null);
   useEffect(() => {
     const timer = setTimeout(() => {
@@ -79,11 +72,7 @@ export function SheetTitle({
     }, TRANSITION_MS);
     return () => clearTimeout(timer);
   }, []);
-  return (
-    <Text ref={heading} accessible variant="input" role="heading" style={style}>
-      {children}
-    </Text>
-  );
+  return <Text ref={heading} accessible variant="input" role="heading" {...props} />;
 }
 
 /** A bottom sheet. Render it, or the component that holds its state, inside an `Overlay`. */

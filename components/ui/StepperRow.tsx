@@ -15,8 +15,10 @@ export interface StepperRowProps {
   caption?: string;
   /** The count as typed. */
   text: string;
-  /** The parsed value of `text`: 0 while it is empty or invalid. */
+  /** The parsed value of `text`, or `minCount` while it is empty or invalid. */
   count: number;
+  /** The count that empty text stands for. */
+  minCount?: number;
   maxCount: number;
   onChangeText: (text: string) => void;
   onBlur?: () => void;
@@ -34,6 +36,7 @@ export function StepperRow({
   caption,
   text,
   count,
+  minCount = 0,
   maxCount,
   onChangeText,
   onBlur,
@@ -45,22 +48,22 @@ export function StepperRow({
   const labelId = useId();
   const setCount = (nextCount: number): void => {
     playSelectionHaptic();
-    onChangeText(nextCount === 0 ? '' : String(nextCount));
+    onChangeText(nextCount === minCount ? '' : String(nextCount));
   };
   return (
     <View style={styles.row}>
       <View style={layout.spread}>
         <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
-          <Text nativeID={labelId} variant={count > 0 ? 'bodyStrong' : 'body'}>
+          <Text nativeID={labelId} variant={count > minCount ? 'bodyStrong' : 'body'}>
             {label}
           </Text>
           {caption !== undefined && <Caption>{caption}</Caption>}
         </View>
-        <View style={[styles.stepper, count > 0 && styles.counted]}>
+        <View style={[styles.stepper, count > minCount && styles.counted]}>
           <IconButton
             label={`Remove one ${label}`}
             icon="minus"
-            isDisabled={count === 0}
+            isDisabled={count <= minCount}
             onPress={() => setCount(count - 1)}
           />
           <Input
@@ -72,7 +75,7 @@ export function StepperRow({
             inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus
-            placeholder="0"
+            placeholder={String(minCount)}
             value={text}
             onChangeText={onChangeText}
             onBlur={onBlur}

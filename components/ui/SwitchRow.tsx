@@ -24,7 +24,7 @@ export function SwitchRow({ title, subtitle, value, onChange, isInset }: Props):
         subtitle={subtitle}
         trailing={
           <Switch
-            aria-label={title}
+            accessibilityLabel={title}
             accessibilityHint={subtitle}
             value={value}
             onValueChange={onChange}

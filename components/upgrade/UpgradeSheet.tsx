@@ -1,30 +1,46 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { FREE_HISTORY_LIMIT } from '../../lib/history/calculations';
 import { SPACING } from '../../lib/theme/metrics';
 import { useEntitlement } from '../../providers/EntitlementProvider';
-import { useShowToast } from '../../providers/ToastProvider';
-import { useUpgradeState } from '../../providers/UpgradeProvider';
+import { useServices } from '../../providers/ServicesProvider';
+import { useShowConfirmation } from '../../providers/ToastProvider';
+import { useUpgradeState, type UpgradeRequest } from '../../providers/UpgradeProvider';
 import { Button, TextButton } from '../ui/Button';
 import { playSuccessHaptic } from '../ui/haptics';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { IconTile, RowContent } from '../ui/ListRow';
-import { StatusNotice } from '../ui/NoticeCard';
+import { NoticeCard, StatusNotice } from '../ui/NoticeCard';
 import { Overlay } from '../ui/Overlay';
 import { PipeIllustration } from '../ui/PipeIllustration';
-import { Sheet } from '../ui/Sheet';
+import { Sheet, SheetTitle } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { usePurchase } from './usePurchase';
 
-const FEATURES: { icon: IconName; title: string; subtitle: string }[] = [
-  { icon: 'infinity', title: 'Unlimited history', subtitle: 'Keep every job, not only ten' },
-  { icon: 'file-text', title: 'PDF export', subtitle: 'A report to hand to the inspector' },
-  { icon: 'moon', title: 'Dark theme', subtitle: 'For crawl spaces and plant rooms' },
-  { icon: 'eye-off', title: 'No ads', subtitle: 'Only your numbers' },
-];
+interface Feature {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+}
 
-/** On a shorter screen the features need the illustration's room. */
+const FEATURES: Feature[] = [
+  {
+    icon: 'infinity',
+    title: 'Unlimited history',
+    subtitle: `Keep every job, not only ${FREE_HISTORY_LIMIT}`,
+  },
+  {
+    icon: 'file-text',
+    title: 'PDF export',
+    subtitle: 'For the inspector: one job or a whole project',
+  },
+  { icon: 'moon', title: 'Dark theme', subtitle: 'For crawl spaces and plant rooms' },
+];
+const NO_ADS_FEATURE: Feature = { icon: 'eye-off', title: 'No ads', subtitle: 'Only your numbers' };
+
+/** Below this window height the illustration is omitted, so that the features fit. */
 const MIN_ILLUSTRATED_HEIGHT = 720;
 
 function PurchaseControls({ onClose }: { onClose: () => void }): ReactElement {
@@ -59,9 +75,17 @@ function PurchaseControls({ onClose }: { onClose: () => void }): ReactElement {
   );
 }
 
-function UpgradeSheet({ reason, onClose }: { reason?: string; onClose: () => void }): ReactElement {
+function UpgradeSheet({
+  request,
+  onClose,
+}: {
+  request: UpgradeRequest;
+  onClose: () => void;
+}): ReactElement {
   const { isPro } = useEntitlement();
   const { height } = useWindowDimensions();
+  const features = useServices().adSlot ? [...FEATURES, NO_ADS_FEATURE] : FEATURES;
+  const { reason, isSaveLimit } = request;
   return (
     <Sheet
       title="Truebore Pro"
@@ -72,17 +96,24 @@ function UpgradeSheet({ reason, onClose }: { reason?: string; onClose: () => voi
       }
     >
       <View style={styles.header}>
-        {height >= MIN_ILLUSTRATED_HEIGHT && <PipeIllustration height={104} />}
-        <Text variant="title" role="heading" style={layout.centeredText}>
+        {height >= MIN_ILLUSTRATED_HEIGHT && !isSaveLimit && <PipeIllustration height={104} />}
+        <SheetTitle variant="title" style={layout.centeredText}>
           {isPro ? 'Pro is unlocked' : 'Truebore Pro'}
-        </Text>
+        </SheetTitle>
         <Text color="textSecondary" style={layout.centeredText}>
           {isPro
             ? 'Thank you. It is yours to keep.'
             : [reason, 'Pay once. No subscription.'].filter(Boolean).join('\n')}
         </Text>
       </View>
-      {FEATURES.map(({ icon, ...text }) => (
+      {isSaveLimit && (
+        <NoticeCard
+          tone="note"
+          title={`You have used all ${FREE_HISTORY_LIMIT} free saves.`}
+          body="Deleting one in History frees a save. What you typed here is kept."
+        />
+      )}
+      {features.map(({ icon, ...text }) => (
         <RowContent
           key={icon}
           {...text}
@@ -94,25 +125,34 @@ function UpgradeSheet({ reason, onClose }: { reason?: string; onClose: () => voi
   );
 }
 
-/** Shows the upgrade sheet on request. Once Pro unlocks, it runs the request's `onUnlock`. */
+/**
+ * Shows the upgrade sheet on request, and runs the request's `onUnlock` once Pro unlocks. Every
+ * unlock is confirmed, including an approval that arrives after the sheet has closed.
+ */
 export function UpgradeOverlay(): ReactElement | null {
   const { request, closeUpgrade } = useUpgradeState();
   const { isPro } = useEntitlement();
-  const showToast = useShowToast();
+  const showConfirmation = useShowConfirmation();
+  const wasPro = useRef(isPro);
 
   useEffect(() => {
-    if (!isPro || !request) return;
-    playSuccessHaptic();
-    showToast('Pro is unlocked. Thank you.');
-    if (!request.onUnlock) return;
+    if (isPro && !wasPro.current) {
+      playSuccessHaptic();
+      showConfirmation('Pro is unlocked. Thank you.');
+    }
+    wasPro.current = isPro;
+  }, [isPro, showConfirmation]);
+
+  useEffect(() => {
+    if (!isPro || !request?.onUnlock) return;
     closeUpgrade();
     request.onUnlock();
-  }, [isPro, request, closeUpgrade, showToast]);
+  }, [isPro, request, closeUpgrade]);
 
   return (
     request && (
       <Overlay>
-        <UpgradeSheet reason={request.reason} onClose={closeUpgrade} />
+        <UpgradeSheet request={request} onClose={closeUpgrade} />
       </Overlay>
     )
   );

@@ -1,8 +1,8 @@
 import type { BuyOutcome, RestoreOutcome } from '../../lib/billing/billing';
-import type { Tone } from '../../lib/report/rows';
+import type { NoticeTone } from '../ui/NoticeCard';
 
 export interface StoreMessage {
-  tone: Tone;
+  tone: NoticeTone;
   title: string;
   body?: string;
 }
@@ -12,7 +12,7 @@ export const STORE_UNAVAILABLE: StoreMessage = {
   title: 'Store unavailable — try again when online',
 };
 
-/** Null for the outcomes that need no message: a purchase shows itself, and a cancel changes nothing. */
+/** Null for a purchase, which `UpgradeOverlay` confirms, and for a cancellation. */
 export function describeStoreOutcome(outcome: BuyOutcome | RestoreOutcome): StoreMessage | null {
   switch (outcome.status) {
     case 'purchased':

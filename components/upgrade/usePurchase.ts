@@ -37,7 +37,7 @@ export function usePurchase(): Purchase {
   async function runStoreAction(action: StoreAction): Promise<void> {
     setRunningAction(action);
     setMessage(null);
-    // The phone may be back online. If it is not, the action's own outcome says so.
+    // The device may be online again. A second failure is reported by the outcome of `action`.
     if (price.status === 'unavailable') loadPrice().catch(() => undefined);
     setMessage(describeStoreOutcome(await entitlement[action]()));
     setRunningAction(null);
