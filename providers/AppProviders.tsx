@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import type { LaunchState } from '../lib/storage/launchState';
+import type { LaunchState } from './launchState';
 import { AdProvider } from './AdProvider';
-import { CalculatorFormProvider } from './CalculatorFormProvider';
+import { DocumentFormProvider } from './DocumentFormProvider';
+import { DocumentProvider } from './DocumentProvider';
 import { EntitlementProvider } from './EntitlementProvider';
-import { FormErrorsProvider } from './FormErrorsProvider';
 import { HistoryProvider } from './HistoryProvider';
 import { ServicesProvider, type Services } from './ServicesProvider';
 import { SettingsProvider } from './SettingsProvider';
@@ -27,9 +27,12 @@ export function AppProviders({ services, launchState, children }: Props): ReactE
               <UpgradeProvider>
                 <HistoryProvider>
                   <AdProvider>
-                    <CalculatorFormProvider initialDraft={launchState.draft}>
-                      <FormErrorsProvider>{children}</FormErrorsProvider>
-                    </CalculatorFormProvider>
+                    <DocumentProvider
+                      initialDraft={launchState.draft}
+                      initialSettings={launchState.settings.value}
+                    >
+                      <DocumentFormProvider>{children}</DocumentFormProvider>
+                    </DocumentProvider>
                   </AdProvider>
                 </HistoryProvider>
               </UpgradeProvider>

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { JOINT_TYPE_IDS } from '../catalog/fittings';
 import { MATERIAL_IDS } from '../catalog/materials';
 import { DEMAND_METHODS } from '../demand/demandMethod';
+import { DEVICE_KINDS, DEVICE_POSITIONS, LOSS_KINDS, SOURCE_KINDS } from '../hydraulics/input';
 import { METHODS } from '../hydraulics/pipeLoss';
 import { UNIT_GROUPS, type Unit, type UnitChoices } from '../units/units';
 import { findFieldDefinition, listFieldUnits, type Fields } from './fields';
@@ -41,7 +42,7 @@ const unitChoicesSchema = v.custom<UnitChoices>(
 
 const systemSchema = v.object({
   id: v.literal(SYSTEM_ID),
-  sourceKind: v.picklist(['main', 'open', 'loop']),
+  sourceKind: v.picklist(SOURCE_KINDS),
   method: v.picklist(METHODS),
   demandMethod: v.picklist(DEMAND_METHODS),
   /** Set to find the flow rather than enter it. */
@@ -75,11 +76,11 @@ const pipeSchema = v.object({
 const deviceSchema = v.object({
   id,
   pipeId: id,
-  position: v.picklist(['inlet', 'end']),
-  kind: v.picklist(['loss', 'heater', 'pump', 'valve', 'tank']),
+  position: v.picklist(DEVICE_POSITIONS),
+  kind: v.picklist(DEVICE_KINDS),
   name,
   /** Loss only. Absent means `other`. */
-  lossKind: v.optional(v.picklist(['meter', 'backflow', 'softener', 'filter', 'other'])),
+  lossKind: v.optional(v.picklist(LOSS_KINDS)),
   /** Meter only. A typed loss replaces the loss of this size. */
   meterSizeIn: v.optional(v.number()),
   /** Pump only: checked against the maker's curve, not sized. */

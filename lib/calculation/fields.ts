@@ -123,3 +123,8 @@ export function listFieldKeys(fields: Fields, family: FieldFamily): string[] {
     .filter((name) => name.startsWith(prefix))
     .map((name) => name.slice(prefix.length));
 }
+
+/** Identifies a field, or another source of errors, within the document. */
+export function getFieldKey(ownerId: string, name: string): string {
+  return `${ownerId}/${name}`;
+}

@@ -5,8 +5,6 @@ export const MAX_OUTLET_COUNT = 500;
 export const MAX_PART_NAME_LENGTH = 40;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 500;
-export const MIN_CURVE_POINT_COUNT = 2;
-export const MAX_CURVE_POINT_COUNT = 8;
 
 /** Counts code points, so that an emoji is one character and not two. */
 export function countCharacters(text: string): number {

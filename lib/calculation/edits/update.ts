@@ -81,3 +81,20 @@ export function updateOwner(
   if (id === SYSTEM_ID) return 'fields' in changes ? updateSystem(document, changes) : document;
   return updateOutlet(updateDevice(updatePipe(document, id, changes), id, changes), id, changes);
 }
+
+/** Reconnects each side of each outlet to the pipe that `getPipeId` returns for it. */
+export function moveOutlets(
+  outlets: OutletDocument[],
+  getPipeId: (pipeId: string, outlet: OutletDocument) => string,
+): OutletDocument[] {
+  return outlets.map((outlet) =>
+    mergeChanges(outlet, {
+      pipeId: getPipeId(outlet.pipeId, outlet),
+      hotPipeId: outlet.hotPipeId && getPipeId(outlet.hotPipeId, outlet),
+    }),
+  );
+}
+
+export function swapItems<Item>(items: Item[], first: Item, second: Item): Item[] {
+  return items.map((item) => (item === first ? second : item === second ? first : item));
+}

@@ -1,0 +1,95 @@
+import type { DevicePlacement, RemedyEdit, SizingProposal } from '../../hydraulics/sizing/outcome';
+import { createId } from '../createDocument';
+import { SWITCH_SETTINGS, SYSTEM_ID, type DeviceDocument, type SystemDocument } from '../document';
+import { findPipeType } from '../../catalog/pipeSizes';
+import { clearFields, setFieldValue } from './fieldEdits';
+import { selectMaterial, selectPipeType, selectSize } from './pipeEdits';
+import { updateDevice, updatePipe } from './update';
+
+// The edits that sizing asks for, applied to the document.
+
+function applySizes(document: SystemDocument, sizeIds: Record<string, string>): SystemDocument {
+  return Object.entries(sizeIds).reduce(
+    (edited, [pipeId, sizeId]) => selectSize(edited, pipeId, sizeId),
+    document,
+  );
+}
+
+function insertDevice(
+  document: SystemDocument,
+  kind: DeviceDocument['kind'],
+  { pipeId, position, beforeDeviceId }: DevicePlacement,
+): SystemDocument {
+  const devices = [...document.devices];
+  const index = devices.findIndex(({ id }) => id === beforeDeviceId);
+  const device = { id: createId(), pipeId, position, kind, fields: {} };
+  devices.splice(index === -1 ? devices.length : index, 0, device);
+  return { ...document, devices };
+}
+
+/** Apply it to the document that it was proposed for. */
+export function applySizeProposal(
+  document: SystemDocument,
+  { sizeIds, valves }: Pick<SizingProposal, 'sizeIds' | 'valves'>,
+): SystemDocument {
+  return valves.reduce(
+    (edited, placement) => insertDevice(edited, 'valve', placement),
+    applySizes(document, sizeIds),
+  );
+}
+
+export function applyRemedy(document: SystemDocument, remedy: RemedyEdit): SystemDocument {
+  switch (remedy.kind) {
+    case 'unlock-pipes':
+      return remedy.pipeIds.reduce(
+        (edited, id) => updatePipe(edited, id, { isSizeLocked: false }),
+        applySizes(document, remedy.sizeIds),
+      );
+    case 'change-pipe-type': {
+      const { materialId, pipeTypeId } = remedy;
+      const unitSystem = findPipeType(pipeTypeId)?.unitSystem ?? 'us';
+      return remedy.pipeIds.reduce(
+        (edited, id) =>
+          selectPipeType(selectMaterial(edited, id, materialId, unitSystem), id, pipeTypeId),
+        document,
+      );
+    }
+    case 'clear-velocity-limits':
+      return clearFields(document, SYSTEM_ID, ['coldVelocityLimit', 'hotVelocityLimit']);
+    case 'clear-flows':
+      return remedy.pipeIds.reduce((edited, id) => clearFields(edited, id, ['flow']), document);
+    case 'raise-supply':
+      return setFieldValue(document, SYSTEM_ID, 'lowestPressure', remedy.lowestPsi);
+    case 'add-pump':
+      return insertDevice(document, 'pump', remedy.placement);
+    case 'resize-pump':
+      return updateDevice(clearFields(document, remedy.deviceId, ['boost']), remedy.deviceId, {
+        hasCurve: false,
+      });
+    case 'clear-valve-setting':
+      return clearFields(document, remedy.deviceId, ['setting']);
+    case 'change-tank-switch':
+      return updateDevice(clearFields(document, remedy.deviceId, ['precharge']), remedy.deviceId, {
+        switchSetting: SWITCH_SETTINGS.find(
+          (setting) => setting === `${remedy.cutInPsi}/${remedy.cutOutPsi}`,
+        ),
+      });
+    case 'resize-tank':
+      return updateDevice(document, remedy.deviceId, { isExistingTank: false });
+    case 'enlarge-meter':
+      return updateDevice(
+        clearFields(document, remedy.deviceId, ['loss', 'ratedFlow']),
+        remedy.deviceId,
+        {
+          meterSizeIn: remedy.meterSizeIn,
+        },
+      );
+    case 'reduce-device-loss':
+      return setFieldValue(
+        clearFields(document, remedy.deviceId, ['ratedFlow']),
+        remedy.deviceId,
+        'loss',
+        remedy.lossPsi,
+      );
+  }
+}

@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+
+import { MATERIAL_IDS } from '../catalog/materials';
+import { systemStatusSchema } from '../hydraulics/findings';
+import type { SystemResult } from '../hydraulics/result';
+import { getPrimaryFigure, primaryFigureSchema } from '../hydraulics/resultQueries';
+import { sumBy } from '../units/sumBy';
+
+/** All that a History row shows of a calculation. */
+export const summarySchema = v.object({
+  status: systemStatusSchema,
+  figure: primaryFigureSchema,
+  pipeCount: v.number(),
+  /** Of all pipes together. */
+  lengthFt: v.number(),
+  /** Of the first pipe. */
+  flowGpm: v.number(),
+  firstPipe: v.object({
+    materialId: v.picklist(MATERIAL_IDS),
+    pipeTypeId: v.nullable(v.string()),
+    sizeId: v.nullable(v.string()),
+    diameterIn: v.number(),
+  }),
+});
+
+export type CalculationSummary = v.InferOutput<typeof summarySchema>;
+
+export function createSummary(result: SystemResult): CalculationSummary {
+  const { pipes } = result.input;
+  const [firstInput] = pipes;
+  const [firstResult] = result.pipes;
+  if (!firstInput || !firstResult) throw new RangeError('result.pipes is empty');
+  const { materialId, pipeTypeId } = firstInput;
+  const { sizeId, diameterIn, flowGpm } = firstResult;
+  return {
+    status: result.status,
+    figure: getPrimaryFigure(result),
+    pipeCount: pipes.length,
+    lengthFt: sumBy(pipes, (pipe) => pipe.lengthFt),
+    flowGpm,
+    firstPipe: { materialId, pipeTypeId, sizeId, diameterIn },
+  };
+}
