@@ -5,6 +5,7 @@ import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import type { AndroidConfig, InfoPlist } from 'expo/config-plugins';
 
+import { DATA_EXTRACTION_RULES } from '../lib/plugins/withDataExtractionRules';
 import { dependencies, version } from '../package.json';
 
 interface ModResults {
@@ -12,6 +13,7 @@ interface ModResults {
     manifest: AndroidConfig.Manifest.AndroidManifest;
     gradleProperties: AndroidConfig.Properties.PropertiesItem[];
     colors: AndroidConfig.Resources.ResourceXML;
+    strings: AndroidConfig.Resources.ResourceXML;
     colorsNight: AndroidConfig.Resources.ResourceXML;
   };
   ios: { infoPlist: InfoPlist };
@@ -97,10 +99,20 @@ describe('iOS', () => {
     expect(ios.infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
   });
 
-  it('requests no permission', () => {
+  it('has only the purpose strings that react-native-share requires', () => {
     const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
-    expect(usageKeys).toEqual([]);
+    expect(usageKeys.sort()).toEqual([
+      'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
+  });
+
+  it('adopts the scene life cycle', () => {
+    expect(ios.infoPlist).toHaveProperty(
+      'UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication.0.UISceneDelegateClassName',
+      'EXExpoAppSceneDelegate',
+    );
   });
 
   it('follows the system appearance', () => {
@@ -138,11 +150,32 @@ describe('Android', () => {
   });
 
   it.each([
-    ['disables backup', 'android:allowBackup', 'false'],
+    ['disables cloud backup', 'android:allowBackup', 'false'],
     ['sets data extraction rules', 'android:dataExtractionRules', '@xml/data_extraction_rules'],
     ['opts out of predictive back', 'android:enableOnBackInvokedCallback', 'false'],
   ])('%s', (_description, attribute, expectedValue) => {
     expect(applicationAttributes).toHaveProperty(attribute, expectedValue);
+  });
+
+  it('launches the main activity as singleTop', () => {
+    expect(manifest.application?.[0]?.activity?.[0]?.$['android:launchMode']).toBe('singleTop');
+  });
+
+  it('disables right-to-left layout', () => {
+    expect(android.strings.resources.string).toContainEqual({
+      $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+      _: 'false',
+    });
+  });
+
+  it.each([
+    ['excludes the database from cloud backup', 'cloud-backup.exclude'],
+    ['includes the database in a device transfer', 'device-transfer.include'],
+  ])('%s', (_description, rulePath) => {
+    expect(DATA_EXTRACTION_RULES['data-extraction-rules']).toHaveProperty(
+      rulePath,
+      expect.arrayContaining([{ $: { domain: 'database', path: '.' } }]),
+    );
   });
 
   it('raises the AsyncStorage limit to 1024 MB', () => {

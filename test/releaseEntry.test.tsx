@@ -28,6 +28,14 @@ it('calculates with the release services and shows no ad', async () => {
   expect(screen.queryByText('Test ad')).toBeNull();
 });
 
+it('does not offer "No ads" without an ad adapter', async () => {
+  await openTab('Settings');
+  await pressButton('Upgrade to Pro');
+
+  expect(screen.getByText('PDF export')).toBeOnTheScreen();
+  expect(screen.queryByText('No ads')).toBeNull();
+});
+
 it('reports the store as unavailable without its native module', async () => {
   await openTab('Settings');
   await pressButton('Upgrade to Pro');

@@ -52,15 +52,18 @@ function matchUnits(suffix: string, units: readonly Unit[]): Unit[] {
 }
 
 function formatSuffixError(suffix: string, units: readonly Unit[]): string {
-  const symbols = units.map((unit) => UNITS[unit].symbol).filter((symbol) => symbol !== '');
+  // Names read better ("in inches"), but only two fit under a field.
+  const labels = units
+    .filter((unit) => unit !== 'none')
+    .map((unit) => UNITS[unit][units.length > 2 ? 'symbol' : 'name']);
   const cause = `“${suffix}” is not part of a number.`;
-  if (symbols.length === 0) return cause;
+  if (labels.length === 0) return cause;
   // The suffix may be an unlisted unit ("2 cm"), so deleting it would leave a wrong value.
-  const symbolList = symbols.join(', ').replace(/, ([^,]*)$/, ' or $1');
+  const unitList = labels.join(', ').replace(/, ([^,]*)$/, ' or $1');
   const [typedUnit] = matchUnits(suffix, UNIT_IDS);
   return typedUnit
-    ? `This field takes ${symbolList}, not ${UNITS[typedUnit].name}.`
-    : `${cause} Enter the value in ${symbolList}.`;
+    ? `This field takes ${unitList}, not ${UNITS[typedUnit].name}.`
+    : `${cause} Enter the value in ${unitList}.`;
 }
 
 /** Reads `12' 6"`, `12'6`, `12 ft 6 1/2 in` or `6"` as feet. Null for text of any other form. */

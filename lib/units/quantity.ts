@@ -28,6 +28,7 @@ interface ParseOptions {
   decimalSeparator: DecimalSeparator;
 }
 
+const POINT_BEFORE_THREE_DIGITS = /^-?[1-9]\d{0,2}\.\d{3}(?![\d.,])/;
 const CONVERTED_DIGIT_COUNT = 5;
 const RANGE_DECIMAL_COUNT = 2;
 
@@ -72,9 +73,19 @@ export function parseQuantity(
 
   const unit = parsed.unit ?? quantity.unit;
   const baseValue = convertToBase(parsed.value, unit);
-  return isWithinRange(baseValue, range)
-    ? { baseValue }
-    : { error: formatRangeError(range, unit, decimalSeparator) };
+  if (isWithinRange(baseValue, range)) return { baseValue };
+
+  const rangeError = formatRangeError(range, unit, decimalSeparator);
+  // A pasted "1.049" is 1049 under a decimal comma, which the range alone would not explain.
+  const pointText =
+    decimalSeparator === ','
+      ? POINT_BEFORE_THREE_DIGITS.exec(normalizeNumberText(quantity.text))?.[0]
+      : undefined;
+  return {
+    error: pointText
+      ? `“${pointText}” reads as ${parsed.value} on this phone. ${rangeError}`
+      : rangeError,
+  };
 }
 
 /** A field that holds `baseValue` in `unit`. It is empty for null. */
