@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../lib/theme/metrics';
@@ -25,6 +25,7 @@ interface Props {
 
 /** A sheet of actions. One tap closes it and runs the action. */
 export function Menu({ title, items, onClose }: Props): ReactElement {
+  const hasRun = useRef(false);
   return (
     <Overlay>
       <Sheet title={title} onClose={onClose}>
@@ -43,6 +44,9 @@ export function Menu({ title, items, onClose }: Props): ReactElement {
               isGuarded
               style={[styles.row, isDisabled && styles.disabled]}
               onPress={() => {
+                // A second press can arrive before the render that closes the menu.
+                if (hasRun.current) return;
+                hasRun.current = true;
                 onClose();
                 onPress();
               }}

@@ -31,10 +31,10 @@ export function PressGuardProvider({ children }: PropsWithChildren): ReactElemen
     if (pageX === 0 && pageY === 0) return true;
 
     const previous = lastPress.current;
-    const timeMs = performance.now();
+    const timeMs = Date.now();
     const isDoubleTap =
       previous !== null &&
-      timeMs - previous.timeMs < DOUBLE_TAP_INTERVAL_MS &&
+      Math.abs(timeMs - previous.timeMs) < DOUBLE_TAP_INTERVAL_MS &&
       Math.hypot(pageX - previous.pageX, pageY - previous.pageY) < MIN_TOUCH_SIZE;
     if (!isDoubleTap) lastPress.current = { pageX, pageY, timeMs };
     return !isDoubleTap;

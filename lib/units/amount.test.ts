@@ -41,7 +41,11 @@ it.each([
   expect(formatMeasure(createMeasure(createAmount(kind, value), SI_FORMAT))).toBe(expectedText);
 });
 
-it('has no secondary value in US units', () => {
+it('has a metric secondary value for a velocity in US units', () => {
+  expect(createMeasure(createAmount('velocity', 8), US_FORMAT).secondary).toBe('2.44 m/s');
+});
+
+it('has no secondary value for a pressure in US units', () => {
   expect(createMeasure(createAmount('pressure', 10), US_FORMAT)).toEqual({
     value: '10.00',
     unit: 'psi',
@@ -87,7 +91,9 @@ describe('preferred units', () => {
 
 describe('an entered unit', () => {
   it('leads in the other system', () => {
-    expect(formatAmount(createAmount('length', 100, 'm'), US_FORMAT)).toBe('30.48 m');
+    expect(formatMeasure(createMeasure(createAmount('length', 100, 'm'), US_FORMAT))).toBe(
+      '30.48 m (100 ft)',
+    );
   });
 
   it('has a metric secondary value in SI when it is a US unit', () => {

@@ -36,7 +36,7 @@ export interface DisplayFormat extends NumberLocale {
   units: UnitChoices;
 }
 
-/** A figure ready for display: "76.33", "kPa", and in SI the value in the other system, "11.07 psi". */
+/** A figure ready for display: "76.33", "kPa", and the value in the other system, "11.07 psi". */
 export interface Measure {
   value: string;
   unit: string;
@@ -188,9 +188,17 @@ export function formatAmount(amount: Amount, format: DisplayFormat): string {
 }
 
 function formatSecondary(amount: Amount, leadSymbol: string, format: DisplayFormat): string | null {
-  if (format.unitSystem === 'us' || amount.kind === 'referenceLength') return null;
-  const isEnteredInUs = amount.unit !== undefined && UNITS[amount.unit].system === 'us';
-  const secondaryFormat = isEnteredInUs ? format : createDisplayFormat('us', format);
+  const { kind, unit } = amount;
+  const leadSystem = (unit && UNITS[unit].system) ?? format.unitSystem;
+  // In US units, only a velocity and a value entered in a metric unit have one.
+  const hasSecondary = format.unitSystem === 'si' || leadSystem === 'si' || kind === 'velocity';
+  if (!hasSecondary || kind === 'referenceLength') return null;
+
+  const secondaryFormat = createDisplayFormat(
+    leadSystem === 'us' ? 'si' : 'us',
+    format,
+    format.units,
+  );
   const secondaryAmount = { ...amount, unit: undefined };
   const displayUnit = resolveDisplayUnit(secondaryAmount, secondaryFormat, true);
   if (displayUnit.symbol === leadSymbol) return null;

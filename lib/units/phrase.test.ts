@@ -13,6 +13,12 @@ it('labels a gradient with the length of its unit system', () => {
   expect(formatPhrase(phrase`Per ${PER_100_LENGTH}`, FORMAT)).toBe('Per 100 m');
 });
 
+it('selects the wording of the unit system', () => {
+  expect(formatPhrase(phrase`A ${{ us: '3/4″', si: '20 mm' }} meter`, FORMAT)).toBe(
+    'A 20 mm meter',
+  );
+});
+
 it('puts the separator only between joined phrases', () => {
   expect(formatPhrase(joinPhrases(['Copper', LENGTH], ' · '), FORMAT)).toBe('Copper · 30,48 m');
 });
