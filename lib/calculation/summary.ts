@@ -10,6 +10,8 @@ import { sumBy } from '../units/sumBy';
 export const summarySchema = v.object({
   status: systemStatusSchema,
   figure: primaryFigureSchema,
+  /** Saved in format 1, with a status or a figure that today's solver does not give. */
+  isOutdated: v.optional(v.boolean()),
   pipeCount: v.number(),
   /** Of all pipes together. */
   lengthFt: v.number(),
@@ -40,4 +42,21 @@ export function createSummary(result: SystemResult): CalculationSummary {
     flowGpm,
     firstPipe: { materialId, pipeTypeId, sizeId, diameterIn },
   };
+}
+
+/** Half of the last displayed digit of a figure. */
+const FIGURE_TOLERANCE = 0.005;
+
+/** Whether today's result has the saved one's status and leading figure. */
+export function isSameOutcome(saved: SystemResult, current: SystemResult | null): boolean {
+  if (!current) return false;
+  const savedFigure = getPrimaryFigure(saved);
+  const currentFigure = getPrimaryFigure(current);
+  return (
+    saved.status.level === current.status.level &&
+    saved.status.causes[0] === current.status.causes[0] &&
+    saved.status.isPressureMet === current.status.isPressureMet &&
+    savedFigure.kind === currentFigure.kind &&
+    Math.abs(savedFigure.value - currentFigure.value) < FIGURE_TOLERANCE
+  );
 }
