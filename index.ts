@@ -6,7 +6,9 @@ import { createElement } from 'react';
 
 import { App } from './components/App';
 import { createStoreBilling } from './lib/billing/storeBilling';
-import { sharePdf } from './lib/pdf/sharePdf';
+import { pickFile } from './lib/export/backup/pickFile';
+import { shareFile } from './lib/export/backup/shareFile';
+import { sharePdf } from './lib/export/pdf/sharePdf';
 import type { Services } from './providers/ServicesProvider';
 
 const services: Services = {
@@ -15,6 +17,8 @@ const services: Services = {
   adSlot: null,
   keyValueStore: AsyncStorage,
   exportPdf: sharePdf,
+  shareFile,
+  pickFile,
 };
 
 registerRootComponent(() => createElement(App, { services }));

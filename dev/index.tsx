@@ -9,6 +9,7 @@ import { Linking, Platform } from 'react-native';
 import { App } from '../components/App';
 import type { Services } from '../providers/ServicesProvider';
 import { prepareBrowser } from './prepareBrowser';
+import { previewPickFile, previewShareFile } from './previewFiles';
 import { previewPdf } from './previewPdf';
 import { parseScenario } from './scenarios';
 import { createScenarioServices } from './scenarioServices';
@@ -22,7 +23,10 @@ async function createDevServices(): Promise<Services> {
   const keyValueStore = scenario ? addReadLatency(createScenarioStore(scenario)) : AsyncStorage;
   // The benchmark times launch from here, which leaves out creating the sample data.
   performance.mark('services-ready');
-  return createScenarioServices(scenario ?? {}, keyValueStore, previewPdf);
+  return createScenarioServices(scenario ?? {}, keyValueStore, previewPdf, {
+    shareFile: previewShareFile,
+    pickFile: previewPickFile,
+  });
 }
 
 function DevApp(): ReactElement | null {

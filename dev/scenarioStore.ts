@@ -1,48 +1,70 @@
 import { createPurchased } from '../lib/billing/billing';
 import { applyEntitlementStatus, NO_ENTITLEMENT } from '../lib/billing/entitlement';
-import { getCalculationKey } from '../lib/storage/calculationRepository';
-import { encodeValue } from '../lib/storage/codec';
+import { ENTITLEMENT } from '../lib/billing/storedEntitlement';
+import { getStoredDraft } from '../lib/calculation/draft';
+import { BACKUP_STATUS } from '../lib/history/backupStatus';
+import { encodeCalculation, encodeProject } from '../lib/history/historyItem';
+import {
+  CALCULATION_PREFIX,
+  getCalculationKey,
+  PRESERVED_DRAFT_PREFIX,
+} from '../lib/history/historyKeys';
+import { SETTINGS } from '../lib/settings/settings';
+import { encodeValue } from '../lib/storage/format';
 import type { KeyValueStore } from '../lib/storage/keyValueStore';
-import { DRAFT, ENTITLEMENT, SETTINGS } from '../lib/storage/storedValues';
+import type { StoredText } from '../lib/storage/readBatch';
+import type { StoredValue } from '../lib/storage/storedValue';
 import { createMemoryStore, type MemoryStore } from './fakes/memoryStore';
-import { createSampleHistory } from './sampleData';
+import { createOutdatedRecord, createSampleProjects } from './sampleProjects';
+import { createSampleHistory } from './samples/history';
 import type { Scenario } from './scenarios';
 
-/** An in-memory store that holds the scenario's data and has its faults. */
-export function createScenarioStore({
-  isPro,
-  settings,
-  draft,
-  recordCount = 0,
-  hasUnreadableRecord,
-  storageFault,
-}: Scenario): MemoryStore {
-  const store = createMemoryStore(
-    createSampleHistory(recordCount).map((calculation) => [
-      getCalculationKey(calculation.id),
-      encodeValue(calculation),
-    ]),
-  );
-  const { items } = store;
-  if (isPro) {
-    const entitlement = applyEntitlementStatus(
-      NO_ENTITLEMENT,
-      createPurchased('sample-transaction'),
-      new Date(),
-    );
-    items.set(ENTITLEMENT.key, encodeValue(entitlement));
+const DAY_MS = 86_400_000;
+
+function createHistoryItems(scenario: Scenario): StoredText[] {
+  const items = createSampleHistory(scenario.recordCount ?? 0).map(encodeCalculation);
+  if (scenario.hasProjects) {
+    const { projects, calculations } = createSampleProjects();
+    items.push(...projects.map(encodeProject), ...calculations.map(encodeCalculation));
   }
-  if (settings) items.set(SETTINGS.key, encodeValue({ ...SETTINGS.createDefault(), ...settings }));
-  if (draft) items.set(DRAFT.key, encodeValue(draft));
-  if (hasUnreadableRecord) items.set(getCalculationKey('unreadable'), '{"schemaVersion":1,"id":');
+  if (scenario.hasOutdatedRecord) items.push(encodeCalculation(createOutdatedRecord()));
+  if (scenario.hasUnreadableRecord)
+    items.push({ key: getCalculationKey('unreadable'), text: '{"schemaVersion":1,"id":' });
+  return items;
+}
+
+/** An in-memory store that holds the scenario's data and has its faults. */
+export function createScenarioStore(scenario: Scenario): MemoryStore {
+  const { isPro, settings, draft, preservedDraft, hasProjects, storageFault } = scenario;
+  const store = createMemoryStore(createHistoryItems(scenario).map(({ key, text }) => [key, text]));
+  const storedDraft = getStoredDraft('.');
+
+  function setValue<Value extends object>({ key, format }: StoredValue<Value>, value: Value): void {
+    store.items.set(key, encodeValue(format, value));
+  }
+
+  if (isPro) {
+    const purchase = createPurchased('sample-transaction');
+    setValue(ENTITLEMENT, applyEntitlementStatus(NO_ENTITLEMENT, purchase, new Date()));
+  }
+  if (settings) setValue(SETTINGS, { ...SETTINGS.createDefault(), ...settings });
+  if (draft) setValue(storedDraft, { document: draft, recordId: null });
+  if (preservedDraft) {
+    const key = `${PRESERVED_DRAFT_PREFIX}sample`;
+    setValue({ ...storedDraft, key }, { document: preservedDraft, recordId: null });
+  }
+  if (hasProjects) {
+    const lastBackupAt = new Date(Date.now() - 2 * DAY_MS).toISOString();
+    setValue(BACKUP_STATUS, { lastBackupAt, restoredCount: 0 });
+  }
 
   if (storageFault === 'write') store.failsWrite = () => true;
-  if (storageFault === 'read') store.failsRead = (key) => key.startsWith(getCalculationKey(''));
-  if (storageFault === 'slow-read') store.multiGet = () => new Promise(() => undefined);
+  if (storageFault === 'read') store.failsRead = (key) => key.startsWith(CALCULATION_PREFIX);
+  if (storageFault === 'slow-read') store.stallsRead = (key) => key.startsWith(CALCULATION_PREFIX);
   return store;
 }
 
-/** Answers each batch in a later task, as native storage does, so that the app runs in between. */
+/** Resolves each batch in a later task, as native storage does, so that the app runs in between. */
 export function addReadLatency(store: KeyValueStore): KeyValueStore {
   return {
     ...store,

@@ -16,8 +16,9 @@ import type {
 } from '../lib/billing/billing';
 import { applyEntitlementStatus, type Entitlement } from '../lib/billing/entitlement';
 import { guardBilling } from '../lib/billing/guardBilling';
+import { ENTITLEMENT } from '../lib/billing/storedEntitlement';
 import { createLatestValueWriter } from '../lib/storage/latestValueWriter';
-import { ENTITLEMENT, readValue } from '../lib/storage/storedValues';
+import { loadValue, type LoadedValue } from '../lib/storage/storedValue';
 import { createRequiredContext } from './requiredContext';
 import { useServices } from './ServicesProvider';
 import { useAppStateChange } from './useAppStateChange';
@@ -31,18 +32,22 @@ const [EntitlementContext, useEntitlement] =
 export { useEntitlement };
 
 /**
- * Pro follows the store's definite answers, and the cache otherwise. It unlocks before the cache is
- * written, and a failed write is tried again whenever the app changes state.
+ * `isPro` follows the store's definite statuses, and the cache otherwise. It changes before the
+ * cache is written, and a failed write is retried whenever the app changes state.
  */
 export function EntitlementProvider({
   initialEntitlement,
   children,
-}: PropsWithChildren<{ initialEntitlement: Entitlement }>): ReactElement {
+}: PropsWithChildren<{ initialEntitlement: LoadedValue<Entitlement> }>): ReactElement {
   const services = useServices();
   const [billing] = useState(() => guardBilling(services.billing));
-  const [writer] = useState(() => createLatestValueWriter(services.keyValueStore, ENTITLEMENT));
-  const [isPro, setIsPro] = useState(initialEntitlement.purchased);
-  const entitlement = useRef(initialEntitlement);
+  const [writer] = useState(() =>
+    createLatestValueWriter(services.keyValueStore, ENTITLEMENT, {
+      readStatus: initialEntitlement.status,
+    }),
+  );
+  const [isPro, setIsPro] = useState(initialEntitlement.value.purchased);
+  const entitlement = useRef(initialEntitlement.value);
 
   const applyStatus = useCallback(
     (status: EntitlementStatus): void => {
@@ -61,16 +66,16 @@ export function EntitlementProvider({
     return removeListener;
   }, [billing, applyStatus]);
 
-  // If the read at launch failed, the cache is all that a paying user has while offline.
+  // While offline, only the cache can restore `isPro` after a failed read at launch.
   async function rereadCache(): Promise<void> {
-    const cached = await readValue(services.keyValueStore, ENTITLEMENT).catch(() => null);
-    if (!cached?.purchased || entitlement.current.proCheckedAt !== null) return;
+    const { value: cached } = await loadValue(services.keyValueStore, ENTITLEMENT);
+    if (!cached.purchased || entitlement.current.proCheckedAt !== null) return;
     entitlement.current = cached;
     setIsPro(true);
   }
 
   useAppStateChange((appState) => {
-    writer.retry();
+    writer.flush();
     if (appState !== 'active') return;
     if (!isPro) void rereadCache();
     void billing.getEntitlement().then(applyStatus);

@@ -1,16 +1,36 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 
+import type { BackupStatus } from '../lib/history/backupStatus';
+import { createCalculationAdder, type AddCalculation } from '../lib/history/calculations';
+import type { TypedDetails } from '../lib/history/details';
 import { HistoryStore } from '../lib/history/historyStore';
-import { createCalculationRepository } from '../lib/storage/calculationRepository';
 import { createRequiredContext } from './requiredContext';
 import { useServices } from './ServicesProvider';
 
-const [HistoryContext, useHistoryStore] = createRequiredContext<HistoryStore>('HistoryProvider');
-export { useHistoryStore };
+interface History {
+  store: HistoryStore;
+  addCalculation: AddCalculation;
+  /** Null until a screen that shows it has read it. */
+  backupStatusStore: StoreApi<BackupStatus | null>;
+  /** Text of the Save sheet that is not saved yet, by calculation. It outlives the Result screen. */
+  unsavedDetails: Map<string, TypedDetails>;
+}
 
-/** Reads nothing until the History tab asks, so launch does not depend on the number of records. */
+const [HistoryContext, useHistory] = createRequiredContext<History>('HistoryProvider');
+export { useHistory };
+
+/** Reads nothing until a screen asks, so launch does not depend on the number of records. */
 export function HistoryProvider({ children }: PropsWithChildren): ReactElement {
   const { keyValueStore } = useServices();
-  const [store] = useState(() => new HistoryStore(createCalculationRepository(keyValueStore)));
-  return <HistoryContext value={store}>{children}</HistoryContext>;
+  const [history] = useState((): History => {
+    const store = new HistoryStore(keyValueStore);
+    return {
+      store,
+      addCalculation: createCalculationAdder(store),
+      backupStatusStore: createStore<BackupStatus | null>(() => null),
+      unsavedDetails: new Map(),
+    };
+  });
+  return <HistoryContext value={history}>{children}</HistoryContext>;
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { AdSlot } from '../lib/ads/adSlot';
 import type { Billing } from '../lib/billing/billing';
-import type { ExportPdf } from '../lib/pdf/pdfDocument';
+import type { ExportPdf } from '../lib/export/pdf/pdfDocument';
+import type { PickFile, ShareFile } from '../lib/export/backup/files';
 import type { KeyValueStore } from '../lib/storage/keyValueStore';
 import { createRequiredContext } from './requiredContext';
 
@@ -13,6 +14,8 @@ export interface Services {
   adSlot: AdSlot<ReactElement> | null;
   keyValueStore: KeyValueStore;
   exportPdf: ExportPdf;
+  shareFile: ShareFile;
+  pickFile: PickFile;
 }
 
 export const [ServicesProvider, useServices] = createRequiredContext<Services>('ServicesProvider');

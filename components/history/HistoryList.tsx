@@ -1,77 +1,80 @@
-import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
-import { searchEntries, type HistoryEntry } from '../../lib/history/historyEntries';
-import { formatDayHeading } from '../../lib/report/dates';
-import { SPACING } from '../../lib/theme/metrics';
-import { useAppStateChange } from '../../providers/useAppStateChange';
+import { findProjectTitle } from '../../lib/history/historyIndex';
+import type { HistorySnapshot } from '../../lib/history/historyStore';
+import { createSearch } from '../../lib/history/search';
+import { useDisplayFormat } from '../../providers/useDisplayFormat';
 import { EmptyState } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
 import { Caption } from '../ui/Text';
-import { HistoryRow } from './HistoryRow';
+import { BackupReminder } from './BackupReminder';
+import { HistoryNotices } from './HistoryNotices';
+import { RecordList } from './RecordList';
 import { SearchField } from './SearchField';
+import type { Selection } from './useSelection';
 
 interface Props {
-  entries: readonly HistoryEntry[];
-  /** True while older records are still being read. */
-  isLoading: boolean;
-  notices: ReactNode;
+  snapshot: HistorySnapshot;
+  selection: Selection;
+  onBackUp: () => void;
 }
 
-export function HistoryList({ entries, isLoading, notices }: Props): ReactElement {
-  // "Today" changes while the app is in the background overnight.
-  const [now, setNow] = useState(() => new Date());
-  useAppStateChange(() => setNow(new Date()));
+/** Under a longer list the backup reminder would not be seen, so it goes above it. */
+const MAX_ROW_COUNT_ABOVE_REMINDER = 10;
+
+export function HistoryList({ snapshot, selection, onBackUp }: Props): ReactElement {
+  const format = useDisplayFormat();
   const [query, setQuery] = useState('');
-  // The typed letter shows at once, and the list follows when there is time.
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(() => searchEntries(entries, deferredQuery), [entries, deferredQuery]);
+  // `matches` uses `deferredQuery`, so filtering does not block input.
+  const deferredQuery = useDeferredValue(query).trim();
+  const isSearching = deferredQuery !== '';
+  const search = useMemo(
+    () => (isSearching ? createSearch(snapshot, format) : null),
+    [isSearching, snapshot, format],
+  );
+  const matches = useMemo(
+    () => search?.(deferredQuery) ?? snapshot,
+    [search, deferredQuery, snapshot],
+  );
+
+  const isLoading = snapshot.status === 'loading';
+  const hasNotices = !isSearching && selection.selectedIds === null;
+  const reminder = hasNotices && !isLoading && (
+    <BackupReminder content={snapshot} onBackUp={onBackUp} />
+  );
+  const isReminderAbove = snapshot.entries.length > MAX_ROW_COUNT_ABOVE_REMINDER;
 
   return (
     <>
       <SearchField query={query} onChange={setQuery} />
-      {matches.length === 0 && !isLoading ? (
+      {isSearching && !isLoading && matches.entries.length + matches.projects.length === 0 ? (
         <EmptyState
           icon="search"
           title="No matches"
-          body={`No saved calculation has “${deferredQuery.trim()}” in its name.`}
+          body={`No name, note or project has “${deferredQuery}”. Try fewer words.`}
         />
       ) : (
-        <FlashList
-          data={matches}
-          keyExtractor={(entry) => entry.calculation.id}
-          renderItem={({ item, index }) => (
-            <HistoryRow
-              entry={item}
-              heading={
-                matches[index - 1]?.dayKey === item.dayKey
-                  ? null
-                  : formatDayHeading(new Date(item.calculation.createdAt), now)
-              }
-              isLastOfDay={matches[index + 1]?.dayKey !== item.dayKey}
-            />
-          )}
-          // A new or restored record at the top must come into view.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={styles.content}
-          ListHeaderComponent={<View>{notices}</View>}
-          ListFooterComponent={
+        <RecordList
+          entries={matches.entries}
+          projects={matches.projects}
+          findProjectTitle={(entry) => findProjectTitle(snapshot, entry)}
+          selection={selection}
+          query={deferredQuery}
+          header={
+            <>
+              {hasNotices && <HistoryNotices content={snapshot} />}
+              {isReminderAbove && reminder}
+            </>
+          }
+          footer={
             isLoading ? (
-              <Caption style={[layout.centeredText, styles.footer]}>
-                Loading older calculations…
-              </Caption>
-            ) : null
+              <Caption style={layout.centeredText}>Loading older calculations…</Caption>
+            ) : (
+              !isReminderAbove && reminder
+            )
           }
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxl },
-  footer: { padding: SPACING.lg },
-});

@@ -7,7 +7,7 @@ import { layout } from '../ui/layout';
 
 const TITLE_WIDTHS = ['45%', '60%', '35%', '50%'] as const;
 
-/** The outline of the list, while its first records load. */
+/** A skeleton of the list, shown while its first records load. */
 export function HistoryPlaceholder(): ReactElement {
   const styles = useStyles();
   return (

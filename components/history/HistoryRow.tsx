@@ -1,104 +1,124 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { HistoryEntry } from '../../lib/history/historyEntries';
-import { getFirstSegment } from '../../lib/hydraulics/supplyRun';
-
-import {
-  createDefaultTitle,
-  describeFlow,
-  describeRun,
-  METHOD_NAMES,
-} from '../../lib/report/descriptions';
-import { describePressureVerdict } from '../../lib/report/pressureBudget';
-import type { SavedCalculation } from '../../lib/storage/calculationSchema';
-import { RADII, SPACING } from '../../lib/theme/metrics';
-import { createMeasure, formatMeasure } from '../../lib/units/measure';
-import { useUnitSystem } from '../../providers/SettingsProvider';
+import type { HistoryEntry } from '../../lib/history/historyIndex';
+import { getCalculationKey } from '../../lib/history/historyKeys';
+import { getEntryTitle } from '../../lib/history/search';
+import { describePrimaryFigure } from '../../lib/report/primary';
+import { describeStatus } from '../../lib/report/status';
+import { describeSummary } from '../../lib/report/summaries';
+import { SPACING } from '../../lib/theme/metrics';
+import { createMeasure, formatAmount } from '../../lib/units/amount';
+import { attachUnits } from '../../lib/units/formatNumber';
+import { formatPhrase } from '../../lib/units/phrase';
+import { useHistory } from '../../providers/HistoryProvider';
+import { useDisplayFormat } from '../../providers/useDisplayFormat';
 import { useAppNavigation } from '../navigation/routes';
 import { createStyleHook } from '../ui/createStyleHook';
+import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { RowContent } from '../ui/ListRow';
 import { MeasureText } from '../ui/MeasureText';
 import { StatusIcon } from '../ui/StatusBadge';
-import { Label } from '../ui/Text';
-import { SwipeToDelete } from './SwipeToDelete';
-import { useDeleteCalculation } from './useDeleteCalculation';
+import { Caption, Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { SwipeToDelete, type OpenRowTracker } from './SwipeToDelete';
+import { useRemoveWithUndo } from './useRemoveWithUndo';
 
 interface Props {
   entry: HistoryEntry;
-  /** The day's heading, for the first row of each day. */
-  heading: string | null;
-  isLastOfDay: boolean;
-}
-
-/** What the title does not already say. */
-function describeCalculation(calculation: SavedCalculation): string {
-  const flow = describeFlow(getFirstSegment(calculation));
-  if (calculation.name === null) return `${flow} · ${METHOD_NAMES[calculation.method]}`;
-  return calculation.segments.length > 1
-    ? describeRun(calculation)
-    : `${createDefaultTitle(calculation)} · ${flow}`;
+  projectTitle: string | null;
+  /** Null outside selection mode. */
+  isSelected: boolean | null;
+  onToggle: (id: string) => void;
+  openRowTracker: OpenRowTracker;
 }
 
 export const HistoryRow = memo(function HistoryRow({
-  entry: { calculation, title },
-  heading,
-  isLastOfDay,
+  entry,
+  projectTitle,
+  isSelected,
+  onToggle,
+  openRowTracker,
 }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const deleteCalculation = useDeleteCalculation();
-  const { id, highVelocity } = calculation;
-  const loss = createMeasure('pressure', calculation.pressureLossPsi, useUnitSystem());
-  const isFirstOfDay = heading !== null;
-  const verdict = describePressureVerdict(calculation, 'us');
-  const subtitle =
-    describeCalculation(calculation) + (verdict?.isMet === false ? ` · ${verdict.text}` : '');
+  const { store } = useHistory();
+  const removeWithUndo = useRemoveWithUndo();
+  const format = useDisplayFormat(entry.units);
 
-  return (
-    <View>
-      {isFirstOfDay && (
-        <Label role="heading" style={styles.heading}>
-          {heading}
-        </Label>
+  const { id, summary } = entry;
+  const title = getEntryTitle(entry, format);
+  const description = formatPhrase(describeSummary(summary), format);
+  const subtitle = projectTitle === null ? description : `${projectTitle} · ${description}`;
+  const figure = describePrimaryFigure(summary.figure);
+  const caption = formatPhrase(figure.caption, format);
+  const { tone, label: statusLabel } = describeStatus(summary.status);
+  const statusText = formatPhrase(statusLabel, format);
+  const label = `${title}, ${subtitle}, ${formatAmount(figure.amount, format)} ${caption}, ${statusText}`;
+  const statusColor = tone === 'neutral' ? 'textSecondary' : tone;
+
+  const content = (
+    <View style={styles.content}>
+      {isSelected !== null && (
+        <Icon
+          name={isSelected ? 'circle-check' : 'circle'}
+          color={isSelected ? 'primary' : 'textSecondary'}
+          size={24}
+        />
       )}
-      <View style={[styles.card, isFirstOfDay && styles.firstCard, isLastOfDay && styles.lastCard]}>
-        {!isFirstOfDay && <View style={styles.divider} />}
-        <SwipeToDelete
-          itemId={id}
-          label={`${title}, ${subtitle}, ${formatMeasure(loss)}${highVelocity ? ', velocity too high' : ''}`}
-
-          onPress={() => navigation.navigate('Detail', { id })}
-          onDelete={() => deleteCalculation(calculation)}
-          style={styles.row}
-        >
-          <RowContent
-            title={title}
-            subtitle={subtitle}
-            trailing={
-              <View style={[layout.row, styles.loss]}>
-                {highVelocity && <StatusIcon tone="danger" size={18} />}
-                <MeasureText measure={loss} variant="heading" align="right" />
-              </View>
-            }
-          />
-        </SwipeToDelete>
+      <View style={layout.fill}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Caption>{attachUnits(subtitle)}</Caption>
+        <View style={styles.status}>
+          <StatusIcon tone={tone} size={14} />
+          <Text variant="captionStrong" color={statusColor} style={layout.shrink}>
+            {attachUnits(statusText)}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.figure}>
+        <MeasureText
+          measure={createMeasure(figure.amount, format)}
+          variant="heading"
+          align="right"
+        />
+        <Caption style={styles.caption}>{caption}</Caption>
       </View>
     </View>
+  );
+
+  return isSelected === null ? (
+    <SwipeToDelete
+      itemId={id}
+      label={label}
+      openRowTracker={openRowTracker}
+      onPress={() => navigation.navigate('Detail', { id })}
+      onDelete={() => removeWithUndo(title, store.removeItems([getCalculationKey(id)]))}
+      style={styles.row}
+    >
+      {content}
+    </SwipeToDelete>
+  ) : (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      label={label}
+      onPress={() => onToggle(id)}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
   );
 });
 
 const useStyles = createStyleHook((colors) => ({
-  heading: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
-  card: { overflow: 'hidden', backgroundColor: colors.surface },
-  firstCard: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  lastCard: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-  divider: { height: 1, marginHorizontal: SPACING.lg, backgroundColor: colors.border },
   row: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     backgroundColor: colors.surface,
   },
-  loss: { maxWidth: '50%' },
+  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingTop: 2 },
+  figure: { maxWidth: '45%' },
+  caption: { textAlign: 'right' },
 }));

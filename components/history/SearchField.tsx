@@ -20,8 +20,8 @@ export function SearchField({
     <View style={[layout.row, styles.frame]}>
       <Icon name="search" color="textSecondary" />
       <Input
-        label="Search by name"
-        placeholder="Search by name"
+        label="Search history"
+        placeholder="Search names, projects and notes"
         returnKeyType="search"
         autoCorrect={false}
         autoCapitalize="none"

@@ -1,4 +1,11 @@
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { useWindowDimensions } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -9,7 +16,7 @@ import { Icon } from '../ui/Icon';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 
 const BUTTON_WIDTH = 76;
-/** A swipe past this share of the row's width deletes without a further tap. */
+/** A swipe past this fraction of the row's width deletes without a further tap. */
 const FULL_SWIPE_FRACTION = 0.5;
 
 interface ActionProps {
@@ -29,6 +36,7 @@ function DeleteAction({ translation, translationRef, onPress }: ActionProps): Re
       testID="swipe-delete"
       aria-hidden
       tabIndex={-1}
+      isGuarded
       onPress={onPress}
       style={styles.button}
     >
@@ -38,23 +46,56 @@ function DeleteAction({ translation, translationRef, onPress }: ActionProps): Re
   );
 }
 
+/** Keeps at most one row of a list open. */
+export interface OpenRowTracker {
+  /** Closes the row that was open, unless it is `row`. */
+  setOpenRow: (row: RefObject<SwipeableMethods | null>) => void;
+  closeOpenRow: () => void;
+}
+
+export function createOpenRowTracker(): OpenRowTracker {
+  let openRow: RefObject<SwipeableMethods | null> | null = null;
+  function closeOpenRow(): void {
+    openRow?.current?.close();
+    openRow = null;
+  }
+  return {
+    closeOpenRow,
+    setOpenRow(row) {
+      if (row !== openRow) closeOpenRow();
+      openRow = row;
+    },
+  };
+}
+
 interface Props extends Omit<TouchableProps, 'onPress'> {
   /** The list recycles rows, so a row closes when this changes. */
   itemId: string;
+  openRowTracker: OpenRowTracker;
   onPress: () => void;
-  /** Resolves to false if the item is still there. */
+  /** Resolves to false if the item was not deleted. */
   onDelete: () => Promise<boolean>;
 }
 
 /** A tappable row. A short swipe reveals its delete button, and a long one deletes. */
-export function SwipeToDelete({ itemId, onPress, onDelete, ...props }: Props): ReactElement {
+export function SwipeToDelete({
+  itemId,
+  openRowTracker,
+  onPress,
+  onDelete,
+  ...props
+}: Props): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
   const translation = useRef<SharedValue<number>>(null);
   const state = useRef<'closed' | 'swiped' | 'deleting'>('closed');
   const rowWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
 
   useEffect(() => {
-    if (state.current !== 'closed') swipeable.current?.reset();
+    if (state.current !== 'closed') {
+      // `reset` removes the offset at once. Only `close` disables the tap gesture of an open row.
+      swipeable.current?.reset();
+      swipeable.current?.close();
+    }
     state.current = 'closed';
   }, [itemId]);
 
@@ -73,7 +114,10 @@ export function SwipeToDelete({ itemId, onPress, onDelete, ...props }: Props): R
       renderRightActions={(_, value) => (
         <DeleteAction translation={value} translationRef={translation} onPress={deleteItem} />
       )}
-      onSwipeableOpenStartDrag={() => (state.current = 'swiped')}
+      onSwipeableOpenStartDrag={() => {
+        state.current = 'swiped';
+        openRowTracker.setOpenRow(swipeable);
+      }}
       onSwipeableClose={() => (state.current = 'closed')}
       onSwipeableWillOpen={() => {
         if (-(translation.current?.get() ?? 0) > rowWidth * FULL_SWIPE_FRACTION) void deleteItem();
@@ -83,7 +127,11 @@ export function SwipeToDelete({ itemId, onPress, onDelete, ...props }: Props): R
         {...props}
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={deleteItem}
-        onPress={() => state.current === 'closed' && onPress()}
+        onPress={() => {
+          if (state.current !== 'closed') return;
+          openRowTracker.closeOpenRow();
+          onPress();
+        }}
       />
     </Swipeable>
   );

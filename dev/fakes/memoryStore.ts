@@ -1,10 +1,20 @@
 import type { KeyValueStore } from '../../lib/storage/keyValueStore';
 
+type KeyPredicate = (key: string) => boolean;
+
+/** Reassign the predicates to change the faults. */
 export interface MemoryStore extends KeyValueStore {
   readonly items: Map<string, string>;
-  /** Keys for which these return true make the call reject. Reassign them to change the faults. */
-  failsRead: (key: string) => boolean;
-  failsWrite: (key: string) => boolean;
+  /** Keys for which these return true make the call reject. */
+  failsRead: KeyPredicate;
+  failsWrite: KeyPredicate;
+  /** Keys for which these return true make the call never settle. */
+  stallsRead: KeyPredicate;
+  stallsWrite: KeyPredicate;
+}
+
+function createPendingPromise(): Promise<never> {
+  return new Promise(() => undefined);
 }
 
 /** An in-memory store that can be made to fail. */
@@ -18,25 +28,27 @@ export function createMemoryStore(
     return items.get(key) ?? null;
   }
 
-  function checkWrite(key: string): void {
+  async function writeItem(key: string, value: string | null): Promise<void> {
+    if (store.stallsWrite(key)) return createPendingPromise();
     if (store.failsWrite(key)) throw new Error(`Simulated write failure for key ${key}`);
+    if (value === null) items.delete(key);
+    else items.set(key, value);
   }
 
   const store: MemoryStore = {
     items,
     failsRead: () => false,
     failsWrite: () => false,
-    getItem: async (key) => readItem(key),
-    multiGet: async (keys) => keys.map((key) => [key, readItem(key)]),
+    stallsRead: () => false,
+    stallsWrite: () => false,
+    getItem: async (key) => (store.stallsRead(key) ? createPendingPromise() : readItem(key)),
+    multiGet: async (keys) =>
+      keys.some(store.stallsRead)
+        ? createPendingPromise()
+        : keys.map((key) => [key, readItem(key)]),
     getAllKeys: async () => [...items.keys()],
-    async setItem(key, value) {
-      checkWrite(key);
-      items.set(key, value);
-    },
-    async removeItem(key) {
-      checkWrite(key);
-      items.delete(key);
-    },
+    setItem: writeItem,
+    removeItem: (key) => writeItem(key, null),
   };
   return store;
 }

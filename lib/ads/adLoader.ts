@@ -1,11 +1,12 @@
 import type { KeyValueStore } from '../storage/keyValueStore';
-import { AD_CONSENT, readValue, writeValue } from '../storage/storedValues';
+import { createValueWriter, loadValue } from '../storage/storedValue';
+import { AD_CONSENT } from './adConsent';
 import type { AdConsent, AdSlot } from './adSlot';
 
 /** Resolves to null when there is no ad. */
 export type LoadAd<Banner> = () => Promise<Banner | null>;
 
-/** Asks for consent before the first load only, and remembers the answer across launches. */
+/** Requests consent before the first load only, and stores it for later launches. */
 export function createAdLoader<Banner>(
   adSlot: AdSlot<Banner>,
   store: KeyValueStore,
@@ -13,11 +14,13 @@ export function createAdLoader<Banner>(
   let consentPromise: Promise<AdConsent> | undefined;
 
   async function obtainConsent(): Promise<AdConsent> {
-    const stored = await readValue(store, AD_CONSENT);
-    if (stored.consent) return stored.consent;
+    const { status, value } = await loadValue(store, AD_CONSENT);
+    if (status === 'failed') throw new Error(`Could not read key ${AD_CONSENT.key}`);
+    if (value.consent) return value.consent;
     const consent = await adSlot.requestConsent();
-    // If this write fails, the answer still holds until the app is closed.
-    await writeValue(store, AD_CONSENT, { consent }).catch(() => undefined);
+    // If this write fails, `consentPromise` still holds the consent until the app is closed.
+    const writeConsent = createValueWriter(store, AD_CONSENT, status);
+    await writeConsent({ consent }).catch(() => undefined);
     return consent;
   }
 

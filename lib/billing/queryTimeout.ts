@@ -1,3 +1,5 @@
+import { limitDuration } from '../storage/timeout';
+
 const QUERY_TIMEOUT_MS = 15_000;
 
 /**
@@ -5,15 +7,12 @@ const QUERY_TIMEOUT_MS = 15_000;
  * after the timeout is passed to `onLateResult`.
  * Must not wrap a payment or sign-in sheet, which waits for user input.
  */
-export function applyQueryTimeout<T>(
-  query: Promise<T>,
-  onLateResult?: (result: T) => void,
-): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
-      reject(new Error(`Store query timed out after ${QUERY_TIMEOUT_MS} ms`));
-      query.then(onLateResult, () => {});
-    }, QUERY_TIMEOUT_MS);
-    query.finally(() => clearTimeout(timer)).then(resolve, reject);
+export function applyQueryTimeout<Result>(
+  query: Promise<Result>,
+  onLateResult?: (result: Result) => void,
+): Promise<Result> {
+  return limitDuration(query, QUERY_TIMEOUT_MS).catch((error: unknown) => {
+    query.then(onLateResult, () => undefined);
+    throw error;
   });
 }

@@ -1,47 +1,61 @@
 import type { KeyValueStore } from './keyValueStore';
-import { writeValue, type StoredValue } from './storedValues';
+import { createValueWriter, type ReadStatus, type StoredValue } from './storedValue';
 
 export interface LatestValueWriter<Value> {
   write(value: Value): void;
-  /** Tries again to write a value whose write failed. */
-  retry(): void;
+  /** Starts a write that is delayed, or that failed. Call it whenever the app changes state. */
+  flush(): void;
 }
 
-/**
- * Writes at once, with no debounce, so a force-quit loses nothing that had time to reach the disk.
- * Values that arrive during a write collapse into the latest. `onFailure` is called once for each
- * unbroken series of failures.
- */
+interface WriterOptions {
+  /** The status of the read that gave the initial value. */
+  readStatus: ReadStatus;
+  /** The longest time that a value waits for later ones. By default it is written at once. */
+  delayMs?: number;
+  /** Called once for each unbroken series of failures. */
+  onFailure?: () => void;
+}
+
+/** Coalesces the values that arrive during the delay, or during a write, into the latest. */
 export function createLatestValueWriter<Value extends object>(
   store: KeyValueStore,
   storedValue: StoredValue<Value>,
-  onFailure?: () => void,
+  { readStatus, delayMs = 0, onFailure }: WriterOptions,
 ): LatestValueWriter<Value> {
-  let unwritten: { value: Value } | null = null;
+  const writeValue = createValueWriter(store, storedValue, readStatus);
+  let pending: { value: Value } | null = null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let isWriting = false;
   let isFailing = false;
 
-  async function flushPendingValue(): Promise<void> {
-    if (isWriting || !unwritten) return;
-    const attempted = unwritten;
+  async function writePendingValue(): Promise<void> {
+    if (isWriting || !pending) return;
+    const attempted = pending;
     isWriting = true;
     try {
-      await writeValue(store, storedValue, attempted.value);
+      await writeValue(attempted.value);
       isFailing = false;
-      if (unwritten === attempted) unwritten = null;
+      if (pending === attempted) pending = null;
     } catch {
       if (!isFailing) onFailure?.();
       isFailing = true;
     }
     isWriting = false;
-    if (unwritten !== attempted) void flushPendingValue();
+    if (pending !== attempted && timer === undefined) void writePendingValue();
+  }
+
+  function flush(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    void writePendingValue();
   }
 
   return {
+    flush,
     write(value) {
-      unwritten = { value };
-      void flushPendingValue();
+      pending = { value };
+      if (delayMs === 0) flush();
+      else timer ??= setTimeout(flush, delayMs);
     },
-    retry: () => void flushPendingValue(),
   };
 }

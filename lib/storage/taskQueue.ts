@@ -9,3 +9,18 @@ export function createTaskQueue(): EnqueueTask {
     return result;
   };
 }
+
+export type EnqueueKeyedTask = <Result>(
+  key: string,
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+/** One queue for each key, so that a stalled task delays only the tasks of its own key. */
+export function createKeyedTaskQueue(): EnqueueKeyedTask {
+  const queuesByKey = new Map<string, EnqueueTask>();
+  return (key, task) => {
+    const enqueue = queuesByKey.get(key) ?? createTaskQueue();
+    queuesByKey.set(key, enqueue);
+    return enqueue(task);
+  };
+}
