@@ -1,61 +1,111 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EQUIPMENT_KINDS, type EquipmentKind } from '../../lib/equipment/equipment';
-import type { CalculationResult } from '../../lib/hydraulics/types';
-import { EQUIPMENT_TITLES } from '../../lib/report/equipmentReport';
-
-import { useUnitSystem } from '../../providers/SettingsProvider';
+import { addDevice } from '../../lib/calculation/edits/deviceEdits';
+import { evaluateDocument } from '../../lib/calculation/evaluateDocument';
+import { findDevice } from '../../lib/calculation/tree';
+import { buildEquipmentReport } from '../../lib/report/equipment/equipmentReports';
+import type { EquipmentKind, EquipmentReport, Report, ReportSource } from '../../lib/report/model';
+import { getEquipmentTitle } from '../../lib/report/names';
+import { formatPhrase, type Phrase } from '../../lib/units/phrase';
+import type { ReportProps, RunAction } from '../result/reportProps';
+import { usePaging } from '../result/usePaging';
 import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { IconTile, ListRow } from '../ui/ListRow';
-import { EQUIPMENT_ICONS } from './equipmentIcons';
-import { useEquipment } from './useEquipment';
-import { useOpenEquipment } from './useOpenEquipment';
+import { StatusIcon } from '../ui/StatusBadge';
+import { getDeviceIcon } from './deviceIcons';
+
+export const INITIAL_DEVICE_COUNT = 6;
+
+const PREVIEW_DEVICE_ID = 'preview';
 
 const PROMPTS: Record<EquipmentKind, string> = {
-  pump: 'For a building or a well',
+  pump: 'Size one, or check a maker’s curve',
   valve: 'Check whether one is required',
   tank: 'Size for this flow',
 };
 
-/** Result's links to the equipment screens, each with its answer where the run already gives one. */
-export function EquipmentList({ result }: { result: CalculationResult }): ReactElement {
-  const unitSystem = useUnitSystem();
-  const openEquipment = useOpenEquipment();
-  const { values, equipment, findReport } = useEquipment(result);
-  const reportedCount = EQUIPMENT_KINDS.filter((kind) => equipment[kind]).length;
+function describePreview({ document }: ReportSource, kind: EquipmentKind): Phrase {
+  // Any flow gives a tank size, which would read as advice to install one.
+  if (kind === 'tank') return PROMPTS.tank;
+  const preview = evaluateDocument(addDevice(document, { id: PREVIEW_DEVICE_ID, kind }));
+  const { result } = preview;
+  const report = result && buildEquipmentReport({ ...preview, result }, PREVIEW_DEVICE_ID);
+  return report?.summary ?? PROMPTS[kind];
+}
 
-  function describeEquipment(kind: EquipmentKind): string {
-    const isIncluded = values.includedKinds.includes(kind);
-    // Any flow gives a tank size, which would read as advice to fit one.
-    if (kind === 'tank' && !isIncluded) return PROMPTS.tank;
-    const report = findReport(kind, unitSystem);
-    return report?.summary ?? (isIncluded ? 'Not finished, so not included' : PROMPTS[kind]);
-  }
+function listPreviews(source: ReportSource): { kind: EquipmentKind; summary: Phrase }[] {
+  const { system, devices } = source.document;
+  const kinds: EquipmentKind[] =
+    system.sourceKind === 'loop' ? ['pump'] : ['pump', 'valve', 'tank'];
+  return kinds
+    .filter((kind) => !devices.some((device) => device.kind === kind))
+    .map((kind) => ({ kind, summary: describePreview(source, kind) }));
+}
+
+export function BadgeIcon({ report: { badge } }: { report: EquipmentReport }): ReactElement | null {
+  return badge && <StatusIcon tone={badge.tone} size={20} />;
+}
+
+/** The system's devices, then a preview of each kind of equipment that it lacks. */
+export function EquipmentList({
+  source,
+  format,
+  report,
+  onAction,
+}: ReportProps & { report: Report; onAction: RunAction }): ReactElement {
+  const { document } = source;
+  const previews = useMemo(() => listPreviews(source), [source]);
+  const { visibleItems, moreButton } = usePaging(report.equipment, INITIAL_DEVICE_COUNT, 'devices');
 
   return (
-    <ListCard
-      title="Size equipment"
-      caption={reportedCount > 0 ? `${reportedCount} in the report` : undefined}
-    >
-      {EQUIPMENT_KINDS.map((kind) => (
-        <ListRow
-          key={kind}
-          title={EQUIPMENT_TITLES[kind]}
-          subtitle={describeEquipment(kind)}
-          accessibilityHint={equipment[kind] && 'In the report'}
-          leading={<IconTile name={EQUIPMENT_ICONS[kind]} />}
-          trailing={
-            <View style={layout.row}>
-              {equipment[kind] && <Icon name="check" color="success" />}
-              <Icon name="chevron-right" color="textSecondary" />
-            </View>
-          }
-          onPress={() => openEquipment(kind)}
-        />
-      ))}
-    </ListCard>
+    <>
+      {visibleItems.length > 0 && (
+        <ListCard title="Equipment">
+          {visibleItems.map((equipment) => {
+            const { deviceId, title, summary, badge } = equipment;
+            const subtitle = formatPhrase(summary, format);
+            return (
+              <ListRow
+                key={deviceId}
+                label={[title, subtitle, badge && formatPhrase(badge.label, format)]
+                  .filter(Boolean)
+                  .join(', ')}
+                title={title}
+                subtitle={subtitle}
+                leading={
+                  <IconTile name={getDeviceIcon(findDevice(document, deviceId) ?? equipment)} />
+                }
+                trailing={
+                  <View style={layout.row}>
+                    <BadgeIcon report={equipment} />
+                    <Icon name="chevron-right" color="textSecondary" />
+                  </View>
+                }
+                isGuarded
+                onPress={() => onAction({ kind: 'edit-device', deviceId })}
+              />
+            );
+          })}
+          {moreButton}
+        </ListCard>
+      )}
+      {previews.length > 0 && (
+        <ListCard title="Size equipment" caption="Not in this system">
+          {previews.map(({ kind, summary }) => (
+            <ListRow
+              key={kind}
+              title={getEquipmentTitle(kind, document.system.sourceKind)}
+              subtitle={formatPhrase(summary, format)}
+              leading={<IconTile name={getDeviceIcon({ kind })} />}
+              isGuarded
+              onPress={() => onAction({ kind: 'add-equipment', equipmentKind: kind })}
+            />
+          ))}
+        </ListCard>
+      )}
+    </>
   );
 }

@@ -12,7 +12,6 @@ export interface BarAction {
   /** Shown under the icon where `label` is too long. */
   shortLabel?: string;
   icon: IconName;
-
   isBusy?: boolean;
   onPress: () => void;
 }
@@ -32,6 +31,7 @@ export function ActionBar({
             label={label}
             disabled={isBusy}
             aria-busy={isBusy}
+            isGuarded
             onPress={onPress}
             style={styles.action}
           >

@@ -1,39 +1,46 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { DropKind, PressureBudget } from '../../lib/report/pressureBudget';
+import { formatRow } from '../../lib/report/formatRow';
+import type { Budget, BudgetChange, BudgetChangeKind } from '../../lib/report/model';
 import type { ColorName, Colors } from '../../lib/theme/colors';
 import { SPACING } from '../../lib/theme/metrics';
+import type { DisplayFormat } from '../../lib/units/amount';
+import { formatPhrase } from '../../lib/units/phrase';
 import { useTheme } from '../../providers/ThemeProvider';
 import { Card, Divider } from '../ui/Card';
-import { layout } from '../ui/layout';
-import { MeasureText } from '../ui/MeasureText';
-import { getRowAccessibilityProps, ValueRow } from '../ui/RowList';
-import { StatusBadge } from '../ui/StatusBadge';
-import { Label } from '../ui/Text';
+import { ValueRow } from '../ui/RowList';
 
-const DROP_COLORS: Record<DropKind, ColorName> = {
+const CHANGE_COLORS: Record<BudgetChangeKind, ColorName> = {
   friction: 'primary',
   fittings: 'fittings',
   rise: 'accent',
   device: 'devices',
+  valve: 'devices',
+  tank: 'devices',
   pump: 'success',
 };
 
-interface Props {
-  budget: PressureBudget;
+/** Every second device is paler, so that adjacent ones can be distinguished. */
+function getChangeStyle({ kind }: BudgetChange, index: number, colors: Colors): ViewStyle {
+  const color = CHANGE_COLORS[kind];
+  return {
+    backgroundColor: colors[color],
+    opacity: color === 'devices' && index % 2 === 1 ? 0.6 : 1,
+  };
 }
 
-/** The losses and what is left, in proportion. The rows under it are its text equivalent. */
-function BudgetBar({ budget }: Props): ReactElement {
+/** The losses and the remaining pressure, in proportion. The rows are its text equivalent. */
+function BudgetBar({ budget }: { budget: Budget }): ReactElement | null {
   const { colors } = useTheme();
   const parts = [
-    ...budget.drops.map(({ kind, dropPsi }, index) => ({
-      style: getDropStyle(kind, index, colors),
-      psi: dropPsi,
+    ...budget.changes.map((change, index) => ({
+      style: getChangeStyle(change, index, colors),
+      psi: -change.changePsi,
     })),
-    { style: { backgroundColor: colors.border }, psi: budget.remainingPsi },
+    { style: { backgroundColor: colors.border }, psi: budget.remainingPsi ?? 0 },
   ].filter((part) => part.psi > 0);
+  if (parts.length === 0) return null;
   const largestPsi = Math.max(...parts.map((part) => part.psi));
 
   return (
@@ -45,41 +52,31 @@ function BudgetBar({ budget }: Props): ReactElement {
   );
 }
 
-/** Every second device is paler, so that neighbours can be told apart. */
-function getDropStyle(kind: DropKind, index: number, colors: Colors): ViewStyle {
-  return {
-    backgroundColor: colors[DROP_COLORS[kind]],
-    opacity: kind === 'device' && index % 2 === 1 ? 0.6 : 1,
-  };
-}
-
-export function BudgetCard(props: Props): ReactElement {
+export function BudgetCard({
+  budget,
+  format,
+}: {
+  budget: Budget;
+  format: DisplayFormat;
+}): ReactElement {
   const { colors } = useTheme();
-  const { headline, verdict, supply, drops, closingRows } = props.budget;
-  // A pump is resized whenever the run changes, so green would hide a new shortfall.
-  const metTone = drops.some((drop) => drop.kind === 'pump') ? 'warning' : 'success';
+  const { title, supplyRow, changes, totalRow, closingRows } = budget;
   return (
-    <Card>
-      <View style={layout.spread}>
-        <View style={layout.shrink} {...getRowAccessibilityProps(headline)}>
-          <Label>{headline.label}</Label>
-          <MeasureText measure={headline} variant="figure" />
-        </View>
-        {verdict && <StatusBadge tone={verdict.isMet ? metTone : 'danger'} label={verdict.text} />}
-      </View>
-      <BudgetBar {...props} />
+    <Card title={formatPhrase(title, format)}>
+      <BudgetBar budget={budget} />
       <View style={styles.rows}>
-        {supply && <ValueRow row={supply} isStrong />}
-        {drops.map(({ kind, row }, index) => (
+        {supplyRow && <ValueRow row={formatRow(supplyRow, format)} isStrong />}
+        {changes.map((change, index) => (
           <ValueRow
             key={index}
-            row={row}
-            leading={<View style={[styles.swatch, getDropStyle(kind, index, colors)]} />}
+            row={formatRow(change, format)}
+            leading={<View style={[styles.swatch, getChangeStyle(change, index, colors)]} />}
           />
         ))}
-        {closingRows.length > 0 && <Divider />}
-        {closingRows.map((row) => (
-          <ValueRow key={row.label} row={row} isStrong />
+        <Divider />
+        <ValueRow row={formatRow(totalRow, format)} isStrong />
+        {closingRows.map((row, index) => (
+          <ValueRow key={index} row={formatRow(row, format)} />
         ))}
       </View>
     </Card>

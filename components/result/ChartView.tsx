@@ -1,43 +1,58 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-import type { Chart } from '../../lib/report/charts';
-import { buildChartSvg } from '../../lib/report/chartSvg';
+import type { Chart } from '../../lib/report/charts/chart';
+import { buildChartSvg } from '../../lib/report/charts/chartSvg';
 import { FONTS } from '../../lib/theme/metrics';
+import type { DisplayFormat } from '../../lib/units/amount';
+import { formatPhrase } from '../../lib/units/phrase';
 import { useTheme } from '../../providers/ThemeProvider';
+import { Card } from '../ui/Card';
 
-const CHART_HEIGHT = 184;
+export const CHART_HEIGHT = 208;
 
-export function ChartView({ chart }: { chart: Chart }): ReactElement {
+interface Props {
+  chart: Chart;
+  format: DisplayFormat;
+}
+
+export function ChartView({ chart, format }: Props): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const svg =
-    width > 0 &&
-    buildChartSvg(chart, {
-      width,
-      height: CHART_HEIGHT,
-      fontFamily: FONTS.regular,
-      fontSize: 12,
-      colors: {
-        curve: colors.primary,
-        grid: colors.border,
-        label: colors.textSecondary,
-        shade: colors.dangerSurface,
-        shadeLabel: colors.danger,
-        background: colors.surface,
-      },
-    });
+  const svg = useMemo(
+    () =>
+      width > 0 &&
+      buildChartSvg(chart, {
+        width,
+        height: CHART_HEIGHT,
+        fontFamily: FONTS.regular,
+        fontSize: 12,
+        colors,
+        format,
+        target: 'native',
+      }),
+    [chart, width, colors, format],
+  );
 
   return (
     <View
       accessible
       role="img"
-      aria-label={chart.description}
+      aria-label={formatPhrase(chart.description, format)}
       style={{ height: CHART_HEIGHT }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {svg && <SvgXml xml={svg} />}
     </View>
+  );
+}
+
+export function ChartCard({ children, ...props }: PropsWithChildren<Props>): ReactElement {
+  return (
+    <Card title={props.chart.title}>
+      <ChartView {...props} />
+      {children}
+    </Card>
   );
 }

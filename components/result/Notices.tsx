@@ -1,135 +1,126 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatInchSize, formatPipeTypeName } from '../../lib/catalog/pipeNames';
-import { getOtherMethod } from '../../lib/hydraulics/methodComparison';
-import { findAdvisedSize } from '../../lib/hydraulics/sizeOptions';
-import type { CalculationResult } from '../../lib/hydraulics/types';
-import { METHOD_NAMES } from '../../lib/report/descriptions';
-import { buildNotices, type ResultNotice } from '../../lib/report/notices';
-import type { BoostedRun } from '../../lib/report/pumpBoost';
-import type { Tone } from '../../lib/report/rows';
+import { HIGH_VELOCITY_NOTICE_ID, type Notice, type UncheckedReport } from '../../lib/report/model';
 import { RADII, SPACING } from '../../lib/theme/metrics';
-import { formatQuantity } from '../../lib/units/measure';
-import type { UnitSystem } from '../../lib/units/units';
-import { useUnitSystem } from '../../providers/SettingsProvider';
+import type { DisplayFormat } from '../../lib/units/amount';
+import { attachUnits } from '../../lib/units/formatNumber';
+import { formatPhrase } from '../../lib/units/phrase';
+import { Announcement } from '../ui/Announcement';
 import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
 import { createStyleHook } from '../ui/createStyleHook';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
+import { RowContent } from '../ui/ListRow';
 import { NoticeCard, type NoticeAction } from '../ui/NoticeCard';
+import { StatusIcon } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
-import type { RunActions } from './useRunActions';
+import { Touchable } from '../ui/Touchable';
+import type { RunAction } from './reportProps';
 
-interface AdvisedNotice extends ResultNotice {
+interface BaseProps {
+  format: DisplayFormat;
+  /** Without it, no action is offered. */
+  onAction?: RunAction;
+}
+
+interface BannerProps {
+  title: string;
+  body: string;
   action?: NoticeAction;
 }
 
-function addSizeAdvice(
-  notice: ResultNotice,
-  result: CalculationResult,
-  actions: RunActions,
-  unitSystem: UnitSystem,
-): AdvisedNotice {
-  const { segmentIndex = 0 } = notice;
-  const segment = result.segments[segmentIndex];
-  if (!segment) return notice;
-
-  const size = findAdvisedSize(segment, result);
-  if (!size) {
-    return {
-      ...notice,
-      body: `${notice.body} No size of ${formatPipeTypeName(segment)} listed here is large enough. Split the flow or change the pipe.`,
-    };
-  }
-  const label = `Use ${formatInchSize(size.nominalSizeIn)} pipe · ${formatQuantity('velocity', size.velocityFps, unitSystem)}`;
-  return {
-    ...notice,
-    action: { label, onPress: () => actions.applySize(segmentIndex, size.nominalSizeIn) },
-  };
-}
-
-function addAdvice(
-  notice: ResultNotice,
-  result: CalculationResult,
-  actions: RunActions,
-  unitSystem: UnitSystem,
-): AdvisedNotice {
-  switch (notice.id) {
-    case 'high-velocity':
-      return addSizeAdvice(notice, result, actions, unitSystem);
-    case 'erosion':
-      // The red banner already advises a size within the erosion limit.
-      return result.highVelocity ? notice : addSizeAdvice(notice, result, actions, unitSystem);
-    case 'high-static-pressure':
-      return {
-        ...notice,
-        action: { label: 'Size the valve', onPress: () => actions.openEquipment('valve') },
-      };
-    case 'hw-temperature':
-    case 'hw-high-velocity':
-    case 'hw-low-reynolds':
-    case 'unused-override': {
-      const method = getOtherMethod(result.method);
-      return {
-        ...notice,
-        action: {
-          label: `Use ${METHOD_NAMES[method]}`,
-          onPress: () => actions.applyMethod(method),
-        },
-      };
-    }
-    case 'straight-pipe-only':
-      if (result.segments.length > 1) return notice;
-      return {
-        ...notice,
-        action: { label: 'Add fittings and rise', onPress: actions.editFittings },
-      };
-    default:
-      return notice;
-  }
-}
-
-function VelocityBanner({ title, body, action }: AdvisedNotice): ReactElement {
+function VelocityBanner({ title, body, action }: BannerProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="alert" style={styles.banner}>
-      <View style={styles.bannerText}>
-        <Icon name="triangle-alert" color="onDangerFill" size={24} />
-        <View style={layout.fill}>
-          <Text variant="heading" color="onDangerFill">
-            {title}
-          </Text>
-          <Text variant="detail" color="onDangerFill">
-            {body}
-          </Text>
+    <Announcement message={`${title}. ${body}`}>
+      <View style={styles.banner}>
+        <View style={styles.bannerText}>
+          <Icon name="triangle-alert" color="onDangerFill" size={24} />
+          <View style={layout.fill}>
+            <Text variant="heading" color="onDangerFill">
+              {title}
+            </Text>
+            <Text variant="detail" color="onDangerFill">
+              {attachUnits(body)}
+            </Text>
+          </View>
         </View>
+        {action && <Button {...action} variant="onDanger" style={styles.bannerButton} />}
       </View>
-      {action && <Button {...action} variant="onDanger" style={styles.bannerButton} />}
-    </View>
+    </Announcement>
   );
 }
 
-interface Props {
-  tone: Tone;
-  result: BoostedRun;
-  /** Absent for a saved calculation, which cannot be changed. */
-  actions?: RunActions;
+export function Notices({
+  notices,
+  format,
+  onAction,
+}: BaseProps & { notices: readonly Notice[] }): ReactElement[] {
+  return notices.map(({ id, tone, title, body, action }) => {
+    const props = {
+      title: formatPhrase(title, format),
+      body: formatPhrase(body, format),
+      action:
+        action && onAction
+          ? {
+              label: formatPhrase(action.label, format),
+              isGuarded: true,
+              onPress: () => onAction(action),
+            }
+          : undefined,
+    };
+    return id === HIGH_VELOCITY_NOTICE_ID ? (
+      <VelocityBanner key={id} {...props} />
+    ) : (
+      <NoticeCard key={id} tone={tone} {...props} />
+    );
+  });
 }
 
-/** The result's notices of one tone, each with the change that would answer it. */
-export function Notices({ tone, result, actions }: Props): ReactElement[] {
-  const unitSystem = useUnitSystem();
-  return buildNotices(result, unitSystem)
-    .filter((notice) => notice.tone === tone)
-    .map((notice) => (actions ? addAdvice(notice, result, actions, unitSystem) : notice))
-    .map((notice) =>
-      notice.tone === 'danger' ? (
-        <VelocityBanner key={notice.id} {...notice} />
-      ) : (
-        <NoticeCard key={notice.id} {...notice} />
-      ),
-    );
+/** The checks that lack an input. A row opens the screen that holds it. */
+export function UncheckedCard({
+  checks,
+  format,
+  onAction,
+}: BaseProps & { checks: readonly UncheckedReport[] }): ReactElement | null {
+  const styles = useStyles();
+  if (checks.length === 0) return null;
+  return (
+    <ListCard>
+      {checks.map(({ id, title, body, action }) => {
+        const subtitle = formatPhrase(body, format);
+        const actionLabel = formatPhrase(action.label, format);
+        const content = (
+          <RowContent
+            title={title}
+            subtitle={subtitle}
+            leading={<StatusIcon tone="neutral" size={22} />}
+            trailing={onAction && <Icon name="chevron-right" />}
+          />
+        );
+        return onAction ? (
+          <Touchable
+            key={id}
+            label={`${title}. ${subtitle} ${actionLabel}`}
+            isGuarded
+            onPress={() => onAction(action)}
+            style={styles.uncheckedRow}
+          >
+            {content}
+            <Text variant="label" color="primary" style={styles.uncheckedAction}>
+              {actionLabel}
+            </Text>
+          </Touchable>
+        ) : (
+          <View key={id} style={styles.uncheckedRow}>
+            {content}
+          </View>
+        );
+      })}
+    </ListCard>
+  );
 }
 
 const useStyles = createStyleHook((colors) => ({
@@ -141,4 +132,6 @@ const useStyles = createStyleHook((colors) => ({
   },
   bannerText: { flexDirection: 'row', gap: SPACING.md },
   bannerButton: { minHeight: 46 },
+  uncheckedRow: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  uncheckedAction: { marginTop: SPACING.xs, marginStart: 22 + SPACING.md },
 }));

@@ -1,118 +1,115 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 
-import type { CalculationResult } from '../../lib/hydraulics/types';
-import { createDefaultTitle } from '../../lib/report/descriptions';
-import type { CalculationDetails } from '../../lib/storage/calculationSchema';
-import { EquipmentList } from '../equipment/EquipmentList';
-import { useEquipment } from '../equipment/useEquipment';
+import type { Evaluation } from '../../lib/calculation/evaluateDocument';
+import type { ReportSource } from '../../lib/report/model';
+import { useDocumentState } from '../../providers/DocumentProvider';
+import { useDisplayFormat } from '../../providers/useDisplayFormat';
+import { useRevealField } from '../calculator/useRevealField';
+import { SaveSheet } from '../history/SaveSheet';
+import { useSaveCalculation } from '../history/useSaveCalculation';
 import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 import { Overlay } from '../ui/Overlay';
 import { Screen, type ScreenScrollView } from '../ui/Screen';
-import { ActionBar, type BarAction } from './ActionBar';
 import { AdBanner } from './AdBanner';
-import { CompareSheet } from './CompareSheet';
-import { DetailsSheet } from './DetailsSheet';
+import { CodeSheet } from './compare/CodeSheet';
+import { MethodSheet } from './compare/MethodSheet';
+import { CsvButton } from './CsvButton';
+import { describeFieldError } from './describeFieldError';
 import { ResultContent } from './ResultContent';
-import { useReportActions } from './useReportActions';
-import { useRunActions, type RunActions } from './useRunActions';
-import { useSaveCalculation } from './useSaveCalculation';
-import { WithCalculation } from './WithCalculation';
+import { ResultFooter } from './ResultFooter';
+import { ProposalSheet } from './sizing/ProposalSheet';
+import { useSizing } from './sizing/useSizing';
+import { useResultControls, type ResultSheet } from './useResultControls';
 
-const NO_DETAILS: CalculationDetails = { name: null, notes: null };
-
-interface Props {
-  result: CalculationResult;
-  actions: RunActions;
-}
-
-/** Holds the state of its sheets, so that opening one does not render the result again. */
-function ResultFooter({ result, actions }: Props): ReactElement {
-  const { equipment } = useEquipment(result);
-  const { savedCalculation, saveCalculation } = useSaveCalculation(result, equipment);
-  const [details, setDetails] = useState(NO_DETAILS);
-  const [openSheet, setOpenSheet] = useState<'save' | 'compare' | null>(null);
-  const reportActions = useReportActions({
-    ...(savedCalculation ?? { ...result, ...NO_DETAILS, createdAt: null }),
-    equipment,
-  });
-  const compareAction: BarAction = {
-    label: 'Compare method',
-    shortLabel: 'Compare',
-    icon: 'columns-2',
-    onPress: () => setOpenSheet('compare'),
-  };
-  const isSaved = savedCalculation?.equipment === equipment;
-
-  return (
-    <ActionBar actions={[compareAction, ...reportActions]}>
-      <Button
-        label={isSaved ? 'Saved' : 'Save'}
-        icon={isSaved ? 'check' : 'bookmark'}
-        variant={isSaved ? 'success' : 'primary'}
-        isDisabled={isSaved}
-        onPress={() => setOpenSheet('save')}
-      />
-      {openSheet === 'save' && (
-        <Overlay>
-          <DetailsSheet
-            title="Save calculation"
-            namePlaceholder={createDefaultTitle(result)}
-            initialDetails={details}
-            onSave={saveCalculation}
-            onClose={(typedDetails) => {
-              setDetails(typedDetails);
-              setOpenSheet(null);
-            }}
-          />
-        </Overlay>
-      )}
-      {openSheet === 'compare' && (
-        <Overlay>
-          <CompareSheet
-            result={result}
-            onApplyMethod={actions.applyMethod}
-            onClose={() => setOpenSheet(null)}
-          />
-        </Overlay>
-      )}
-    </ActionBar>
-  );
-}
-
-/** Of all the equipment, only the pump's boost changes the result, so only that renders it again. */
-function LiveResultContent({ result, actions }: Props): ReactElement {
-  const boostPsi = useEquipment(result).equipment.pump?.boostPsi ?? 0;
-  const boostedRun = useMemo(
-    () => ({ ...result, equipment: { pump: { boostPsi } } }),
-    [result, boostPsi],
-  );
-  return useMemo(
-    () => (
-      <ResultContent
-        result={boostedRun}
-        actions={actions}
-        equipment={<EquipmentList result={result} />}
-      />
-    ),
-    [boostedRun, actions, result],
-  );
-}
-
-function ResultView({ result }: { result: CalculationResult }): ReactElement {
-  const scrollView = useRef<ScreenScrollView>(null);
-  const actions = useRunActions(() => scrollView.current?.scrollTo({ y: 0 }));
+function ResultView({ document, result }: ReportSource): ReactElement {
+  const source = useMemo(() => ({ document, result }), [document, result]);
+  const format = useDisplayFormat(document.units);
+  const scrollRef = useRef<ScreenScrollView>(null);
+  const [sheet, setSheet] = useState<ResultSheet | null>(null);
+  const { sizing, progress } = useSizing(source);
+  const controls = useResultControls({ source, sizing, scrollRef, setSheet });
+  const { isSaved, savedCalculation, openSaveSheet, sheetProps } = useSaveCalculation(source);
+  const { name = null, notes = null, createdAt = null, project = null } = savedCalculation ?? {};
+  const subject = { ...source, name, notes, createdAt };
+  const sharedProps = { format, onClose: () => setSheet(null) };
 
   return (
     <Screen
-      scrollRef={scrollView}
+      scrollRef={scrollRef}
       banner={<AdBanner />}
-      footer={<ResultFooter result={result} actions={actions} />}
+      footer={
+        <ResultFooter
+          subject={subject}
+          project={project}
+          isSaved={isSaved}
+          onSave={openSaveSheet}
+          onCompare={() => setSheet('methods')}
+        />
+      }
     >
-      <LiveResultContent result={result} actions={actions} />
+      <ResultContent {...source} controls={controls} />
+      <CsvButton subject={subject} />
+      <SaveSheet {...sheetProps} />
+      {sheet !== null && (
+        <Overlay>
+          {sheet === 'proposal' && (
+            <ProposalSheet
+              {...sharedProps}
+              sizing={sizing}
+              progress={progress}
+              onAction={controls.runAction}
+              onApply={controls.applyProposal}
+            />
+          )}
+          {sheet === 'methods' && (
+            <MethodSheet {...sharedProps} source={source} onSelect={controls.selectMethod} />
+          )}
+          {sheet === 'codes' && (
+            <CodeSheet {...sharedProps} source={source} onSelect={controls.selectDemandMethod} />
+          )}
+        </Overlay>
+      )}
     </Screen>
   );
 }
 
-export function ResultScreen(): ReactElement {
-  return <WithCalculation view={ResultView} />;
+/** Shown when an undo, or an edit on a screen opened from Result, leaves the document invalid. */
+function IncompleteResult({ document, errors }: Evaluation): ReactElement {
+  const revealField = useRevealField();
+  const [error] = errors;
+  return (
+    <Screen isScrollable={false}>
+      <EmptyState
+        icon="pencil"
+        title="No result yet"
+        body={error ? describeFieldError(document, error) : ''}
+      >
+        {error && (
+          <Button label="Go to it" onPress={() => revealField(error.ownerId, error.name)} />
+        )}
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Keeps the last evaluation while the screen is covered, so keystrokes above it do not render it. */
+function useFocusedEvaluation(): Evaluation | null {
+  const isFocused = useIsFocused();
+  const current = useDocumentState((state) => (isFocused ? state.evaluation : null));
+  const [previous, setPrevious] = useState(current);
+  if (current && current !== previous) setPrevious(current);
+  return current ?? previous;
+}
+
+export function ResultScreen(): ReactElement | null {
+  const evaluation = useFocusedEvaluation();
+  if (!evaluation) return null;
+  const { document, result } = evaluation;
+  return result ? (
+    <ResultView document={document} result={result} />
+  ) : (
+    <IncompleteResult {...evaluation} />
+  );
 }

@@ -1,0 +1,82 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatRow } from '../../../lib/report/formatRow';
+import type { ReportRow, StatusReport } from '../../../lib/report/model';
+import { RADII, SPACING } from '../../../lib/theme/metrics';
+import type { DisplayFormat } from '../../../lib/units/amount';
+import { formatPhrase } from '../../../lib/units/phrase';
+import { createStyleHook } from '../../ui/createStyleHook';
+import { MeasureText } from '../../ui/MeasureText';
+import { getRowAccessibilityProps } from '../../ui/RowList';
+import { StatusBadge } from '../../ui/StatusBadge';
+import { Caption, Text } from '../../ui/Text';
+
+interface Props extends PropsWithChildren {
+  column: {
+    title: string;
+    isCurrent: boolean;
+    primaryRow: ReportRow | null;
+    status: StatusReport | null;
+    rows: ReportRow[];
+  };
+  format: DisplayFormat;
+  /** For three columns on a phone. */
+  isCompact?: boolean;
+}
+
+export function ComparisonColumn({ column, format, isCompact, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { title, isCurrent, primaryRow, status, rows } = column;
+  const primaryVariant = isCompact ? 'keyFigure' : 'input';
+  return (
+    <View style={[styles.column, isCompact && styles.compact, isCurrent && styles.current]}>
+      <View>
+        <Text variant="labelStrong" role="heading">
+          {title}
+        </Text>
+        <Caption color={isCurrent ? 'primary' : 'textSecondary'}>
+          {isCurrent ? 'In use' : 'Not in use'}
+        </Caption>
+      </View>
+      {(primaryRow ? [primaryRow, ...rows] : rows).map((reportRow, index) => {
+        const row = formatRow(reportRow, format);
+        return (
+          <View key={index} {...getRowAccessibilityProps(row)}>
+            <Caption>{row.label}</Caption>
+            <MeasureText
+              measure={row}
+              variant={reportRow === primaryRow ? primaryVariant : 'bodyStrong'}
+            />
+          </View>
+        );
+      })}
+      {status && (
+        <View style={styles.status}>
+          <StatusBadge tone={status.tone} label={formatPhrase(status.label, format)} />
+          {status.caveat !== null && <Caption>{status.caveat}</Caption>}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export const comparisonStyles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: SPACING.sm },
+});
+
+const useStyles = createStyleHook((colors) => ({
+  column: {
+    flex: 1,
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADII.card,
+    borderWidth: 2,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+  },
+  compact: { gap: SPACING.sm, padding: SPACING.sm },
+  current: { borderColor: colors.primary },
+  status: { alignItems: 'flex-start', gap: SPACING.xs },
+}));

@@ -1,0 +1,110 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { buildPipeSection } from '../../../lib/report/inputs';
+import type { PipeReport } from '../../../lib/report/model';
+import { listPipeReports } from '../../../lib/report/pipeReports';
+import { buildVelocityReport } from '../../../lib/report/velocity';
+import { SPACING } from '../../../lib/theme/metrics';
+import { createMeasure, formatMeasure } from '../../../lib/units/amount';
+import { formatPhrase } from '../../../lib/units/phrase';
+import { Button } from '../../ui/Button';
+import { ListCard } from '../../ui/Card';
+import { MaterialRing } from '../../ui/MaterialRing';
+import { MeasureText } from '../../ui/MeasureText';
+import { StatusIcon } from '../../ui/StatusBadge';
+import { Caption } from '../../ui/Text';
+import { Disclosure } from '../Disclosure';
+import type { ReportProps, ResultControls } from '../reportProps';
+import { ReportRows } from '../SectionCard';
+import { SizeTable } from '../sizing/SizeTable';
+import { usePaging } from '../usePaging';
+import { VelocityGauge } from '../VelocityGauge';
+
+const INITIAL_ROW_COUNT = 6;
+
+interface Props extends ReportProps {
+  controls?: ResultControls;
+}
+
+function PipeDetails({ controls, pipeId, ...props }: Props & { pipeId: string }): ReactElement {
+  const { source, format } = props;
+  return (
+    <>
+      <VelocityGauge report={buildVelocityReport(source, pipeId)} format={format} />
+      {controls && (
+        <View style={styles.fullWidth}>
+          <SizeTable {...props} pipeId={pipeId} onSelect={controls.selectSize} />
+        </View>
+      )}
+      <ReportRows rows={buildPipeSection(source, pipeId).rows} format={format} />
+      {controls && (
+        <Button
+          label="Edit this pipe"
+          icon="pencil"
+          variant="secondary"
+          onPress={() => controls.runAction({ kind: 'edit-pipe', pipeId })}
+        />
+      )}
+    </>
+  );
+}
+
+function PipeRow({ pipe, ...props }: Props & { pipe: PipeReport }): ReactElement {
+  const { source, format } = props;
+  const materialId = source.result.input.pipes.find(({ id }) => id === pipe.id)?.materialId;
+  const description = formatPhrase(pipe.description, format);
+  const detail = formatPhrase(pipe.detail, format);
+  const loss = createMeasure(pipe.loss, format);
+  const flagLabel = pipe.flag && formatPhrase(pipe.flag.label, format);
+
+  return (
+    <Disclosure
+      label={[pipe.name, description, detail, formatMeasure(loss), flagLabel]
+        .filter(Boolean)
+        .join(', ')}
+      title={pipe.name}
+      subtitle={`${description}\n${detail}`}
+      leading={materialId && <MaterialRing materialId={materialId} />}
+      trailing={
+        <View style={styles.figures}>
+          <MeasureText measure={{ ...loss, secondary: null }} align="right" />
+          {pipe.flag && (
+            <View style={styles.flag}>
+              <StatusIcon tone={pipe.flag.tone} size={13} />
+              <Caption
+                color={pipe.flag.tone === 'neutral' ? 'textSecondary' : pipe.flag.tone}
+                style={styles.flagLabel}
+              >
+                {flagLabel}
+              </Caption>
+            </View>
+          )}
+        </View>
+      }
+    >
+      <PipeDetails {...props} pipeId={pipe.id} />
+    </Disclosure>
+  );
+}
+
+/** The pipes of a system. A row expands to its velocity, other sizes, inputs and outputs. */
+export function PipeList(props: Props): ReactElement {
+  const pipes = useMemo(() => listPipeReports(props.source), [props.source]);
+  const { visibleItems, moreButton } = usePaging(pipes, INITIAL_ROW_COUNT, 'pipes');
+  return (
+    <ListCard title="Pipes" caption="Friction loss">
+      {visibleItems.map((pipe) => (
+        <PipeRow key={pipe.id} {...props} pipe={pipe} />
+      ))}
+      {moreButton}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullWidth: { marginHorizontal: -SPACING.lg },
+  figures: { flexShrink: 1, alignItems: 'flex-end' },
+  flag: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  flagLabel: { flexShrink: 1, textAlign: 'right' },
+});
