@@ -1,3 +1,5 @@
+import { formatTrimmed } from '../units/formatNumber';
+import { US_NUMBER_LOCALE, type NumberLocale } from '../units/numberLocale';
 import type { JointTypeId } from './fittings';
 import { MATERIALS, type MaterialId } from './materials';
 import { findPipeType, listPipeTypes } from './pipeSizes';
@@ -38,12 +40,13 @@ export function formatJointType(materialId: MaterialId, jointTypeId: JointTypeId
     : JOINT_TYPE_LABELS[jointTypeId];
 }
 
-export function formatMaterialProperties({
-  c,
-  roughnessMm,
-}: {
-  c: number;
-  roughnessMm: number;
-}): string {
-  return `C ${c} · roughness ${roughnessMm} mm`;
+export function formatRoughnessMm(roughnessMm: number, locale: NumberLocale): string {
+  return formatTrimmed(roughnessMm, 4, locale);
+}
+
+export function formatMaterialProperties(
+  { c, roughnessMm }: { c: number; roughnessMm: number },
+  locale: NumberLocale = US_NUMBER_LOCALE,
+): string {
+  return `C ${c} · roughness ${formatRoughnessMm(roughnessMm, locale)} mm`;
 }

@@ -1,10 +1,8 @@
-import type { UnitSystem } from '../units/units';
+import { MM_PER_INCH, type UnitSystem } from '../units/units';
 import { INCH_PIPE_TABLES } from './inchPipeTables';
 import type { MaterialId } from './materials';
 import { METRIC_PIPE_TABLES, NOMINAL_SIZES_IN, type SizeSeries } from './metricPipeTables';
 import { formatInchSize, formatTradeSize } from './sizeLabels';
-
-const MM_PER_INCH = 25.4;
 
 export interface PipeSize {
   /** "3/4", "22mm" or "DN20". Types that are sold in the same size share its id. */

@@ -1,7 +1,6 @@
 import { interpolate } from './interpolate';
 
-/** Pressure of one foot of water at 60 °F. */
-export const PSI_PER_FOOT_OF_HEAD = 0.4331;
+export { PSI_PER_FOOT_OF_HEAD } from '../units/units';
 
 const MAX_TEMP_F = 210;
 

@@ -1,5 +1,4 @@
 import {
-  getFixture,
   HOSE_BIBB_ID,
   listFixtureParts,
   SUPPLY_KINDS,
@@ -11,7 +10,12 @@ import {
 import { exceedsLimit } from '../units/compare';
 import { sumBy } from '../units/sumBy';
 import { calculateUpcDemandGpm, findIpcRow, MAX_FIXTURE_UNITS } from './demandCurves';
-import { getFixtureUnits, getIapmoFlowGpm, listUnlistedFixtureIds } from './fixtureValues';
+import {
+  getFixtureUnits,
+  getIapmoFlowGpm,
+  listCountedFixtures,
+  listUnlistedFixtureIds,
+} from './fixtureValues';
 import { calculateIapmoDemandGpm, calculateUseProbability, type IapmoFixture } from './iapmo';
 import type { Demand, DemandOptions, DemandProblem, PipeLoad } from './types';
 
@@ -21,12 +25,14 @@ interface LoadEntry {
   count: number;
 }
 
-/** The fixtures of `load` that draw water from the pipe, as they were entered. */
-function listLoadEntries(load: PipeLoad): LoadEntry[] {
+/** The fixtures of `load` that draw water from the pipe, as `method` counts them. */
+function listLoadEntries(load: PipeLoad, { method }: DemandOptions): LoadEntry[] {
   return SUPPLY_KINDS.flatMap((supplyKind) =>
-    Object.entries(load.fixtureCounts[supplyKind])
-      .filter(([fixtureId, count]) => count > 0 && usesSupply(getFixture(fixtureId), supplyKind))
-      .map(([fixtureId, count]) => ({ fixtureId, supplyKind, count })),
+    Object.entries(load.fixtureCounts[supplyKind]).flatMap(([fixtureId, count]) =>
+      listCountedFixtures(fixtureId, method)
+        .filter((fixture) => count > 0 && usesSupply(fixture, supplyKind))
+        .map(({ id }) => ({ fixtureId: id, supplyKind, count })),
+    ),
   );
 }
 
@@ -148,7 +154,7 @@ function findEntryProblem(
 
 /** The reason that the method cannot convert `load` to a flow, or null. */
 export function findDemandProblem(load: PipeLoad, options: DemandOptions): DemandProblem | null {
-  return findEntryProblem(load, listLoadEntries(load), options);
+  return findEntryProblem(load, listLoadEntries(load, options), options);
 }
 
 /**
@@ -156,7 +162,7 @@ export function findDemandProblem(load: PipeLoad, options: DemandOptions): Deman
  * @throws RangeError where `findDemandProblem` returns a problem.
  */
 export function calculateDemand(load: PipeLoad, options: DemandOptions): Demand {
-  const entries = listLoadEntries(load);
+  const entries = listLoadEntries(load, options);
   const problem = findEntryProblem(load, entries, options);
   if (problem)
     throw new RangeError(`load has no ${options.method} demand: ${JSON.stringify(problem)}`);

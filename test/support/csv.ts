@@ -17,3 +17,10 @@ export function readCsvFixture<Row>(fileName: string): Row[] {
     },
   });
 }
+
+/** The cells of the named columns, for each row of a file in test/fixtures. */
+export function readCsvColumns(fileName: string, columnNames: readonly string[]): unknown[][] {
+  return readCsvFixture<Record<string, unknown>>(fileName).map((row) =>
+    columnNames.map((name) => row[name]),
+  );
+}
