@@ -1,75 +1,76 @@
-import { PSI_PER_FOOT_OF_HEAD } from '../catalog/water';
-import type { CalculationResult, SegmentResult } from '../hydraulics/types';
-import { formatTrimmed } from '../units/formatNumber';
-import { formatFrictionFactor, formatReynolds } from '../units/measure';
-import type { UnitSystem } from '../units/units';
-import { getBoostPsi, type BoostedRun } from './pumpBoost';
-import { createRow, createTextRow, type ReportRow } from './rows';
+import type { PipeResult } from '../hydraulics/result';
+import { findCriticalPipe } from '../hydraulics/resultQueries';
+import { PER_100_LENGTH, phrase } from '../units/phrase';
+import { sumBy } from '../units/sumBy';
+import { PSI_PER_FOOT_OF_HEAD } from '../units/units';
+import type { ReportRow } from './model';
+import { createOptionalRow, createRow, listPresent } from './rows';
+import { getIndexedPipe, type IndexedPipe, type SystemIndex } from './systemIndex';
 
-export interface LossRows {
-  pressureLoss: ReportRow;
-  headLoss: ReportRow;
+/** The friction of `pipe` over 100 ft of straight pipe. */
+export function calculateLossPer100FtPsi({ input, result }: IndexedPipe): number {
+  return ((result.frictionPsi - result.fittingLossPsi) / input.lengthFt) * 100;
 }
 
-export interface SegmentRows {
-  velocity: ReportRow;
-  pressurePer100Ft: ReportRow;
-  headPer100Ft: ReportRow;
-  /** C under Hazen-Williams; Reynolds number and friction factor under Darcy-Weisbach. */
-  coefficients: ReportRow[];
+export function createHeadLossRow(frictionPsi: number): ReportRow {
+  return createRow('Head loss', 'head', frictionPsi / PSI_PER_FOOT_OF_HEAD);
 }
 
-/** True if the run loses or gains pressure to anything besides friction. */
-export function hasStaticLosses({ elevationRiseFt, deviceLosses }: CalculationResult): boolean {
-  return elevationRiseFt !== 0 || deviceLosses.length > 0;
+/** "Pressure loss" where friction is the only loss, and otherwise "Friction loss". */
+export function createFrictionRow({ input }: SystemIndex, frictionPsi: number): ReportRow {
+  const hasOtherChanges =
+    input.devices.length > 0 || input.pipes.some(({ riseFt }) => riseFt !== 0);
+  return createRow(hasOtherChanges ? 'Friction loss' : 'Pressure loss', 'pressure', frictionPsi);
 }
 
-export function buildLossRows(result: CalculationResult, unitSystem: UnitSystem): LossRows {
-  const label = hasStaticLosses(result) ? 'Friction loss' : 'Pressure loss';
-  return {
-    pressureLoss: createRow(label, 'pressure', result.pressureLossPsi, unitSystem),
-    headLoss: createRow('Head loss', 'head', result.headLossFt, unitSystem),
-  };
+/** C under Hazen-Williams; Reynolds number and friction factor under Darcy-Weisbach. */
+export function listCoefficientRows(pipe: PipeResult): ReportRow[] {
+  return listPresent([
+    pipe.method === 'hw' && createRow('C value', 'number', pipe.cValue),
+    createOptionalRow('Reynolds number', 'reynolds', pipe.reynolds),
+    createOptionalRow('Friction factor', 'frictionFactor', pipe.frictionFactor),
+  ]);
 }
 
-export function buildSegmentRows(segment: SegmentResult, unitSystem: UnitSystem): SegmentRows {
-  const { reynolds, frictionFactor, headLossPer100Ft } = segment;
-  return {
-    // Velocity is always given in both systems.
-    velocity: createRow('Velocity', 'velocity', segment.velocityFps, 'si'),
-    pressurePer100Ft: createRow(
-      'Pressure loss per 100 ft',
-      'pressurePer100Ft',
-      headLossPer100Ft * PSI_PER_FOOT_OF_HEAD,
-      unitSystem,
+export function listPipeFlowRows(pipe: IndexedPipe): ReportRow[] {
+  const lossPsi = calculateLossPer100FtPsi(pipe);
+  return [
+    createRow('Velocity', 'velocity', pipe.result.velocityFps),
+    createRow(phrase`Pressure loss per ${PER_100_LENGTH}`, 'pressurePer100Ft', lossPsi),
+    createRow(
+      phrase`Head loss per ${PER_100_LENGTH}`,
+      'headPer100Ft',
+      lossPsi / PSI_PER_FOOT_OF_HEAD,
     ),
-    headPer100Ft: createRow('Head loss per 100 ft', 'headPer100Ft', headLossPer100Ft, unitSystem),
-    coefficients:
-      reynolds === null || frictionFactor === null
-        ? [createTextRow('C value', formatTrimmed(segment.cValue))]
-        : [
-            createTextRow('Reynolds number', formatReynolds(reynolds)),
-            createTextRow('Friction factor', formatFrictionFactor(frictionFactor)),
-          ],
-  };
+    ...listCoefficientRows(pipe.result),
+  ];
 }
 
-export function listSegmentRows(segment: SegmentResult, unitSystem: UnitSystem): ReportRow[] {
-  const { velocity, pressurePer100Ft, headPer100Ft, coefficients } = buildSegmentRows(
-    segment,
-    unitSystem,
-  );
-  return [velocity, pressurePer100Ft, headPer100Ft, ...coefficients];
+function listSourceRows(index: SystemIndex): ReportRow[] {
+  const roots = [...index.pipes.values()].filter(({ input }) => input.parentId === null);
+  const sumRoots = (getValue: (pipe: PipeResult) => number): number =>
+    sumBy(roots, ({ input, result }) => input.repeatCount * getValue(result));
+  const fixtureUnits = sumRoots((pipe) => pipe.demand?.fixtureUnits ?? 0);
+  return listPresent([
+    fixtureUnits > 0 && createRow('Fixture units', 'fixtureUnits', fixtureUnits),
+    createRow(
+      'Flow from the source',
+      'flow',
+      sumRoots((pipe) => pipe.flowGpm),
+    ),
+  ]);
 }
 
-/** A pipe's share of a run of several: its friction, and the pressure at its end. */
-export function listSegmentPressureRows(
-  segment: SegmentResult,
-  result: BoostedRun,
-  unitSystem: UnitSystem,
-): ReportRow[] {
-  const lossRow = createRow('Friction loss', 'pressure', segment.pressureLossPsi, unitSystem);
-  if (result.supplyPressurePsi === null) return [lossRow];
-  const endPressurePsi = result.supplyPressurePsi + getBoostPsi(result) - segment.cumulativeDropPsi;
-  return [lossRow, createRow('Pressure at its end', 'pressure', endPressurePsi, unitSystem)];
+/** The outputs of the whole calculation. Losses are those of the critical path. */
+export function listResultRows(index: SystemIndex): ReportRow[] {
+  const critical = findCriticalPipe(index.result);
+  const frictionRow = createFrictionRow(index, critical.pathFrictionPsi);
+  const headLossRow = createHeadLossRow(critical.pathFrictionPsi);
+  if (index.isSinglePipe)
+    return [frictionRow, headLossRow, ...listPipeFlowRows(getIndexedPipe(index, critical.id))];
+  const lossRows =
+    index.result.connections.length > 1
+      ? [{ ...frictionRow, label: 'Friction on the critical path' }]
+      : [frictionRow, headLossRow];
+  return [...listSourceRows(index), ...lossRows];
 }

@@ -1,48 +1,68 @@
-import { formatInUnit } from '../units/formatNumber';
-import { createMeasure, formatMeasure, type Measure, type QuantityKind } from '../units/measure';
-import { UNITS, type Unit, type UnitSystem } from '../units/units';
+import { createAmount, type QuantityKind } from '../units/amount';
+import type { Phrase } from '../units/phrase';
+import type { ReportRow, ReportTable, StatusTone, TableColumn } from './model';
 
-/** A labelled value. The screen, the clipboard and the PDF all render these. */
-export interface ReportRow extends Measure {
-  label: string;
+export function createRow(label: Phrase, kind: QuantityKind, value: number): ReportRow {
+  return { label, value: createAmount(kind, value) };
 }
 
-export interface ReportSection {
-  title: string;
-  rows: ReportRow[];
-}
-
-export type Tone = 'danger' | 'warning' | 'note';
-
-export interface Notice {
-  tone: Tone;
-  title: string;
-  body: string;
-}
-
-export function createRow(
-  label: string,
+/** Null where `value` is unknown. */
+export function createOptionalRow(
+  label: Phrase,
   kind: QuantityKind,
-  usValue: number,
-  unitSystem: UnitSystem,
-): ReportRow {
-  return { label, ...createMeasure(kind, usValue, unitSystem) };
+  value: number | null,
+): ReportRow | null {
+  return value === null ? null : createRow(label, kind, value);
 }
 
-export function createTextRow(label: string, value: string): ReportRow {
-  return { label, value, unit: '', si: null };
+/** The items that are neither null nor false. */
+export function listPresent<Item>(items: readonly (Item | null | false)[]): Item[] {
+  return items.filter((item) => item !== null && item !== false);
 }
 
-/** An input as it was entered. One entered in another unit also shows the US value that was used. */
-export function createEnteredRow(
-  label: string,
+export interface ColumnDefinition<Item> extends TableColumn {
+  getCell: (item: Item) => Phrase | null;
+}
+
+export function defineTextColumn<Item>(
+  id: string,
+  label: Phrase,
+  getCell: (item: Item) => Phrase | null,
+): ColumnDefinition<Item> {
+  return { id, label, isNumeric: false, getCell };
+}
+
+export function defineNumberColumn<Item>(
+  id: string,
+  label: Phrase,
   kind: QuantityKind,
-  baseValue: number,
-  unit: Unit,
-  unitSystem: UnitSystem,
-): ReportRow {
-  const measure = createMeasure(kind, baseValue, unitSystem);
-  const value = formatInUnit(baseValue, unit);
-  if (UNITS[unit].symbol === measure.unit) return { label, value, unit: '', si: measure.si };
-  return createTextRow(label, `${value} (${formatMeasure({ ...measure, si: null })})`);
+  getValue: (item: Item) => number | null,
+): ColumnDefinition<Item> {
+  function getCell(item: Item): Phrase | null {
+    const value = getValue(item);
+    return value === null ? null : createAmount(kind, value);
+  }
+  return { id, label, isNumeric: true, getCell };
+}
+
+/** One row for each of `items`. A column that is empty in every row is omitted. */
+export function createTable<Item extends { id: string; tone?: StatusTone | null }>(
+  title: Phrase,
+  definitions: readonly ColumnDefinition<Item>[],
+  items: readonly Item[],
+  footnotes: Phrase[] = [],
+): ReportTable {
+  const filledColumns = definitions.filter(({ getCell }) =>
+    items.some((item) => getCell(item) !== null),
+  );
+  return {
+    title,
+    columns: filledColumns.map(({ id, label, isNumeric }) => ({ id, label, isNumeric })),
+    rows: items.map((item) => ({
+      id: item.id,
+      cells: filledColumns.map(({ getCell }) => getCell(item)),
+      tone: item.tone === 'warning' || item.tone === 'danger' ? item.tone : null,
+    })),
+    footnotes,
+  };
 }

@@ -1,0 +1,112 @@
+import { findFixture, formatFixtureName } from '../catalog/fixtures';
+import type { DemandMethod } from '../demand/types';
+import type { DemandComparison } from '../hydraulics/planCheck/types';
+import type { Phrase } from '../units/phrase';
+import { describeSize, getSolvedSize } from './descriptions';
+import type { ReportRow, ReportSource, ReportTable, StatusReport } from './model';
+import { DEMAND_METHOD_NAMES } from './names';
+import { createPrimaryRow } from './primary';
+import { createOptionalRow, createRow, createTable, defineTextColumn, listPresent } from './rows';
+import { describeStatus } from './status';
+import { indexSystem, type IndexedPipe } from './systemIndex';
+import { joinNames } from './text';
+
+export interface CodeColumn {
+  demandMethod: DemandMethod;
+  title: string;
+  isCurrent: boolean;
+  /** Peak demand from the source. Null where `problem` is set. */
+  primaryRow: ReportRow | null;
+  /** Of the current sizes under this method. */
+  status: StatusReport | null;
+  rows: ReportRow[];
+  /** What to enter before this method can be calculated. */
+  problem: Phrase | null;
+}
+
+export interface CodeComparisonReport {
+  columns: CodeColumn[];
+  /** The proposed size of each pipe under each method that has a proposal. */
+  sizeTable: ReportTable;
+}
+
+type Calculated = Extract<DemandComparison, { kind: 'calculated' }>;
+
+function describeProblem(comparison: Exclude<DemandComparison, Calculated>): string {
+  const name = DEMAND_METHOD_NAMES[comparison.method];
+  const value = comparison.method === 'iapmo' ? 'flow' : 'fixture units';
+  switch (comparison.kind) {
+    case 'typed-units':
+      return `The load that you typed belongs to another method. Switch to enter its ${value} under ${name}.`;
+    case 'unlisted-fixtures': {
+      const fixtures = comparison.fixtureIds.flatMap((id) => findFixture(id) ?? []);
+      const names = fixtures.map((fixture) => `“${formatFixtureName(fixture)}”`);
+      return `${name} has no value here for ${joinNames(names)}. Switch to enter the ${value}.`;
+    }
+    case 'invalid':
+      return `This system cannot be calculated under ${name} as it is. Switch to see what to enter.`;
+  }
+}
+
+function createColumn(comparison: DemandComparison, currentMethod: DemandMethod): CodeColumn {
+  const { method } = comparison;
+  const heading = {
+    demandMethod: method,
+    title: DEMAND_METHOD_NAMES[method],
+    isCurrent: method === currentMethod,
+  };
+  if (comparison.kind !== 'calculated')
+    return {
+      ...heading,
+      primaryRow: null,
+      status: null,
+      rows: [],
+      problem: describeProblem(comparison),
+    };
+  return {
+    ...heading,
+    primaryRow: createRow('Peak demand', 'demand', comparison.flowGpm),
+    status: describeStatus(comparison.result.status),
+    rows: listPresent([
+      createOptionalRow('Fixture units', 'fixtureUnits', comparison.fixtureUnits),
+      createPrimaryRow(indexSystem(comparison.result)),
+    ]),
+    problem: null,
+  };
+}
+
+function describeProposedSize(pipe: IndexedPipe, { sizeIds }: Calculated): Phrase | null {
+  if (!sizeIds) return null;
+  return describeSize({ ...getSolvedSize(pipe), sizeId: sizeIds[pipe.input.id] ?? null });
+}
+
+export function buildCodeComparison(
+  { result }: ReportSource,
+  comparisons: readonly DemandComparison[],
+): CodeComparisonReport {
+  const calculated = comparisons.filter((comparison) => comparison.kind === 'calculated');
+  const unsizedNames = calculated
+    .filter(({ sizeIds }) => sizeIds === null)
+    .map(({ method }) => DEMAND_METHOD_NAMES[method]);
+  return {
+    columns: comparisons.map((comparison) => createColumn(comparison, result.input.demandMethod)),
+    sizeTable: createTable<IndexedPipe & { id: string }>(
+      'Sizes under each method',
+      [
+        defineTextColumn('pipe', 'Pipe', (pipe) => pipe.fullName),
+        ...calculated.map((comparison) =>
+          defineTextColumn<IndexedPipe>(
+            comparison.method,
+            DEMAND_METHOD_NAMES[comparison.method],
+            (pipe) => describeProposedSize(pipe, comparison),
+          ),
+        ),
+      ],
+      [...indexSystem(result).pipes].map(([id, pipe]) => ({ ...pipe, id })),
+      listPresent([
+        'These are the sizes that “Size this system” gives. Switching methods keeps your own.',
+        unsizedNames.length > 0 && `No sizes pass under ${joinNames(unsizedNames)}.`,
+      ]),
+    ),
+  };
+}
