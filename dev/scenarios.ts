@@ -1,7 +1,18 @@
-import type { CalculatorFormValues } from '../lib/form/formValues';
-import type { Settings } from '../lib/storage/storedValues';
+import type { SystemDocument } from '../lib/calculation/document';
+import type { Settings } from '../lib/settings/settings';
 import type { FakeBillingScript } from './fakes/fakeBilling';
-import { createSampleForm, SHORT_RUN_FORM, type SamplePipe } from './sampleData';
+import {
+  APARTMENTS,
+  createLargeSystem,
+  EXTREME,
+  GRAVITY_LINE,
+  HOUSE,
+  LOOP,
+  ONE_PIPE,
+  PUMP_CURVE,
+  SHORT_RUN,
+  WELL,
+} from './samples/documents';
 
 /** How the fakes behave and what storage holds at launch. */
 export interface Scenario {
@@ -12,14 +23,20 @@ export interface Scenario {
   isAdBroken?: boolean;
   pdf?: 'slow' | 'failing';
   settings?: Partial<Settings>;
-  draft?: CalculatorFormValues;
+  draft?: SystemDocument;
   recordCount?: number;
   hasUnreadableRecord?: boolean;
+  /** Two projects with two calculations each, and a backup made two days ago. */
+  hasProjects?: boolean;
+  /** A record whose saved figure differs from the current solver's. */
+  hasOutdatedRecord?: boolean;
+  preservedDraft?: Scenario['draft'];
+  /** Replaces the file chooser with a sample file. */
+  pickedFile?: 'backup' | 'truncated';
   storageFault?: 'write' | 'read' | 'slow-read';
 }
 
 const SLOW_MS = 120_000;
-const PIPE: SamplePipe = { materialId: 'copper', sizeIn: 0.75, flowGpm: 10, lengthFt: 100 };
 
 /** Selected by the launch URL: `?scenario=dark,history` combines two. */
 export const SCENARIOS: Record<string, Scenario> = {
@@ -27,43 +44,27 @@ export const SCENARIOS: Record<string, Scenario> = {
   dark: { isPro: true, settings: { theme: 'dark' } },
   si: { settings: { unitSystem: 'si' } },
 
-  'one-pipe': { draft: createSampleForm([PIPE]) },
-  'short-run': { draft: SHORT_RUN_FORM },
-  'fifty-pipes': {
-    draft: createSampleForm(
-      Array.from({ length: 50 }, (_, index) => ({
-        ...PIPE,
-        sizeIn: 1,
-        flowGpm: 22 - index * 0.25,
-        lengthFt: 8,
-      })),
-      { supplyPsi: 60, requiredPsi: 35 },
-    ),
-  },
-  well: {
-    draft: createSampleForm(
-      [{ materialId: 'pvc', sizeIn: 1, flowGpm: 10, lengthFt: 460, riseFt: 460 }],
-      { supplyPsi: 0, requiredPsi: 60 },
-    ),
-  },
-  extreme: {
-    draft: createSampleForm([
-      {
-        ...PIPE,
-        sizeIn: 0.375,
-        flowGpm: 10_000,
-        lengthFt: 100_000,
-        riseFt: 2000,
-        fittingCounts: { 'globe-valve': '999' },
-      },
-    ]),
-  },
+  'one-pipe': { draft: ONE_PIPE },
+  'short-run': { draft: SHORT_RUN },
+  well: { draft: WELL },
+  'pump-curve': { draft: PUMP_CURVE },
+  'gravity-line': { draft: GRAVITY_LINE },
+  loop: { draft: LOOP },
+  house: { draft: HOUSE },
+  apartments: { draft: APARTMENTS },
+  'large-system': { draft: createLargeSystem(500) },
+  extreme: { draft: EXTREME },
 
   history: { recordCount: 5 },
   'full-history': { recordCount: 10 },
   'medium-history': { recordCount: 1000, isPro: true },
   'large-history': { recordCount: 10_000, isPro: true },
   'unreadable-record': { recordCount: 4, hasUnreadableRecord: true },
+  projects: { hasProjects: true },
+  'outdated-record': { hasOutdatedRecord: true },
+  'preserved-draft': { preservedDraft: ONE_PIPE },
+  'picked-backup': { pickedFile: 'backup' },
+  'picked-truncated': { pickedFile: 'truncated' },
   'failing-writes': { storageFault: 'write' },
   'failing-reads': { recordCount: 5, storageFault: 'read' },
   'slow-reads': { recordCount: 5, storageFault: 'slow-read' },

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useRef, type RefObject } from 'react';
+import { useContext, useEffect, useRef, useState, type RefObject } from 'react';
 import { useController } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
@@ -28,6 +28,7 @@ export function useFieldBinding(ownerId: string, name: string): FieldBinding {
   const { field, fieldState } = useController({ control, name: key });
   const isRequested = useStore(focusRequest, (requestedKey) => requestedKey === key);
   const ref = useRef<TextInput>(null);
+  const [delayMs] = useState(isRequested ? TRANSITION_MS : 0);
 
   // Focusing also scrolls the field and its error clear of the keyboard.
   useEffect(() => {
@@ -37,9 +38,9 @@ export function useFieldBinding(ownerId: string, name: string): FieldBinding {
       if (navigation?.isFocused() === false) return;
       ref.current?.focus();
       focusRequest.setState(null, true);
-    }, TRANSITION_MS);
+    }, delayMs);
     return () => clearTimeout(timer);
-  }, [isRequested, navigation, focusRequest]);
+  }, [isRequested, delayMs, navigation, focusRequest]);
 
   return {
     ref,

@@ -128,3 +128,15 @@ export function listFieldKeys(fields: Fields, family: FieldFamily): string[] {
 export function getFieldKey(ownerId: string, name: string): string {
   return `${ownerId}/${name}`;
 }
+
+export function createCountFields(
+  family: FieldFamily,
+  counts: Partial<Record<string, string | number>>,
+): Fields {
+  return Object.fromEntries(
+    Object.entries(counts).map(([id, count]) => [
+      `${family}:${id}`,
+      { text: String(count), unit: 'none' },
+    ]),
+  );
+}

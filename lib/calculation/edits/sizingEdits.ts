@@ -2,6 +2,7 @@ import type { DevicePlacement, RemedyEdit, SizingProposal } from '../../hydrauli
 import { createId } from '../createDocument';
 import { SWITCH_SETTINGS, SYSTEM_ID, type DeviceDocument, type SystemDocument } from '../document';
 import { findPipeType } from '../../catalog/pipeSizes';
+import { removeDevice } from './deviceEdits';
 import { clearFields, setFieldValue } from './fieldEdits';
 import { selectMaterial, selectPipeType, selectSize } from './pipeEdits';
 import { updateDevice, updatePipe } from './update';
@@ -68,6 +69,8 @@ export function applyRemedy(document: SystemDocument, remedy: RemedyEdit): Syste
       });
     case 'clear-valve-setting':
       return clearFields(document, remedy.deviceId, ['setting']);
+    case 'remove-valve':
+      return removeDevice(document, remedy.deviceId);
     case 'change-tank-switch':
       return updateDevice(clearFields(document, remedy.deviceId, ['precharge']), remedy.deviceId, {
         switchSetting: SWITCH_SETTINGS.find(

@@ -14,7 +14,8 @@ import { addOutlet } from '../edits/outletEdits';
 import { mergeChanges, updateOutlet, updateSystem } from '../edits/update';
 import { readField } from '../fieldValues';
 import { findOutlet, getLastPipe } from '../tree';
-import { createCountFields, migrateFields } from './fieldsV1';
+import { createCountFields } from '../fields';
+import { migrateFields } from './fieldsV1';
 import { migrateFixtureLists } from './fixtureListsV1';
 import { draftSchemaV1, type DraftPipeV1, type DraftV1 } from './schemasV1';
 

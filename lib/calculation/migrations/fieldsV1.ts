@@ -1,6 +1,6 @@
 import type { DecimalSeparator } from '../../units/numberLocale';
 import { isBlank, parseQuantity, type Quantity } from '../../units/quantity';
-import { getFieldDefinition, type FieldFamily, type FieldName, type Fields } from '../fields';
+import { getFieldDefinition, type FieldName, type Fields } from '../fields';
 
 /** With a decimal comma, format 1 read "1.025" as a decimal wherever 1025 was out of range. */
 function keepDecimalPoint(name: FieldName, quantity: Quantity): Quantity {
@@ -18,16 +18,4 @@ export function migrateFields(fields: Fields, separator: DecimalSeparator): Fiel
     migrated[name] = separator === ',' ? keepDecimalPoint(name, quantity) : quantity;
   }
   return migrated;
-}
-
-export function createCountFields(
-  family: FieldFamily,
-  counts: Partial<Record<string, string | number>>,
-): Fields {
-  return Object.fromEntries(
-    Object.entries(counts).map(([id, count]) => [
-      `${family}:${id}`,
-      { text: String(count), unit: 'none' },
-    ]),
-  );
 }

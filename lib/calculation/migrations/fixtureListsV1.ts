@@ -4,7 +4,8 @@ import type { OutletDocument, SystemDocument } from '../document';
 import { clearFields } from '../edits/fieldEdits';
 import { mergeChanges, updateOutlet } from '../edits/update';
 import { readOutletDemand } from '../liveValues';
-import { createCountFields, migrateFields } from './fieldsV1';
+import { createCountFields } from '../fields';
+import { migrateFields } from './fieldsV1';
 import type { DraftPipeV1, FixtureDemandV1, FixtureListV1 } from './schemasV1';
 
 function createList(demand: FixtureDemandV1, { decimalSeparator }: SystemDocument): FixtureListV1 {

@@ -114,6 +114,7 @@ function createDeviceResult(
       ...figures,
       kind: 'tank',
       pumpId: null,
+      existingBoostPsi: 0,
       peakDemandGpm: null,
       requiredDrawdownGal: neededDrawdownGal,
     };

@@ -101,7 +101,13 @@ export function describeProblem(document: SystemDocument, problem: InputProblem)
       return createError(
         deviceId,
         'connection',
-        'No pump fills this tank alone. Move it after its pump, or remove it.',
+        'No pump fills this tank. Move it after its pump, or remove it.',
+      );
+    case 'branch-before-tank':
+      return createError(
+        deviceId,
+        'connection',
+        'A branch or an outlet comes before this tank. Move the tank upstream of it.',
       );
     case 'tank-pressures':
       return createError(
