@@ -15,7 +15,8 @@ export { createSummary, type CalculationSummary } from './summary';
 const timestamp = v.pipe(v.string(), v.isoTimestamp());
 
 const recordSchema = v.object({
-  id: v.string(),
+  /** Part of a storage key. */
+  id: v.pipe(v.string(), v.regex(/^[\w-]+$/)),
   name: v.nullable(v.string()),
   notes: v.nullable(v.string()),
   projectId: v.nullable(v.string()),
