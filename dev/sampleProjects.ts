@@ -1,7 +1,9 @@
 import { v7 as createUuid } from 'uuid';
 
 import type { SystemDocument } from '../lib/calculation/document';
+import { setFieldValue } from '../lib/calculation/edits/fieldEdits';
 import { createRecord, type SavedCalculation } from '../lib/calculation/record';
+import { getFirstPipe } from '../lib/calculation/tree';
 import { encodeBackup } from '../lib/export/backup/backupFile';
 import { encodeCalculation, encodeProject } from '../lib/history/historyItem';
 import type { Project, ProjectDetails } from '../lib/history/project';
@@ -38,14 +40,14 @@ export function createSampleProjects(): { projects: Project[]; calculations: Sav
   return { projects: [house, well], calculations };
 }
 
-/** A record whose saved figure is 1 psi below the current solver's. */
+/** A record whose saved result is for 100 ft, and whose document is for 110 ft. */
 export function createOutdatedRecord(): SavedCalculation {
   const details = { name: 'Older job', notes: null, projectId: null };
   const record = createRecord(calculateSample(ONE_PIPE), details, getPastDate(400));
-  const { figure } = record.summary;
   return {
     ...record,
-    summary: { ...record.summary, figure: { ...figure, value: figure.value - 1 } },
+    document: setFieldValue(ONE_PIPE, getFirstPipe(ONE_PIPE).id, 'length', 110),
+    summary: { ...record.summary, isOutdated: true },
   };
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SavedCalculation } from '../../lib/calculation/record';
@@ -10,6 +10,7 @@ import {
 } from '../../lib/history/details';
 import { getCalculationKey, getProjectKey } from '../../lib/history/historyKeys';
 import { getProjectTitle, type Project } from '../../lib/history/project';
+import { recalculateRecord } from '../../lib/history/recalculation';
 import { getEntryTitle } from '../../lib/history/search';
 import { formatDateTime } from '../../lib/report/dates';
 import { SPACING } from '../../lib/theme/metrics';
@@ -47,7 +48,9 @@ export function DetailView({ calculation, project }: Props): ReactElement {
   const removeWithUndo = useRemoveWithUndo();
   const loadDocument = useLoadDocument();
   const { sendRecords, isSharing } = useShareRecords();
-  const exportActions = useExportActions(calculation, project);
+  const { isOutdated, outcome } = useMemo(() => recalculateRecord(calculation), [calculation]);
+  const subject = { ...calculation, isOutdated };
+  const exportActions = useExportActions(subject, project);
   const [openSheet, setOpenSheet] = useState<'edit' | 'delete' | null>(null);
 
   const { id, document, result, summary, notes } = calculation;
@@ -76,9 +79,9 @@ export function DetailView({ calculation, project }: Props): ReactElement {
   }
 
   /** The record does not change until the user selects Update on Result. */
-  function recalculate(hasResult: boolean): void {
+  function openRecalculation(): void {
     loadDocument(title, document, id);
-    if (hasResult) navigation.navigate('Result');
+    if (outcome !== null) navigation.navigate('Result');
   }
 
   return (
@@ -113,9 +116,11 @@ export function DetailView({ calculation, project }: Props): ReactElement {
         )}
         {notes !== null && <Text selectable>{notes}</Text>}
       </Card>
-      <RecalculationNotice calculation={calculation} onRecalculate={recalculate} />
+      {isOutdated && (
+        <RecalculationNotice outcome={outcome} format={format} onRecalculate={openRecalculation} />
+      )}
       <ResultContent document={document} result={result} />
-      <CsvButton subject={calculation} />
+      <CsvButton subject={subject} />
       {openSheet === 'edit' && (
         <DetailsSheet
           title="Edit name and notes"

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import type { HistoryEntry } from '../../lib/history/historyIndex';
 import { getCalculationKey } from '../../lib/history/historyKeys';
+import { describeSavedStatus } from '../../lib/history/recalculation';
 import { getEntryTitle } from '../../lib/history/search';
 import { describePrimaryFigure } from '../../lib/report/primary';
-import { describeStatus } from '../../lib/report/status';
 import { describeSummary } from '../../lib/report/summaries';
 import { SPACING } from '../../lib/theme/metrics';
 import { createMeasure, formatAmount } from '../../lib/units/amount';
@@ -52,7 +52,7 @@ export const HistoryRow = memo(function HistoryRow({
   const subtitle = projectTitle === null ? description : `${projectTitle} · ${description}`;
   const figure = describePrimaryFigure(summary.figure);
   const caption = formatPhrase(figure.caption, format);
-  const { tone, label: statusLabel } = describeStatus(summary.status);
+  const { tone, label: statusLabel } = describeSavedStatus(summary);
   const statusText = formatPhrase(statusLabel, format);
   const label = `${title}, ${subtitle}, ${formatAmount(figure.amount, format)} ${caption}, ${statusText}`;
   const statusColor = tone === 'neutral' ? 'textSecondary' : tone;

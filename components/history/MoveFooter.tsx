@@ -30,7 +30,9 @@ export function MoveFooter({ selection, targetProject }: Props): ReactElement {
   async function moveSelection(project: Project | null): Promise<void> {
     const movedCount = await moveCalculations(store, ids, project?.id ?? null, new Date());
     if (movedCount < ids.length)
-      return showToast(`Could not move ${formatCount(ids.length - movedCount, 'calculation')}`);
+      return void showToast(
+        `Could not move ${formatCount(ids.length - movedCount, 'calculation')}`,
+      );
     const destination = project ? `“${getProjectTitle(project)}”` : 'no project';
     showToast(`Moved ${formatCount(movedCount, 'calculation')} to ${destination}`);
     selection.endSelection();

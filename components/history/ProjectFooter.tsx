@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { SavedCalculation } from '../../lib/calculation/record';
+import type { ExportSubject } from '../../lib/export/subject';
 import { readCalculation } from '../../lib/history/calculations';
 import { getCalculationKey, getProjectKey } from '../../lib/history/historyKeys';
 import { getProjectTitle, type Project } from '../../lib/history/project';
+import { recalculateRecord } from '../../lib/history/recalculation';
 import { useHistory } from '../../providers/HistoryProvider';
 import { useShowToast } from '../../providers/ToastProvider';
 import { useExportPdf } from '../result/useExportPdf';
@@ -28,18 +29,18 @@ export function ProjectFooter({ project, calculationIds }: Props): ReactElement 
   const { exportPdf, isExporting } = useExportPdf();
 
   /** Oldest first. It rejects rather than leave a calculation out of the PDF. */
-  function readCalculations(): Promise<SavedCalculation[]> {
+  function readSubjects(): Promise<ExportSubject[]> {
     return Promise.all(
       [...calculationIds].reverse().map(async (id) => {
         const calculation = await readCalculation(store, id);
         if (!calculation) throw new Error(`Calculation ${id} is absent or unreadable`);
-        return calculation;
+        return { ...calculation, isOutdated: recalculateRecord(calculation).isOutdated };
       }),
     );
   }
 
   function exportProject(): void {
-    if (calculationIds.length <= MAX_PDF_CALCULATION_COUNT) exportPdf(readCalculations, project);
+    if (calculationIds.length <= MAX_PDF_CALCULATION_COUNT) exportPdf(readSubjects, project);
     else showToast(`A PDF holds at most ${MAX_PDF_CALCULATION_COUNT} calculations. Move some out.`);
   }
 

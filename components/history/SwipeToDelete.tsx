@@ -35,7 +35,7 @@ function DeleteAction({ translation, translationRef, onPress }: ActionProps): Re
       label="Delete"
       testID="swipe-delete"
       aria-hidden
-      tabIndex={-1}
+      focusable={false}
       isGuarded
       onPress={onPress}
       style={styles.button}

@@ -9,6 +9,7 @@ import {
   updateRecord,
   type SavedCalculation,
 } from '../../lib/calculation/record';
+import { isSameOutcome } from '../../lib/calculation/summary';
 import { getFirstPipe } from '../../lib/calculation/tree';
 import { updateCalculations } from '../../lib/history/calculations';
 import {
@@ -17,7 +18,6 @@ import {
   type TypedDetails,
 } from '../../lib/history/details';
 import type { Project } from '../../lib/history/project';
-import { hasOutcomeChanged } from '../../lib/history/recalculation';
 import { getEntryTitle } from '../../lib/history/search';
 import type { SystemResult } from '../../lib/hydraulics/result';
 import { createCanonicalJson } from '../../lib/storage/canonicalJson';
@@ -57,13 +57,12 @@ export function useSaveCalculation(source: {
   const [newId, setNewId] = useState<string | null>(null);
 
   const record = stored?.calculation ?? null;
-  const summary = useMemo(() => createSummary(result), [result]);
   const isSaved = useMemo(
     () =>
       record !== null &&
-      !hasOutcomeChanged(record.summary, summary, format) &&
+      isSameOutcome(record.result, result) &&
       isSameDocument(record.document, document),
-    [record, summary, document, format],
+    [record, document, result],
   );
   const detailsKey = `${recordId} ${getFirstPipe(document).id}`;
   const projectId = record?.projectId ?? null;
@@ -115,7 +114,7 @@ export function useSaveCalculation(source: {
       caption: record
         ? `Update replaces “${getEntryTitle(record, format)}”. Save as new keeps both.`
         : undefined,
-      namePlaceholder: getEntryTitle({ name: null, summary }, format),
+      namePlaceholder: getEntryTitle({ name: null, summary: createSummary(result) }, format),
       initialDetails: unsavedDetails.get(detailsKey) ?? createTypedDetails(record),
       currentProject: stored?.project ?? null,
       actions: record

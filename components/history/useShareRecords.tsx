@@ -59,13 +59,15 @@ export function useShareRecords(): ShareRecords {
     const outcome = await createFile(keys, { scope: 'all', createdAt, preparedBy });
     if (!outcome) return;
     if (outcome.status === 'too-large')
-      return showToast(`A backup would be over ${MAX_BACKUP_MB} MB. Send each project instead.`);
+      return void showToast(
+        `A backup would be over ${MAX_BACKUP_MB} MB. Send each project instead.`,
+      );
     if (outcome.status === 'failed') throw new Error(`None of ${keys.length} keys could be read`);
     if (!(await shareText('backup', outcome.text))) return;
 
     const { calculationCount, failedCount } = outcome;
     if (failedCount > 0)
-      return showToast(
+      return void showToast(
         `Backed up, except ${formatCount(failedCount, 'record')} that could not be read`,
       );
     await updateBackupStatus(() => ({ lastBackupAt: createdAt, restoredCount: 0 }));
@@ -77,7 +79,9 @@ export function useShareRecords(): ShareRecords {
     const outcome = await createFile(keys, { scope: 'selection', createdAt, preparedBy: null });
     if (!outcome) return;
     if (outcome.status === 'too-large')
-      return showToast(`This would be over ${MAX_BACKUP_MB} MB. Split the project to send it.`);
+      return void showToast(
+        `This would be over ${MAX_BACKUP_MB} MB. Split the project to send it.`,
+      );
     if (outcome.status === 'failed' || outcome.failedCount > 0)
       throw new Error(`Some of ${keys.length} keys could not be read`);
     if (await shareText(title, outcome.text))

@@ -10,7 +10,7 @@ function createLoader(consent: AdConsent, store = createMemoryStore()) {
   return { adSlot, store, loadAd: createAdLoader(adSlot, store) };
 }
 
-it('asks nothing before the first load', () => {
+it('requests no consent before the first load', () => {
   expect(createLoader('granted').adSlot.requestConsent).not.toHaveBeenCalled();
 });
 
@@ -23,13 +23,13 @@ it.each([
   expect(adSlot.load).toHaveBeenCalledWith({ isPersonalized });
 });
 
-it('asks once for concurrent loads', async () => {
+it('requests consent once for concurrent loads', async () => {
   const { adSlot, loadAd } = createLoader('granted');
   await Promise.all([loadAd(), loadAd()]);
   expect(adSlot.requestConsent).toHaveBeenCalledTimes(1);
 });
 
-it('remembers a refusal across launches', async () => {
+it('persists declined consent across launches', async () => {
   const firstLaunch = createLoader('declined');
   await firstLaunch.loadAd();
   const { adSlot, loadAd } = createLoader('granted', firstLaunch.store);
@@ -38,7 +38,7 @@ it('remembers a refusal across launches', async () => {
   expect(adSlot.load).toHaveBeenCalledWith({ isPersonalized: false });
 });
 
-it('keeps an answer that could not be stored', async () => {
+it('caches consent that could not be stored', async () => {
   const { adSlot, store, loadAd } = createLoader('declined');
   store.failsWrite = () => true;
   await loadAd();
@@ -53,8 +53,15 @@ it('loads no ad when the consent request fails', async () => {
   expect(adSlot.load).not.toHaveBeenCalled();
 });
 
-it('gives null for a failed load and tries again next time', async () => {
+it('returns null for a failed load and retries on the next call', async () => {
   const { adSlot, loadAd } = createLoader('granted');
   adSlot.load.mockRejectedValueOnce(new Error('load failed'));
   expect([await loadAd(), await loadAd()]).toEqual([null, 'banner']);
+});
+
+it('requests no consent when the stored consent cannot be read', async () => {
+  const { adSlot, store, loadAd } = createLoader('granted');
+  store.failsRead = () => true;
+  expect(await loadAd()).toBeNull();
+  expect(adSlot.requestConsent).not.toHaveBeenCalled();
 });

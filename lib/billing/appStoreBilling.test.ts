@@ -10,7 +10,7 @@ const UNVERIFIED = { ...ACTIVE, isVerified: false };
 const OTHER_PRODUCT = { ...ACTIVE, productId: 'other_product' };
 const PURCHASED = createPurchased('1001');
 
-function setUpBilling(transactions: AppStoreTransaction[] = []) {
+function createTestBilling(transactions: AppStoreTransaction[] = []) {
   const nativeModule = {
     queryPrice: jest.fn().mockResolvedValue('4,99 €'),
     purchaseProduct: jest.fn().mockResolvedValue({ code: 'success', transaction: ACTIVE }),
@@ -37,12 +37,12 @@ afterEach(() => jest.useRealTimers());
 
 describe('getProduct', () => {
   it("returns the storefront's price", async () => {
-    const product = await setUpBilling().billing.getProduct();
+    const product = await createTestBilling().billing.getProduct();
     expect(product).toEqual({ productId: 'truebore_pro', priceString: '4,99 €' });
   });
 
   it('rejects when the store does not list the product', async () => {
-    const { nativeModule, billing } = setUpBilling();
+    const { nativeModule, billing } = createTestBilling();
     nativeModule.queryPrice.mockResolvedValue(null);
     await expect(billing.getProduct()).rejects.toThrow('unavailable');
   });
@@ -63,13 +63,13 @@ describe('buy', () => {
       { status: 'failed', message: 'Not allowed' },
     ],
   ])('maps %j to %j', async (result, expected) => {
-    const { nativeModule, billing } = setUpBilling();
+    const { nativeModule, billing } = createTestBilling();
     nativeModule.purchaseProduct.mockResolvedValue(result);
     expect(await billing.buy()).toMatchObject(expected);
   });
 
-  it('waits two minutes for the payment sheet', async () => {
-    const { nativeModule, billing } = setUpBilling();
+  it('applies no timeout to the payment sheet', async () => {
+    const { nativeModule, billing } = createTestBilling();
     const result = { code: 'success', transaction: ACTIVE };
     nativeModule.purchaseProduct.mockReturnValue(resolveAfter(120_000, result));
     const outcome = billing.buy();
@@ -78,7 +78,7 @@ describe('buy', () => {
   });
 
   it('opens no payment sheet once the product query has timed out', async () => {
-    const { nativeModule, billing } = setUpBilling();
+    const { nativeModule, billing } = createTestBilling();
     nativeModule.queryPrice.mockReturnValue(resolveAfter(16_000, '$4.99'));
     const outcome = billing.buy();
     await jest.advanceTimersByTimeAsync(16_000);
@@ -98,20 +98,20 @@ describe('restore', () => {
     ['otherError', [], 'unavailable'],
     ['networkError', [ACTIVE], 'purchased'],
   ])('maps sync result %s with %j to %s', async (code, transactions, status) => {
-    const { nativeModule, billing } = setUpBilling(transactions);
+    const { nativeModule, billing } = createTestBilling(transactions);
     nativeModule.syncTransactions.mockResolvedValue({ code });
     expect(await billing.restore()).toMatchObject({ status });
   });
 
   it('treats a cancellation while offline as unavailable', async () => {
-    const { nativeModule, billing } = setUpBilling();
+    const { nativeModule, billing } = createTestBilling();
     nativeModule.syncTransactions.mockResolvedValue({ code: 'userCancelled' });
     nativeModule.queryPrice.mockRejectedValue(new Error('Offline'));
     expect(await billing.restore()).toEqual({ status: 'unavailable' });
   });
 
-  it('waits two minutes for the sign-in sheet', async () => {
-    const { nativeModule, billing } = setUpBilling([ACTIVE]);
+  it('applies no timeout to the sign-in sheet', async () => {
+    const { nativeModule, billing } = createTestBilling([ACTIVE]);
     nativeModule.syncTransactions.mockReturnValue(resolveAfter(120_000, { code: 'success' }));
     const outcome = billing.restore();
     await jest.advanceTimersByTimeAsync(120_000);
@@ -119,7 +119,7 @@ describe('restore', () => {
   });
 
   it('passes a purchase found after the timeout to listeners', async () => {
-    const { nativeModule, billing, listener } = setUpBilling();
+    const { nativeModule, billing, listener } = createTestBilling();
     nativeModule.queryTransactions.mockReturnValue(resolveAfter(16_000, [ACTIVE]));
     const outcome = billing.restore();
     await jest.advanceTimersByTimeAsync(16_000);
@@ -139,16 +139,18 @@ describe('getEntitlement', () => {
     ['a refund and an unverified repurchase', 'unknown', [EARLIER_REFUNDED, UNVERIFIED]],
     ['another product', 'unknown', [OTHER_PRODUCT]],
   ])('reports %s as %s', async (_description, status, transactions) => {
-    expect(await setUpBilling(transactions).billing.getEntitlement()).toMatchObject({ status });
+    expect(await createTestBilling(transactions).billing.getEntitlement()).toMatchObject({
+      status,
+    });
   });
 
   it('identifies the refunded transaction', async () => {
-    const { billing } = setUpBilling([EARLIER_REFUNDED]);
+    const { billing } = createTestBilling([EARLIER_REFUNDED]);
     expect(await billing.getEntitlement()).toEqual({ status: 'revoked', transactionIds: ['900'] });
   });
 
   it('never opens the sign-in sheet', async () => {
-    const { nativeModule, billing } = setUpBilling();
+    const { nativeModule, billing } = createTestBilling();
     await billing.getEntitlement();
     expect(nativeModule.syncTransactions).not.toHaveBeenCalled();
   });
@@ -156,33 +158,33 @@ describe('getEntitlement', () => {
 
 describe('transaction updates', () => {
   it('report an approved purchase', async () => {
-    const { listener, emitTransaction } = setUpBilling();
+    const { listener, emitTransaction } = createTestBilling();
     await emitTransaction(ACTIVE);
     expect(listener.mock.calls).toEqual([[PURCHASED]]);
   });
 
   it('report the refund of the granted transaction', async () => {
-    const { billing, listener, emitTransaction } = setUpBilling();
+    const { billing, listener, emitTransaction } = createTestBilling();
     await billing.buy();
     await emitTransaction(REFUNDED);
     expect(listener.mock.calls).toEqual([[{ status: 'revoked', transactionIds: ['1001'] }]]);
   });
 
   it('keep Pro when another transaction is still active', async () => {
-    const { listener, emitTransaction } = setUpBilling([ACTIVE]);
+    const { listener, emitTransaction } = createTestBilling([ACTIVE]);
     await emitTransaction(EARLIER_REFUNDED);
     expect(listener.mock.calls).toEqual([[PURCHASED]]);
   });
 
   it('keep Pro when a refund cannot be checked against the other transactions', async () => {
-    const { nativeModule, listener, emitTransaction } = setUpBilling();
+    const { nativeModule, listener, emitTransaction } = createTestBilling();
     nativeModule.queryTransactions.mockRejectedValue(new Error('Native failure'));
     await emitTransaction(REFUNDED);
     expect(listener).not.toHaveBeenCalled();
   });
 
   it.each([UNVERIFIED, OTHER_PRODUCT])('ignore %j', async (transaction) => {
-    const { listener, emitTransaction } = setUpBilling();
+    const { listener, emitTransaction } = createTestBilling();
     await emitTransaction(transaction);
     expect(listener).not.toHaveBeenCalled();
   });

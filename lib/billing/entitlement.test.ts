@@ -20,7 +20,7 @@ it('records a purchase with the time of the check', () => {
   });
 });
 
-it('keeps Pro on an unknown status, however long ago the first absence was', () => {
+it('keeps Pro on an unknown status, regardless of absentSince', () => {
   const next = applyEntitlementStatus(PRO_ABSENT_ONCE, { status: 'unknown' }, createDate(9_000));
   expect(next).toBe(PRO_ABSENT_ONCE);
 });
@@ -45,7 +45,7 @@ it.each([
   expect(applyEntitlementStatus(PRO, status, createDate(1)).purchased).toBe(expected);
 });
 
-it('keeps Pro on the first absence, however old the last confirmation is', () => {
+it('keeps Pro on the first absence, regardless of proCheckedAt', () => {
   expect(applyEntitlementStatus(PRO, ABSENT, createDate(9_000)).purchased).toBe(true);
 });
 

@@ -22,7 +22,7 @@ export const NO_ENTITLEMENT: Entitlement = {
   absentSince: null,
 };
 
-/** Returns the next cached state, or `current` itself when nothing needs to be written. */
+/** Returns the next cached state, or `current` itself when no write is required. */
 export function applyEntitlementStatus(
   current: Entitlement,
   status: EntitlementStatus,

@@ -5,7 +5,7 @@ import { createPurchased } from './billing';
 import { guardBilling } from './guardBilling';
 import { createPlayBilling } from './playBilling';
 
-// Response codes and purchase states are literals, so that a wrong constant fails a test.
+// Response codes and purchase states are literals, so that an incorrect constant fails a test.
 const PAID: PlayPurchase = {
   productIds: ['truebore_pro'],
   purchaseToken: 'token-1',
@@ -18,7 +18,7 @@ const PENDING = { ...PAID, purchaseState: 2 };
 const UNVERIFIED = { ...PAID, signature: 'invalid' };
 const PURCHASED = createPurchased('token-1');
 
-function setUpBilling(ownedPurchases: PlayPurchase[] = []) {
+function createTestBilling(ownedPurchases: PlayPurchase[] = []) {
   const nativeModule = {
     startConnection: jest.fn().mockResolvedValue(0),
     queryPrice: jest.fn().mockResolvedValue('$4.99'),
@@ -69,7 +69,7 @@ describe('buy', () => {
     ['a pending purchase', { status: 'pending' }, PENDING],
     ['an invalid signature', { status: 'failed' }, UNVERIFIED],
   ])('maps %s to %j', async (_description, expected, purchase) => {
-    expect(await setUpBilling().completeBuy(0, [purchase])).toMatchObject(expected);
+    expect(await createTestBilling().completeBuy(0, [purchase])).toMatchObject(expected);
   });
 
   it.each([
@@ -83,7 +83,7 @@ describe('buy', () => {
     [5, { status: 'failed', message: expect.stringContaining('Try again') }],
     [6, { status: 'failed', message: expect.stringContaining('Try again') }],
   ])('maps response code %i', async (responseCode, expected) => {
-    expect(await setUpBilling().completeBuy(responseCode)).toEqual(expected);
+    expect(await createTestBilling().completeBuy(responseCode)).toEqual(expected);
   });
 
   it.each([
@@ -91,28 +91,28 @@ describe('buy', () => {
     ['pending', [PENDING]],
     ['failed', []],
   ])('resolves already-owned to %s by querying purchases', async (status, purchases) => {
-    expect(await setUpBilling(purchases).completeBuy(7)).toMatchObject({ status });
+    expect(await createTestBilling(purchases).completeBuy(7)).toMatchObject({ status });
   });
 
   it('acknowledges the purchase without waiting for the response', async () => {
-    const { nativeModule, completeBuy } = setUpBilling();
+    const { nativeModule, completeBuy } = createTestBilling();
     nativeModule.acknowledgePurchase.mockReturnValue(new Promise(() => {}));
     expect(await completeBuy(0, [PAID])).toEqual(PURCHASED);
     expect(nativeModule.acknowledgePurchase).toHaveBeenCalledWith('token-1');
   });
 
-  it('waits two minutes for the payment sheet', async () => {
-    expect(await setUpBilling().completeBuy(0, [PAID], 120_000)).toEqual(PURCHASED);
+  it('applies no timeout to the payment sheet', async () => {
+    expect(await createTestBilling().completeBuy(0, [PAID], 120_000)).toEqual(PURCHASED);
   });
 
   it('settles without an update when the launch fails', async () => {
-    const { nativeModule, billing } = setUpBilling();
+    const { nativeModule, billing } = createTestBilling();
     nativeModule.launchBillingFlow.mockResolvedValue(-1);
     expect(await billing.buy()).toEqual({ status: 'unavailable' });
   });
 
   it('accepts an update that precedes the launch result', async () => {
-    const { nativeModule, billing, emitUpdate } = setUpBilling();
+    const { nativeModule, billing, emitUpdate } = createTestBilling();
     nativeModule.launchBillingFlow.mockImplementation(async () => {
       emitUpdate(0, [PAID]);
       return 0;
@@ -121,7 +121,7 @@ describe('buy', () => {
   });
 
   it('is unavailable on a device without Google Play', async () => {
-    const { nativeModule, billing } = setUpBilling();
+    const { nativeModule, billing } = createTestBilling();
     nativeModule.startConnection.mockResolvedValue(3);
     expect(await billing.buy()).toEqual({ status: 'unavailable' });
   });
@@ -130,7 +130,7 @@ describe('buy', () => {
     ['startConnection', 0],
     ['queryPrice', '$4.99'],
   ] as const)('opens no payment sheet once %s has timed out', async (method, result) => {
-    const { nativeModule, billing } = setUpBilling();
+    const { nativeModule, billing } = createTestBilling();
     nativeModule[method].mockReturnValue(resolveAfter(16_000, result));
     const outcome = billing.buy();
     await jest.advanceTimersByTimeAsync(16_000);
@@ -139,13 +139,13 @@ describe('buy', () => {
   });
 
   it('opens one payment sheet for concurrent calls', async () => {
-    const { nativeModule, billing, completeBuy } = setUpBilling();
+    const { nativeModule, billing, completeBuy } = createTestBilling();
     await Promise.all([billing.buy(), completeBuy(0, [PAID])]);
     expect(nativeModule.launchBillingFlow).toHaveBeenCalledTimes(1);
   });
 
-  it('succeeds after a cancelled attempt', async () => {
-    const { completeBuy } = setUpBilling();
+  it('succeeds after a canceled attempt', async () => {
+    const { completeBuy } = createTestBilling();
     await completeBuy(1);
     expect(await completeBuy(0, [PAID])).toEqual(PURCHASED);
   });
@@ -157,13 +157,13 @@ describe('a payment sheet that closes without an update', () => {
     ['pending', [PENDING]],
     ['cancelled', []],
   ])('resolves to %s by querying purchases', async (status, purchases) => {
-    const outcome = setUpBilling(purchases).billing.buy();
+    const outcome = createTestBilling(purchases).billing.buy();
     await emitAppStates('background', 'active');
     expect(await outcome).toMatchObject({ status });
   });
 
   it('does not block the next purchase', async () => {
-    const { nativeModule, billing, completeBuy } = setUpBilling();
+    const { nativeModule, billing, completeBuy } = createTestBilling();
     void billing.buy();
     await emitAppStates('background', 'active');
     await completeBuy(0, [PAID]);
@@ -171,7 +171,7 @@ describe('a payment sheet that closes without an update', () => {
   });
 
   it('passes a late update to listeners', async () => {
-    const { billing, listener, emitUpdate } = setUpBilling();
+    const { billing, listener, emitUpdate } = createTestBilling();
     void billing.buy();
     await emitAppStates('background', 'active');
     emitUpdate(0, [PAID]);
@@ -179,7 +179,7 @@ describe('a payment sheet that closes without an update', () => {
   });
 
   it('is not assumed when the app returns to the background', async () => {
-    const { billing, emitUpdate } = setUpBilling();
+    const { billing, emitUpdate } = createTestBilling();
     const outcome = billing.buy();
     await emitAppStates('background', 'active', 'background');
     emitUpdate(0, [PAID]);
@@ -195,11 +195,13 @@ describe.each([
   ['an invalid signature', [UNVERIFIED], 'unavailable', 'unknown'],
 ])('with %s', (_description, purchases, restoreStatus, entitlementStatus) => {
   it(`restore reports ${restoreStatus}`, async () => {
-    expect((await setUpBilling(purchases).billing.restore()).status).toBe(restoreStatus);
+    expect((await createTestBilling(purchases).billing.restore()).status).toBe(restoreStatus);
   });
 
   it(`getEntitlement reports ${entitlementStatus}`, async () => {
-    expect((await setUpBilling(purchases).billing.getEntitlement()).status).toBe(entitlementStatus);
+    expect((await createTestBilling(purchases).billing.getEntitlement()).status).toBe(
+      entitlementStatus,
+    );
   });
 });
 
@@ -213,20 +215,20 @@ describe.each([
     ['queryPrice', null],
     ['hasValidatedNetwork', false],
   ] as const)(`reports ${status} when %s fails`, async (nativeMethod, result) => {
-    const { nativeModule, billing } = setUpBilling();
+    const { nativeModule, billing } = createTestBilling();
     nativeModule[nativeMethod].mockResolvedValue(result);
     expect(await billing[method]()).toEqual({ status });
   });
 
   it('finds a cached purchase while offline', async () => {
-    const { nativeModule, billing } = setUpBilling([PAID]);
+    const { nativeModule, billing } = createTestBilling([PAID]);
     nativeModule.hasValidatedNetwork.mockResolvedValue(false);
     nativeModule.queryPrice.mockResolvedValue(null);
     expect(await billing[method]()).toEqual(PURCHASED);
   });
 
   it('passes a purchase found after a connection timeout to listeners', async () => {
-    const { nativeModule, billing, listener } = setUpBilling([PAID]);
+    const { nativeModule, billing, listener } = createTestBilling([PAID]);
     nativeModule.startConnection.mockReturnValue(resolveAfter(16_000, 0));
     const outcome = billing[method]();
     await jest.advanceTimersByTimeAsync(16_000);
@@ -237,14 +239,14 @@ describe.each([
 
 describe('purchase updates', () => {
   it('report a pending purchase once it is paid', async () => {
-    const { listener, emitUpdate, completeBuy } = setUpBilling();
+    const { listener, emitUpdate, completeBuy } = createTestBilling();
     await completeBuy(0, [PENDING]);
     emitUpdate(0, [PAID]);
     expect(listener.mock.calls).toEqual([[PURCHASED]]);
   });
 
   it('reach listeners after a launch that threw', async () => {
-    const { nativeModule, billing, listener, emitUpdate } = setUpBilling();
+    const { nativeModule, billing, listener, emitUpdate } = createTestBilling();
     nativeModule.launchBillingFlow.mockRejectedValue(new Error('Missing activity'));
     await billing.buy();
     emitUpdate(0, [PAID]);
@@ -252,7 +254,7 @@ describe('purchase updates', () => {
   });
 
   it('never report an absence', () => {
-    const { listener, emitUpdate } = setUpBilling();
+    const { listener, emitUpdate } = createTestBilling();
     emitUpdate(0, []);
     expect(listener).not.toHaveBeenCalled();
   });

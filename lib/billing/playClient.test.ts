@@ -1,7 +1,7 @@
 import type { PlayPurchase } from '../modules/store-billing/playModule';
 import { createPlayClient } from './playClient';
 
-function setUpClient(overrides: Partial<PlayPurchase> = {}, licenseKey = 'license-key') {
+function createTestClient(overrides: Partial<PlayPurchase> = {}, licenseKey = 'license-key') {
   const purchase: PlayPurchase = {
     productIds: ['truebore_pro'],
     purchaseToken: 'token-1',
@@ -34,13 +34,13 @@ afterEach(() => jest.useRealTimers());
 
 describe('connection', () => {
   it('is shared by concurrent queries', async () => {
-    const { nativeModule, client } = setUpClient({ isAcknowledged: true });
+    const { nativeModule, client } = createTestClient({ isAcknowledged: true });
     await Promise.all([client.queryProduct(), client.queryOwnership()]);
     expect(nativeModule.startConnection).toHaveBeenCalledTimes(1);
   });
 
   it('is retried after a failure', async () => {
-    const { nativeModule, client } = setUpClient();
+    const { nativeModule, client } = createTestClient();
     nativeModule.startConnection.mockResolvedValueOnce(2);
     await expect(client.queryProduct()).rejects.toThrow('responseCode 2');
     await jest.advanceTimersByTimeAsync(0);
@@ -48,7 +48,7 @@ describe('connection', () => {
   });
 
   it('is retried after an attempt that never settles', async () => {
-    const { nativeModule, client } = setUpClient();
+    const { nativeModule, client } = createTestClient();
     nativeModule.startConnection.mockReturnValueOnce(new Promise(() => {}));
     void client.queryProduct();
     await jest.advanceTimersByTimeAsync(15_000);
@@ -56,9 +56,9 @@ describe('connection', () => {
   });
 });
 
-describe('acknowledgement', () => {
+describe('acknowledgment', () => {
   it('is sent once for a purchase that a query finds', async () => {
-    const { nativeModule, queryAndRunTimers } = setUpClient();
+    const { nativeModule, queryAndRunTimers } = createTestClient();
     await queryAndRunTimers();
     expect(nativeModule.acknowledgePurchase.mock.calls).toEqual([['token-1']]);
   });
@@ -66,28 +66,28 @@ describe('acknowledgement', () => {
   it.each([{ isAcknowledged: true }, { purchaseState: 2 }, { signature: 'invalid' }])(
     'is skipped for %j',
     async (overrides) => {
-      const { nativeModule, queryAndRunTimers } = setUpClient(overrides);
+      const { nativeModule, queryAndRunTimers } = createTestClient(overrides);
       await queryAndRunTimers();
       expect(nativeModule.acknowledgePurchase).not.toHaveBeenCalled();
     },
   );
 
   it('is retried three times while it fails', async () => {
-    const { nativeModule, queryAndRunTimers } = setUpClient();
+    const { nativeModule, queryAndRunTimers } = createTestClient();
     nativeModule.acknowledgePurchase.mockResolvedValue(12);
     await queryAndRunTimers();
     expect(nativeModule.acknowledgePurchase).toHaveBeenCalledTimes(4);
   });
 
   it('is retried after a request that never settles', async () => {
-    const { nativeModule, queryAndRunTimers } = setUpClient();
+    const { nativeModule, queryAndRunTimers } = createTestClient();
     nativeModule.acknowledgePurchase.mockReturnValueOnce(new Promise(() => {}));
     await queryAndRunTimers();
     expect(nativeModule.acknowledgePurchase).toHaveBeenCalledTimes(2);
   });
 
   it('is sent again by the next query after the retries are exhausted', async () => {
-    const { nativeModule, queryAndRunTimers } = setUpClient();
+    const { nativeModule, queryAndRunTimers } = createTestClient();
     nativeModule.acknowledgePurchase.mockRejectedValue(new Error('Native failure'));
     await queryAndRunTimers();
     nativeModule.acknowledgePurchase.mockReset().mockResolvedValue(0);
@@ -98,7 +98,7 @@ describe('acknowledgement', () => {
 
 describe('signature verification', () => {
   it('checks the original JSON against the license key', async () => {
-    const { nativeModule, client } = setUpClient();
+    const { nativeModule, client } = createTestClient();
     await client.queryOwnership();
     expect(nativeModule.verifySignature).toHaveBeenCalledWith(
       'license-key',
@@ -108,7 +108,7 @@ describe('signature verification', () => {
   });
 
   it('is disabled without a license key', async () => {
-    const { client } = setUpClient({ signature: 'invalid' }, '');
+    const { client } = createTestClient({ signature: 'invalid' }, '');
     expect(await client.queryOwnership()).toMatchObject({ status: 'purchased' });
   });
 });

@@ -13,7 +13,7 @@ import {
 } from './billing';
 import { applyQueryTimeout } from './queryTimeout';
 
-const ACKNOWLEDGEMENT_RETRY_DELAYS_MS = [2_000, 10_000, 60_000];
+const ACKNOWLEDGMENT_RETRY_DELAYS_MS = [2_000, 10_000, 60_000];
 
 export type PlayOwnership =
   Purchased | { status: 'pending' } | { status: 'unverified' } | { status: 'absent' };
@@ -26,7 +26,7 @@ export interface PlayClient {
 }
 
 /**
- * Connection, queries and acknowledgement for Google Play. A failed query rejects.
+ * Connection, queries and acknowledgment for Google Play. A failed query rejects.
  * An empty `licenseKey` disables signature verification.
  */
 export function createPlayClient(nativeModule: PlayModule, licenseKey: string): PlayClient {
@@ -53,7 +53,7 @@ export function createPlayClient(nativeModule: PlayModule, licenseKey: string): 
       );
       assertOk('acknowledgePurchase', await applyQueryTimeout(request));
     } catch {
-      const delayMs = ACKNOWLEDGEMENT_RETRY_DELAYS_MS[retryCount];
+      const delayMs = ACKNOWLEDGMENT_RETRY_DELAYS_MS[retryCount];
       if (delayMs === undefined) return;
       setTimeout(() => void acknowledgePurchase(purchaseToken, retryCount + 1), delayMs);
     }

@@ -45,8 +45,8 @@ async function listCountedKeys(
   const readableKeys: string[] = [];
   for (const batchKeys of splitIntoBatches(keys)) {
     const { items, failedKeys } = await readBatch(keyValueStore, batchKeys);
-    if (failedKeys.length === keys.length)
-      throw new Error(`None of the ${keys.length} calculation keys could be read`);
+    if (failedKeys.length >= maxCount)
+      throw new Error(`${failedKeys.length} failed reads leave the record count unknown`);
     for (const item of items) {
       if (decodeItem(item).kind === 'calculation') readableKeys.push(item.key);
     }

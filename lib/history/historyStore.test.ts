@@ -1,41 +1,38 @@
 import { createMemoryStore } from '../../dev/fakes/memoryStore';
-import { createSavedCalculation } from '../../test/support/builders';
-import { createCalculationRepository } from '../storage/calculationRepository';
-import type { SavedCalculation } from '../storage/calculationSchema';
-import type { KeyValueStore } from '../storage/keyValueStore';
+import {
+  createFixtureStore,
+  createHistoryKeyValueStore,
+  createTestRecord,
+  listEntryNames,
+  loadHistory,
+} from '../../test/support/historyBuilders';
+import type { SavedCalculation } from '../calculation/record';
+import { encodeCalculation } from './historyItem';
+import { getCalculationKey } from './historyKeys';
 import { HistoryStore } from './historyStore';
 
-const [FIRST, SECOND, THIRD] = ['A', 'B', 'C'].map((name) => createSavedCalculation({ name }));
+const [FIRST, SECOND, THIRD] = ['A', 'B', 'C'].map((name) => createTestRecord({ name }));
 
-function createHistory(store: KeyValueStore): HistoryStore {
-  return new HistoryStore(createCalculationRepository(store));
+async function saveRecord(history: HistoryStore, record: SavedCalculation): Promise<boolean> {
+  return (await history.writeItems([encodeCalculation(record)])) === 1;
 }
 
-function listTitles(history: HistoryStore): string[] {
-  return history.getSnapshot().entries.map((entry) => entry.title);
+async function removeRecord(history: HistoryStore, id: string): Promise<boolean> {
+  return (await history.removeItems([getCalculationKey(id)])) !== null;
 }
 
-async function listTitlesAfterRestart(items: Map<string, string>): Promise<string[]> {
-  const history = createHistory(createMemoryStore(items));
-  await history.load();
-  return listTitles(history);
-}
-
-function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
-}
+beforeEach(() => jest.useFakeTimers());
 
 describe('save, save, edit, delete, undo, save', () => {
-  // Each step is a record id and the record to write, or null to delete it.
-  const steps: [string, SavedCalculation | null][] = [
-    [FIRST.id, FIRST],
-    [SECOND.id, SECOND],
-    [FIRST.id, { ...FIRST, name: 'A edited' }],
-    [SECOND.id, null],
-    [SECOND.id, SECOND],
-    [THIRD.id, THIRD],
+  const steps: ((history: HistoryStore) => Promise<boolean>)[] = [
+    (history) => saveRecord(history, FIRST),
+    (history) => saveRecord(history, SECOND),
+    (history) => saveRecord(history, { ...FIRST, name: 'A edited' }),
+    (history) => removeRecord(history, SECOND.id),
+    (history) => saveRecord(history, SECOND),
+    (history) => saveRecord(history, THIRD),
   ];
-  const titlesByStepCount = [
+  const namesByStepCount = [
     [],
     ['A'],
     ['B', 'A'],
@@ -46,33 +43,31 @@ describe('save, save, edit, delete, undo, save', () => {
   ];
   const stepIndexes = [...steps.keys()];
 
-  function runStep(history: HistoryStore, [id, calculation]: (typeof steps)[number]) {
-    return calculation ? history.save(calculation, 10) : history.remove(id);
-  }
-
   async function runStepsBefore(stepIndex: number) {
     const store = createMemoryStore();
-    const history = createHistory(store);
-    for (const step of steps.slice(0, stepIndex)) await runStep(history, step);
-    return { store, history };
+    const history = await loadHistory(store);
+    for (const runStep of steps.slice(0, stepIndex)) await runStep(history);
+    const listNamesAfterRestart = async () =>
+      listEntryNames(await loadHistory(createMemoryStore(store.items)));
+    return { store, history, listNamesAfterRestart };
   }
 
   it.each(stepIndexes)('reports a failure of write %d and changes nothing', async (index) => {
-    const { store, history } = await runStepsBefore(index);
+    const { store, history, listNamesAfterRestart } = await runStepsBefore(index);
     store.failsWrite = () => true;
-    expect(await runStep(history, steps[index])).toBe('failed');
-    expect(listTitles(history)).toEqual(titlesByStepCount[index]);
-    expect(await listTitlesAfterRestart(store.items)).toEqual(titlesByStepCount[index]);
+    expect(await steps[index](history)).toBe(false);
+    expect(listEntryNames(history)).toEqual(namesByStepCount[index]);
+    expect(await listNamesAfterRestart()).toEqual(namesByStepCount[index]);
   });
 
   it.each(stepIndexes)('duplicates nothing on a retry of write %d', async (index) => {
-    const { store, history } = await runStepsBefore(index);
+    const { store, history, listNamesAfterRestart } = await runStepsBefore(index);
     store.failsWrite = () => true;
-    await runStep(history, steps[index]);
+    await steps[index](history);
     store.failsWrite = () => false;
-    for (const step of steps.slice(index)) await runStep(history, step);
-    expect(listTitles(history)).toEqual(['C', 'B', 'A edited']);
-    expect(await listTitlesAfterRestart(store.items)).toEqual(['C', 'B', 'A edited']);
+    for (const runStep of steps.slice(index)) await runStep(history);
+    expect(listEntryNames(history)).toEqual(['C', 'B', 'A edited']);
+    expect(await listNamesAfterRestart()).toEqual(['C', 'B', 'A edited']);
   });
 
   describe.each([
@@ -80,83 +75,158 @@ describe('save, save, edit, delete, undo, save', () => {
     ['after', 1],
   ])('with the process stopped %s the data reaches the disk', (_title, writtenCount) => {
     it.each(stepIndexes)('leaves write %d unacknowledged and the rest intact', async (index) => {
-      const { store, history } = await runStepsBefore(index);
+      const { store, history, listNamesAfterRestart } = await runStepsBefore(index);
       const { setItem, removeItem } = store;
       const stopAt = (write: () => Promise<void>) =>
-        new Promise<void>(() => {
-          if (writtenCount > 0) void write();
-        });
+        new Promise<void>(() => writtenCount > 0 && void write());
       store.setItem = (key, value) => stopAt(() => setItem(key, value));
       store.removeItem = (key) => stopAt(() => removeItem(key));
 
       const onOutcome = jest.fn();
-      void runStep(history, steps[index]).then(onOutcome);
-      await flushPromises();
+      void steps[index](history).then(onOutcome);
+      await jest.advanceTimersByTimeAsync(0);
 
       expect(onOutcome).not.toHaveBeenCalled();
-      expect(listTitles(history)).toEqual(titlesByStepCount[index]);
-      expect(await listTitlesAfterRestart(store.items)).toEqual(
-        titlesByStepCount[index + writtenCount],
-      );
+      expect(listEntryNames(history)).toEqual(namesByStepCount[index]);
+      expect(await listNamesAfterRestart()).toEqual(namesByStepCount[index + writtenCount]);
     });
   });
 });
 
-describe('loading', () => {
-  async function createUnloadedHistory(calculations: SavedCalculation[]) {
-    const store = createMemoryStore();
-    for (const calculation of calculations) await createHistory(store).save(calculation, null);
-    return { store, history: createHistory(store) };
-  }
+describe('a stalled write', () => {
+  it('does not delay a save or a delete of another record', async () => {
+    const store = createHistoryKeyValueStore(SECOND);
+    const history = await loadHistory(store);
+    store.stallsWrite = (key) => key.endsWith(FIRST.id);
+    void saveRecord(history, FIRST);
+    await saveRecord(history, THIRD);
+    await removeRecord(history, SECOND.id);
+    expect(listEntryNames(history)).toEqual(['C']);
+  });
 
-  it('fails on a rejected read and succeeds on retry', async () => {
-    const { store, history } = await createUnloadedHistory([FIRST]);
-    store.items.set('truebore/calculation/bad', '{');
+  it('fails after 5 s, and the next write of its key proceeds', async () => {
+    const store = createMemoryStore();
+    const history = await loadHistory(store);
+    store.stallsWrite = jest.fn().mockReturnValueOnce(true);
+    const outcomes = Promise.all([saveRecord(history, FIRST), saveRecord(history, FIRST)]);
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(await outcomes).toEqual([false, true]);
+  });
+});
+
+describe('load', () => {
+  it('fails when every read is rejected, and succeeds on retry', async () => {
+    const store = createHistoryKeyValueStore(FIRST, SECOND);
     store.failsRead = () => true;
-    await history.load();
+    const history = await loadHistory(store);
     expect(history.getSnapshot().status).toBe('failed');
 
     store.failsRead = () => false;
     await history.load();
-    expect(history.getSnapshot()).toMatchObject({
-      status: 'ready',
-      entries: [{ title: 'A' }],
-      unreadableCount: 1,
-    });
+    expect(history.getSnapshot()).toMatchObject({ status: 'ready', unreadable: [] });
   });
+
+  it.each(['failsRead', 'stallsRead'] as const)(
+    'lists the other records when %s affects one key',
+    async (fault) => {
+      const store = createHistoryKeyValueStore(FIRST, SECOND, THIRD);
+      store[fault] = (key) => key.endsWith(SECOND.id);
+      const loading = loadHistory(store);
+      await jest.advanceTimersByTimeAsync(10_000);
+      expect((await loading).getSnapshot()).toMatchObject({
+        status: 'ready',
+        entries: [{ name: 'C' }, { name: 'A' }],
+        unreadable: [{ key: getCalculationKey(SECOND.id), cause: 'read-failed' }],
+      });
+    },
+  );
 
   it('publishes the newest records before the rest', async () => {
-    const calculations = Array.from({ length: 80 }, () => createSavedCalculation());
-    const { history } = await createUnloadedHistory(calculations);
-    const entryCounts: number[] = [];
-    history.subscribe(() => entryCounts.push(history.getSnapshot().entries.length));
+    const records = Array.from({ length: 80 }, () => createTestRecord());
+    const history = new HistoryStore(createHistoryKeyValueStore(...records));
+    const publishedIds: string[][] = [];
+    history.subscribe(() => publishedIds.push(history.getSnapshot().entries.map(({ id }) => id)));
     await history.load();
-    expect(entryCounts).toEqual([0, 25, 80]);
-  });
-
-  it('enforces the limit before anything has loaded', async () => {
-    const { history } = await createUnloadedHistory([FIRST, SECOND]);
-    expect(await history.save(THIRD, 2)).toBe('limit-reached');
+    const expectedIds = records.map(({ id }) => id).reverse();
+    expect(publishedIds).toEqual([[], expectedIds.slice(0, 25), expectedIds]);
   });
 
   it('keeps an edit and a delete made while a batch was being read', async () => {
-    const { store, history } = await createUnloadedHistory([FIRST, SECOND]);
+    const store = createHistoryKeyValueStore(FIRST, SECOND);
+    const history = new HistoryStore(store);
     const { multiGet } = store;
     store.multiGet = async (keys) => {
       const staleItems = await multiGet(keys);
-      await history.save({ ...FIRST, name: 'A edited' }, null);
-      await history.remove(SECOND.id);
+      await saveRecord(history, { ...FIRST, name: 'A edited' });
+      await removeRecord(history, SECOND.id);
       return staleItems;
     };
     await history.load();
-    expect(listTitles(history)).toEqual(['A edited']);
+    expect(listEntryNames(history)).toEqual(['A edited']);
+  });
+
+  it('holds neither documents nor results in memory', async () => {
+    const [entry] = (await loadHistory(createHistoryKeyValueStore(FIRST))).getSnapshot().entries;
+    expect(['document', 'result'].filter((name) => name in entry)).toEqual([]);
+  });
+
+  it('sorts by creation time, then by id', async () => {
+    const records = [
+      { id: 'c', createdAt: '2027-01-01T00:00:00.000Z', updatedAt: '2027-06-01T00:00:00.000Z' },
+      { id: 'a', createdAt: '2027-01-02T00:00:00.000Z' },
+      { id: 'b', createdAt: '2027-01-02T00:00:00.000Z' },
+    ].map(createTestRecord);
+    const history = await loadHistory(createHistoryKeyValueStore(...records));
+    expect(history.getSnapshot().entries.map(({ id }) => id)).toEqual(['b', 'a', 'c']);
+  });
+
+  it.each([
+    ['storage-v1.json', 4, 0],
+    ['storage-v2.json', 4, 2],
+  ])('reads every record and project of %s', async (fileName, recordCount, projectCount) => {
+    const { entries, projects, unreadable } = (
+      await loadHistory(createFixtureStore(fileName))
+    ).getSnapshot();
+    expect([entries.length, projects.length, unreadable]).toEqual([recordCount, projectCount, []]);
+  });
+});
+
+describe('an unreadable record', () => {
+  const key = getCalculationKey('bad');
+  const encodeWith = (changes: object) =>
+    JSON.stringify({ schemaVersion: 2, ...createTestRecord({ id: 'bad' }), ...changes });
+
+  it.each([
+    ['empty text', '', 'damaged'],
+    ['truncated text', encodeWith({}).slice(0, 200), 'damaged'],
+    ['null', 'null', 'damaged'],
+    ['a newer version', encodeWith({ schemaVersion: 3 }), 'newer'],
+    ['no version', encodeWith({ schemaVersion: undefined }), 'damaged'],
+    ['no result', encodeWith({ result: null }), 'damaged'],
+    ['an invalid date', encodeWith({ createdAt: 'yesterday' }), 'damaged'],
+    ['the id of another key', encodeWith({ id: 'other' }), 'damaged'],
+  ])('with %s is listed and left unchanged', async (_title, text, cause) => {
+    const store = createHistoryKeyValueStore(FIRST);
+    store.items.set(key, text);
+    expect((await loadHistory(store)).getSnapshot()).toMatchObject({
+      entries: [{ name: 'A' }],
+      unreadable: [{ key, cause }],
+    });
+    expect(store.items.get(key)).toBe(text);
+  });
+
+  it('can be discarded even though its read fails', async () => {
+    const store = createMemoryStore([[key, '{']]);
+    store.failsRead = () => true;
+    expect(await new HistoryStore(store).discardItems([key])).toBe(true);
+    expect(store.items.size).toBe(0);
   });
 });
 
 it('returns the same snapshot until something changes', async () => {
-  const history = createHistory(createMemoryStore());
+  const history = await loadHistory(createMemoryStore());
   const snapshot = history.getSnapshot();
   expect(history.getSnapshot()).toBe(snapshot);
-  await history.save(FIRST, null);
+  await saveRecord(history, FIRST);
   expect(history.getSnapshot()).not.toBe(snapshot);
 });

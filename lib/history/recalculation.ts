@@ -1,27 +1,34 @@
-import type { CalculationSummary } from '../calculation/record';
+import { evaluateDocument } from '../calculation/evaluateDocument';
+import type { SavedCalculation } from '../calculation/record';
+import { createSummary, isSameOutcome, type CalculationSummary } from '../calculation/summary';
+import type { StatusReport } from '../report/model';
 import { describePrimaryFigure } from '../report/primary';
 import { describeStatus } from '../report/status';
-import { formatAmount, type DisplayFormat } from '../units/amount';
-import { formatPhrase } from '../units/phrase';
+import { phrase, type Phrase } from '../units/phrase';
 
-/** The leading figure and the status as they are displayed: "22.31 psi at the fixture (Met)". */
-export function formatOutcome(
-  { figure, status }: CalculationSummary,
-  format: DisplayFormat,
-): string {
-  const { amount, caption } = describePrimaryFigure(figure);
-  const statusText = formatPhrase(describeStatus(status).label, format);
-  return `${formatAmount(amount, format)} ${formatPhrase(caption, format)} (${statusText})`;
+export interface Recalculation {
+  /** True if the current solver gives another status or leading figure than the saved one. */
+  isOutdated: boolean;
+  /** "22.31 psi at the fixture (Met)". Null if the document no longer solves. */
+  outcome: Phrase | null;
 }
 
-/** A difference below the displayed precision does not count. */
-export function hasOutcomeChanged(
-  saved: CalculationSummary,
-  current: CalculationSummary,
-  format: DisplayFormat,
-): boolean {
-  return (
-    saved.status.level !== current.status.level ||
-    formatOutcome(saved, format) !== formatOutcome(current, format)
-  );
+function describeOutcome({ figure, status }: CalculationSummary): Phrase {
+  const { amount, caption } = describePrimaryFigure(figure);
+  return phrase`${amount} ${caption} (${describeStatus(status).label})`;
+}
+
+export function recalculateRecord({ document, result }: SavedCalculation): Recalculation {
+  const currentResult = evaluateDocument(document).result;
+  return {
+    isOutdated: !isSameOutcome(result, currentResult),
+    outcome: currentResult && describeOutcome(createSummary(currentResult)),
+  };
+}
+
+/** The saved status of an outdated record is withheld, because it can be a false pass. */
+export function describeSavedStatus(summary: CalculationSummary): StatusReport {
+  return summary.isOutdated
+    ? { tone: 'warning', label: 'Needs recalculating', caveat: null }
+    : describeStatus(summary.status);
 }

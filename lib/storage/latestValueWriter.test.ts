@@ -1,51 +1,72 @@
 import { createMemoryStore } from '../../dev/fakes/memoryStore';
-import { createForm } from '../../test/support/formBuilders';
+import { encodeNote, NOTE } from '../../test/support/storedNote';
 import { createLatestValueWriter } from './latestValueWriter';
-import { DRAFT, readValue } from './storedValues';
 
-function createWriter() {
+function createWriter(delayMs?: number) {
   const store = createMemoryStore();
   const onFailure = jest.fn();
-  const writer = createLatestValueWriter(store, DRAFT, onFailure);
-  return {
-    store,
-    onFailure,
-    writer,
-    writeFlow: (text: string) => writer.write(createForm({ flow: { text, unit: 'gpm' } })),
-    readFlow: async () => (await readValue(store, DRAFT)).segments[0].flow.text,
-  };
+  const writer = createLatestValueWriter(store, NOTE, { readStatus: 'absent', delayMs, onFailure });
+  const writeTexts = (...texts: string[]) => texts.forEach((text) => writer.write({ text }));
+  return { store, onFailure, writer, writeTexts };
 }
 
-function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
-}
+const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
-it('collapses values that arrive during a write into the latest', async () => {
-  const { store, writeFlow, readFlow } = createWriter();
-  const setItem = jest.spyOn(store, 'setItem');
-  ['1', '12', '12.', '12.5'].forEach(writeFlow);
-  await flushPromises();
-  expect(await readFlow()).toBe('12.5');
-  expect(setItem).toHaveBeenCalledTimes(2);
+beforeEach(() => jest.useFakeTimers());
+
+it('coalesces values that arrive during a write into the latest', async () => {
+  const { store, writeTexts } = createWriter();
+  const { setItem } = store;
+  const writtenTexts: string[] = [];
+  store.setItem = (key, text) => (writtenTexts.push(text), setItem(key, text));
+  writeTexts('1', '12', '12.', '12.5');
+  await advanceTime();
+  expect(writtenTexts).toEqual([encodeNote('1'), encodeNote('12.5')]);
+});
+
+it('writes within delayMs during continuous typing', async () => {
+  const { store, writeTexts } = createWriter(300);
+  writeTexts('1');
+  await advanceTime(200);
+  writeTexts('12');
+  expect(store.items.size).toBe(0);
+  await advanceTime(100);
+  expect(store.items.get('note')).toBe(encodeNote('12'));
+});
+
+it('writes a delayed value on flush', async () => {
+  const { store, writer, writeTexts } = createWriter(300);
+  writeTexts('1');
+  writer.flush();
+  await advanceTime();
+  expect(store.items.get('note')).toBe(encodeNote('1'));
 });
 
 it('reports each series of failures once', async () => {
-  const { store, onFailure, writeFlow } = createWriter();
+  const { store, onFailure, writeTexts } = createWriter();
   for (const isFailing of [true, true, false, true]) {
     store.failsWrite = () => isFailing;
-    writeFlow('1');
-    await flushPromises();
+    writeTexts('1');
+    await advanceTime();
   }
   expect(onFailure).toHaveBeenCalledTimes(2);
 });
 
-it('writes the latest failed value on retry', async () => {
-  const { store, writer, writeFlow, readFlow } = createWriter();
+it('writes the latest failed value on flush', async () => {
+  const { store, writer, writeTexts } = createWriter();
   store.failsWrite = () => true;
-  ['1', '12'].forEach(writeFlow);
-  await flushPromises();
+  writeTexts('1', '12');
+  await advanceTime();
   store.failsWrite = () => false;
-  writer.retry();
-  await flushPromises();
-  expect(await readFlow()).toBe('12');
+  writer.flush();
+  await advanceTime();
+  expect(store.items.get('note')).toBe(encodeNote('12'));
+});
+
+it('writes the next value after a stalled write times out', async () => {
+  const { store, writeTexts } = createWriter();
+  store.stallsWrite = jest.fn().mockReturnValueOnce(true);
+  writeTexts('1', '12');
+  await advanceTime(5000);
+  expect(store.items.get('note')).toBe(encodeNote('12'));
 });
