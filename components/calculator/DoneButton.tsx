@@ -1,28 +1,34 @@
 import type { ReactElement } from 'react';
 
-import { useFormErrors } from '../../providers/FormErrorsProvider';
+import type { FieldError } from '../../lib/calculation/fieldReader';
+import { useDocumentForm } from '../../providers/DocumentFormProvider';
+import { useDocumentActions } from '../../providers/DocumentProvider';
 import { useCloseScreen } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { playErrorHaptic } from '../ui/haptics';
+import { isTextField, locateField, type FieldLocation } from './fieldLocation';
 
-/** Leaves a screen of the form, unless one of the fields that `isOnScreen` accepts has an error. */
-export function DoneButton({
-  isOnScreen,
-}: {
-  isOnScreen: (path: string) => boolean;
-}): ReactElement {
+interface Props {
+  isOnScreen: (location: FieldLocation, error: FieldError) => boolean;
+}
+
+/** Closes the screen, unless one of its fields holds invalid text. Empty fields can wait. */
+export function DoneButton({ isOnScreen }: Props): ReactElement {
   const closeScreen = useCloseScreen();
-  const { showErrors, setFocusPath } = useFormErrors();
+  const { getState } = useDocumentActions();
+  const { submit, focusField } = useDocumentForm();
 
-  function finishEditing(): void {
-    const [firstError] = showErrors(isOnScreen);
-    if (firstError) {
-      playErrorHaptic();
-      setFocusPath(firstError.path);
-    } else {
-      closeScreen();
-    }
+  async function finishEditing(): Promise<void> {
+    const [firstError] = await submit(
+      (error) =>
+        !error.isMissing &&
+        isTextField(error) &&
+        isOnScreen(locateField(getState().document, error), error),
+    );
+    if (!firstError) return closeScreen();
+    playErrorHaptic();
+    focusField(firstError.ownerId, firstError.name);
   }
 
-  return <Button label="Done" onPress={finishEditing} />;
+  return <Button label="Done" isGuarded onPress={() => void finishEditing()} />;
 }

@@ -1,40 +1,40 @@
 import type { ReactElement } from 'react';
 
-import { editTemperature } from '../../lib/form/runEdits';
+import { SYSTEM_ID } from '../../lib/calculation/document';
+import { updateSystem } from '../../lib/calculation/edits/update';
 import { METHODS } from '../../lib/hydraulics/pipeLoss';
-import { METHOD_NAMES } from '../../lib/report/descriptions';
-import { TEMPERATURE_UNITS } from '../../lib/units/units';
-import { useCalculatorForm, useFormSelector } from '../../providers/CalculatorFormProvider';
+import { METHOD_NAMES } from '../../lib/report/names';
+import { useDocument, useDocumentActions } from '../../providers/DocumentProvider';
+import { DocumentField } from '../fields/DocumentField';
 import { Card } from '../ui/Card';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { FormQuantityField } from './FormFields';
 
-const METHOD_OPTIONS = METHODS.map((value) => ({
-  value,
-  label: METHOD_NAMES[value],
-}));
+const METHOD_OPTIONS = METHODS.map((value) => ({ value, label: METHOD_NAMES[value] }));
 
-export function MethodCard(): ReactElement {
-  const { form, decimalSeparator } = useCalculatorForm();
-  const method = useFormSelector((values) => values.method);
-  const temperature = useFormSelector((values) => values.temperature);
+/** The friction method and the water temperature. */
+export function MethodCard({ title }: { title?: string }): ReactElement {
+  const { editDocument } = useDocumentActions();
+  const selectedMethod = useDocument(({ system }) => system.method);
+  const hasHeater = useDocument(({ devices }) => devices.some(({ kind }) => kind === 'heater'));
 
   return (
-    <Card isCompact>
+    <Card title={title} isCompact={title === undefined}>
       <SegmentedControl
         label="Method"
         options={METHOD_OPTIONS}
-        value={method}
-        onChange={(value) => form.setValue('method', value)}
+        value={selectedMethod}
+        onChange={(method) =>
+          editDocument(`Use ${METHOD_NAMES[method]}`, (document) =>
+            updateSystem(document, { method }),
+          )
+        }
       />
-      <FormQuantityField
-        path="temperature"
-        label="Water temperature"
+      <DocumentField
+        ownerId={SYSTEM_ID}
+        name="temperature"
         isInline
-        units={TEMPERATURE_UNITS}
-        value={temperature}
-        onChange={(next) =>
-          form.setValue('temperature', editTemperature(temperature, next, decimalSeparator))
+        helperText={
+          hasHeater ? 'Of the cold pipes. The water heater sets the hot side.' : undefined
         }
       />
     </Card>

@@ -1,0 +1,52 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../lib/theme/metrics';
+import { layout } from '../ui/layout';
+import { getStatusColor, StatusIcon, type StatusTone } from '../ui/StatusBadge';
+import { Text } from '../ui/Text';
+
+interface Props extends PropsWithChildren {
+  /** The accessible name of `children`, which are read as one element. */
+  label: string;
+  button: ReactNode;
+}
+
+/** Figures that follow each edit, beside the screen's main button. */
+export function LiveFooter({ label, button, children }: Props): ReactElement {
+  return (
+    <View style={layout.spread}>
+      <View style={styles.figures} accessible role="group" aria-label={label}>
+        {children}
+      </View>
+      <View style={styles.button}>{button}</View>
+    </View>
+  );
+}
+
+interface StatusLineProps {
+  tone: StatusTone;
+  text: string;
+  isLarge?: boolean;
+}
+
+export function StatusLine({ tone, text, isLarge }: StatusLineProps): ReactElement {
+  return (
+    <View style={styles.status}>
+      <StatusIcon tone={tone} size={isLarge ? 18 : 14} />
+      <Text
+        variant={isLarge ? 'heading' : 'captionStrong'}
+        color={getStatusColor(tone)}
+        style={layout.shrink}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexBasis: 128, flexGrow: 1, flexShrink: 1 },
+  button: { minWidth: 124, flexGrow: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

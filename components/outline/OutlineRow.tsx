@@ -1,0 +1,145 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../lib/theme/metrics';
+import type { Measure } from '../../lib/units/amount';
+import { attachUnits } from '../../lib/units/formatNumber';
+import { createStyleHook } from '../ui/createStyleHook';
+import { layout } from '../ui/layout';
+import { MeasureText } from '../ui/MeasureText';
+import { getStatusColor, StatusIcon, type StatusTone } from '../ui/StatusBadge';
+import { Caption, Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { getLaneX, Rail, type RailShape } from './Rail';
+
+export interface RowNote {
+  tone: StatusTone;
+  text: string;
+}
+
+interface Props {
+  shape: RailShape;
+  title: string;
+  /** Shown after the title, smaller: "hot", "× 6". */
+  tags?: readonly string[];
+  /** The row's position in the tree, which the rail shows only to the eye. */
+  spokenPosition?: string;
+  detail: string;
+  figure: Measure | null;
+  status: RowNote | null;
+  foldNote?: RowNote;
+  isFirst?: boolean;
+  isLast?: boolean;
+  onPress: () => void;
+  onToggleFold?: () => void;
+}
+
+function Note({ tone, text }: RowNote): ReactElement {
+  return (
+    <Text variant="captionStrong" color={getStatusColor(tone)}>
+      {attachUnits(text)}
+    </Text>
+  );
+}
+
+function createLabel({
+  title,
+  tags = [],
+  spokenPosition,
+  detail,
+  figure,
+  status,
+  foldNote,
+}: Props): string {
+  const figureText = figure && `${figure.value} ${figure.unit}`;
+  const parts = [
+    title,
+    ...tags,
+    figureText,
+    status?.text,
+    spokenPosition,
+    ...detail.split(' · '),
+    foldNote?.text,
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+/** One row of the outline: the source, or a pipe. */
+export function OutlineRow(props: Props): ReactElement {
+  const { shape, title, tags = [], detail, figure, status, foldNote, isFirst, isLast } = props;
+  const styles = useStyles();
+  const hasProblem = status?.tone === 'danger' || status?.tone === 'warning';
+  const isFolded = shape.foldState === 'folded';
+
+  return (
+    <View
+      style={[
+        styles.row,
+        isFirst && styles.first,
+        isLast && styles.last,
+        status?.tone === 'danger' && styles.failing,
+      ]}
+    >
+      <Touchable label={createLabel(props)} onPress={props.onPress} style={styles.target}>
+        <Rail shape={shape} />
+        <View style={styles.content}>
+          <View style={styles.heading}>
+            <Text variant="bodyStrong" style={styles.title}>
+              {title}
+              {tags.map((tag) => (
+                <Caption key={tag} style={styles.tag}>{`  ${tag}`}</Caption>
+              ))}
+            </Text>
+            <View style={styles.figure}>
+              {status && <StatusIcon tone={status.tone} />}
+              {figure && (
+                <MeasureText
+                  measure={{ ...figure, secondary: null }}
+                  variant={status ? 'bodyStrong' : 'body'}
+                  color={
+                    hasProblem ? getStatusColor(status.tone) : status ? 'text' : 'textSecondary'
+                  }
+                />
+              )}
+              {!figure && hasProblem && <Note {...status} />}
+            </View>
+          </View>
+          <Caption style={layout.shrink}>{attachUnits(detail)}</Caption>
+          {figure && hasProblem && <Note {...status} />}
+          {foldNote && <Note {...foldNote} />}
+        </View>
+      </Touchable>
+      {shape.foldState !== 'none' && (
+        <Touchable
+          label={`${isFolded ? 'Unfold' : 'Fold'} ${[title, ...tags].join(', ')}`}
+          aria-expanded={!isFolded}
+          onPress={props.onToggleFold}
+          style={[styles.foldTarget, { width: getLaneX(shape.lane) + MIN_TOUCH_SIZE / 2 }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: { backgroundColor: colors.surface },
+  first: {
+    paddingTop: SPACING.xs,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  last: {
+    paddingBottom: SPACING.xs,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+  failing: { backgroundColor: colors.dangerSurface },
+  target: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
+  content: { flex: 1, paddingVertical: SPACING.sm },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  // iOS applies a nested line height to the whole line.
+  tag: { lineHeight: undefined },
+  figure: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, flexShrink: 1 },
+  foldTarget: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+}));

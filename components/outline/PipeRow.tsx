@@ -1,0 +1,94 @@
+import { memo, type ReactElement } from 'react';
+
+import type { SystemDocument } from '../../lib/calculation/document';
+import { readField } from '../../lib/calculation/fieldValues';
+import { appendSide, getSourceName } from '../../lib/report/names';
+import type { OutlineNode } from '../../lib/report/outlineLayout';
+import { capitalizeText } from '../../lib/report/text';
+import { createMeasure, type DisplayFormat } from '../../lib/units/amount';
+import { formatPhrase } from '../../lib/units/phrase';
+import type { PipeStatus } from '../calculator/pipeStatus';
+import { getDeviceIcon } from '../equipment/deviceIcons';
+import { describeFoldedPipes, describeOutlinePipe, type OutlinePipe } from './outlineItems';
+import { OutlineRow, type RowNote } from './OutlineRow';
+import type { RailShape } from './Rail';
+
+/** The same for every row, and replaced only when the document is evaluated. */
+export interface OutlineContext {
+  document: SystemDocument;
+  format: DisplayFormat;
+  pipes: readonly OutlinePipe[];
+  pipesById: ReadonlyMap<string | null, OutlinePipe>;
+}
+
+interface Props {
+  node: OutlineNode;
+  context: OutlineContext;
+  isLast: boolean;
+  onOpen: (pipeId: string) => void;
+  onToggleFold: (pipeId: string) => void;
+}
+
+function createShape(
+  node: OutlineNode,
+  item: OutlinePipe,
+  { pipesById }: OutlineContext,
+): RailShape {
+  const isFeedHot = (feedId: string | null): boolean => pipesById.get(feedId)?.isEndHot ?? false;
+  // A meter or a filter gives way to equipment that changes the pressure or the temperature.
+  const device = item.devices.find(({ kind }) => kind !== 'loss') ?? item.devices[0];
+  const foldState = node.isFolded ? 'folded' : 'unfolded';
+  return {
+    lane: node.lane,
+    inlet: node.isBranch ? 'branch' : 'straight',
+    isInletHot: isFeedHot(node.parentId),
+    passingLanes: node.passingFeedIds.map(isFeedHot),
+    hasLineBelow: node.isLaneClamped || (node.descendantCount > 0 && !node.isFolded),
+    isHot: item.isEndHot,
+    isEnd: item.hasOutlet || node.descendantCount === 0,
+    icon: device ? getDeviceIcon(device) : null,
+    foldState: node.isFoldable ? foldState : 'none',
+  };
+}
+
+export const PipeRow = memo(function PipeRow(props: Props): ReactElement | null {
+  const { node, context, isLast, onOpen, onToggleFold } = props;
+  const { document, format, pipes, pipesById } = context;
+  const item = pipesById.get(node.pipeId);
+  if (!item) return null;
+
+  const { pipe, index, name, isHot, figure, status } = item;
+  const createNote = ({ tone, label }: PipeStatus): RowNote => ({
+    tone,
+    text: formatPhrase(label, format),
+  });
+  const copyCount = readField(document, pipe, 'repeatCount') ?? 1;
+  const tags = [
+    ...(isHot && appendSide(name, 'hot') !== name ? ['hot'] : []),
+    ...(copyCount > 1 ? [`${copyCount} copies`] : []),
+  ];
+  const feed = `from ${pipesById.get(node.parentId)?.name ?? getSourceName(document.system.sourceKind)}`;
+  const description = capitalizeText(formatPhrase(describeOutlinePipe(document, item), format));
+
+  return (
+    <OutlineRow
+      shape={createShape(node, item, context)}
+      title={name}
+      tags={tags}
+      spokenPosition={node.isLaneClamped ? undefined : feed}
+      detail={node.isLaneClamped ? `${description} · ${feed}` : description}
+      figure={figure && createMeasure(figure, format)}
+      status={status && createNote(status)}
+      foldNote={
+        node.isFolded
+          ? createNote(
+              describeFoldedPipes(pipes.slice(index + 1, index + 1 + node.descendantCount)),
+            )
+          : undefined
+      }
+      isLast={isLast}
+      onPress={() => onOpen(pipe.id)}
+      onToggleFold={() => onToggleFold(pipe.id)}
+    />
+  );
+});
