@@ -1,102 +1,124 @@
-import { sumBy } from '../units/sumBy';
-import { calculatePipeLoss } from './pipeLoss';
-import { findExceededAllowanceIndex, listFrictionAllowancesPsi } from './pressure';
-import { getFirstSegment } from './supplyRun';
-import type { CalculationResult } from './types';
+import { findMeter } from '../catalog/meters';
+import { exceedsLimit } from '../units/compare';
+import { findLargestFeasible } from './bisection';
+import { getMinJunctionPsi } from './limits';
+import { getPipeNode } from './network/connections';
+import { hasUnsetBoost } from './network/deviceSettings';
+import { findOwnPumpFlowGpm } from './network/flows';
+import {
+  getInlet,
+  getOwningPipe,
+  isKnown,
+  type DeviceNode,
+  type Network,
+  type NetworkNode,
+} from './network/nodes';
+import { createScalableNetwork, listCurveFlowsGpm } from './network/scaledFlows';
+import type { SystemResult } from './result';
+import { findCriticalPipe } from './resultQueries';
 
-// Everything here scales each pipe's flow by one factor and holds device losses as entered. Flows
-// are those of the first pipe.
+// Everything here scales every flow by one factor, with device losses following the flow and with
+// sizes, boosts and settings held. Flows are those of the first pipe.
 
-export type MaxFlow =
-  | { limit: 'velocity'; flowGpm: number; segmentIndex: number }
-  /** `flowGpm` is 0 where the rise and the devices alone use the pressure. */
-  | { limit: 'pressure'; flowGpm: number };
+export interface MaxFlow {
+  /** `equipment`: a meter's maximum flow, the end of a pump curve, or a tank's cut-out. */
+  limit: 'velocity' | 'pressure' | 'equipment';
+  /** 0 where the rise and the devices alone use the pressure. */
+  flowGpm: number;
+  /** Where the limit is reached. */
+  pipeId: string | null;
+}
 
 export interface LossPoint {
   flowGpm: number;
   pressureLossPsi: number;
 }
 
-const BISECTION_STEP_COUNT = 24;
-const CURVE_STEP_COUNT = 24;
+type Violation = Omit<MaxFlow, 'flowGpm'>;
 
-function listScaledLossesPsi(
-  { segments, method, tempF }: CalculationResult,
-  flowScale: number,
-): number[] {
-  return segments.map(
-    ({ flowGpm, diameterIn, lengthFt, equivalentLengthFt, cValue, roughnessMm }) =>
-      calculatePipeLoss({
-        flowGpm: flowGpm * flowScale,
-        diameterIn,
-        lengthFt: lengthFt + equivalentLengthFt,
-        cValue,
-        roughnessMm,
-        method,
-        tempF,
-      }).pressureLossPsi,
-  );
+function getFirstFlowGpm({ pipes }: SystemResult): number {
+  return pipes[0]?.flowGpm ?? 0;
 }
 
 /** The flow at which the first pipe to do so reaches its velocity limit. */
-export function findVelocityLimitedFlow(
-  result: CalculationResult,
-): Extract<MaxFlow, { limit: 'velocity' }> {
-  const flowScales = result.segments.map(
-    (segment) => segment.velocityLimitFps / segment.velocityFps,
+export function findVelocityLimitedFlow(result: SystemResult): { flowGpm: number; pipeId: string } {
+  const fastest = result.pipes.reduce((worst, pipe) =>
+    pipe.velocityFps / pipe.velocityLimitFps > worst.velocityFps / worst.velocityLimitFps
+      ? pipe
+      : worst,
   );
-  const flowScale = Math.min(...flowScales);
-  return {
-    limit: 'velocity',
-    flowGpm: getFirstSegment(result).flowGpm * flowScale,
-    segmentIndex: flowScales.indexOf(flowScale),
-  };
+  const scale = fastest.velocityFps > 0 ? fastest.velocityLimitFps / fastest.velocityFps : 0;
+  return { flowGpm: getFirstFlowGpm(result) * scale, pipeId: fastest.id };
+}
+
+function isOverCapacity(network: Network, device: DeviceNode): boolean {
+  if (device.kind === 'loss' && device.input.kind === 'loss' && device.input.lossKind === 'meter') {
+    return device.flowGpm > (findMeter(device.input.meterSizeIn)?.maxFlowGpm ?? Infinity);
+  }
+  if (device.kind !== 'pump') return false;
+  if (device.curve) return device.flowGpm > device.curve.lastPointFlowGpm;
+  if (!device.tank || hasUnsetBoost(device)) return false;
+  const reachedPsi = getInlet(network, device.tank).flowingPsi;
+  return isKnown(reachedPsi) && reachedPsi < device.tank.cutOutPsi;
+}
+
+function isShortOfPressure({ input, pumps, nodes }: Network, node: NetworkNode): boolean {
+  const { kind } = input.source;
+  if (kind === 'loop') {
+    const hasChosenPumps = pumps.length > 0 && !pumps.some(hasUnsetBoost);
+    return hasChosenPumps && node === nodes.at(-1) && node.flowingPsi < 0;
+  }
+  const minPsi = node.connections.reduce(
+    (psi, { requiredPsi }) => Math.max(psi, requiredPsi ?? 0),
+    getMinJunctionPsi(kind),
+  );
+  return isKnown(node.flowingPsi) && exceedsLimit(minPsi, node.flowingPsi);
+}
+
+function findViolation(network: Network): Violation | null {
+  const device = network.devices.find((candidate) => isOverCapacity(network, candidate));
+  if (device) return { limit: 'equipment', pipeId: device.pipe.input.id };
+  const node = network.nodes.find((candidate) => isShortOfPressure(network, candidate));
+  return node ? { limit: 'pressure', pipeId: getOwningPipe(node).input.id } : null;
 }
 
 /**
- * The most flow that stays within the velocity limits and leaves the needed pressure. Bisection
- * keeps a lower bound that meets the pressure, so it is safe across the jump at Re 2000.
+ * The most flow within the velocity limits, the required pressures and the equipment's capacity.
+ * Null where nothing flows, and where a tank's pump has a flow of its own.
  */
-export function findMaxFlow(result: CalculationResult): MaxFlow {
-  const allowancesPsi = listFrictionAllowancesPsi(result);
-  if (allowancesPsi.some((allowancePsi) => allowancePsi <= 0))
-    return { limit: 'pressure', flowGpm: 0 };
-
-  const designFlowGpm = getFirstSegment(result).flowGpm;
-  const meetsPressure = (flowGpm: number): boolean =>
-    findExceededAllowanceIndex(
-      listScaledLossesPsi(result, flowGpm / designFlowGpm),
-      allowancesPsi,
-    ) === -1;
+export function findMaxFlow(result: SystemResult): MaxFlow | null {
+  const designFlowGpm = getFirstFlowGpm(result);
+  const scalable = designFlowGpm > 0 ? createScalableNetwork(result) : null;
+  if (!scalable || scalable.network.tanks.some((tank) => findOwnPumpFlowGpm(tank) !== null)) {
+    return null;
+  }
+  const findViolationAt = (flowGpm: number): Violation | null => {
+    scalable.scaleFlows(flowGpm / designFlowGpm);
+    return findViolation(scalable.network);
+  };
 
   const velocityLimited = findVelocityLimitedFlow(result);
-  if (meetsPressure(velocityLimited.flowGpm)) return velocityLimited;
+  let violation = findViolationAt(velocityLimited.flowGpm);
+  if (!violation) return { limit: 'velocity', ...velocityLimited };
+  const violationAtZero = findViolationAt(0);
+  if (violationAtZero) return { ...violationAtZero, flowGpm: 0 };
 
-  let lowerGpm = 0;
-  let upperGpm = velocityLimited.flowGpm;
-  for (let step = 0; step < BISECTION_STEP_COUNT; step += 1) {
-    const middleGpm = (lowerGpm + upperGpm) / 2;
-    if (meetsPressure(middleGpm)) lowerGpm = middleGpm;
-    else upperGpm = middleGpm;
-  }
-  return { limit: 'pressure', flowGpm: lowerGpm };
+  const flowGpm = findLargestFeasible(0, velocityLimited.flowGpm, (trialGpm) => {
+    const trialViolation = findViolationAt(trialGpm);
+    violation = trialViolation ?? violation;
+    return trialViolation === null;
+  });
+  return { ...violation, flowGpm };
 }
 
-/** Evenly spaced flows up to `maxFlowGpm`. The first is just above zero, where 64 / Re is undefined. */
-export function listCurveFlowsGpm(maxFlowGpm: number): number[] {
-  return Array.from(
-    { length: CURVE_STEP_COUNT + 1 },
-    (_, step) => (maxFlowGpm * Math.max(step, 1e-6)) / CURVE_STEP_COUNT,
-  );
-}
-
-export function calculateLossCurve(result: CalculationResult, maxFlowGpm: number): LossPoint[] {
-  const designFlowGpm = getFirstSegment(result).flowGpm;
-  return listCurveFlowsGpm(maxFlowGpm).map((flowGpm) => ({
-    flowGpm,
-    pressureLossPsi: sumBy(
-      listScaledLossesPsi(result, flowGpm / designFlowGpm),
-      (lossPsi) => lossPsi,
-    ),
-  }));
+/** The friction along the critical path, from no flow to `maxFlowGpm`. Empty where nothing flows. */
+export function calculateLossCurve(result: SystemResult, maxFlowGpm: number): LossPoint[] {
+  const designFlowGpm = getFirstFlowGpm(result);
+  const scalable = designFlowGpm > 0 ? createScalableNetwork(result) : null;
+  if (!scalable) return [];
+  const pipe = getPipeNode(scalable.network, findCriticalPipe(result).id);
+  return listCurveFlowsGpm(0, maxFlowGpm).map((flowGpm) => {
+    scalable.scaleFlows(flowGpm / designFlowGpm);
+    return { flowGpm, pressureLossPsi: pipe.pathFrictionPsi };
+  });
 }

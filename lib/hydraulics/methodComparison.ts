@@ -1,58 +1,62 @@
-import { MATERIALS } from '../catalog/materials';
-import { isOutsideHazenWilliamsTemperature } from './flags';
-import { MIN_TURBULENT_REYNOLDS, type Method } from './pipeLoss';
-import { calculateSupplyRun } from './supplyRun';
-import type { CalculationInput, CalculationResult, SegmentInput, SegmentResult } from './types';
+import { calculateSystem } from './calculateSystem';
+import { isOutsideHazenWilliamsTemperature, MAX_METHOD_DIFFERENCE } from './limits';
+import { getOtherMethod, MIN_TURBULENT_REYNOLDS, type Method } from './pipeLoss';
+import type { SystemResult } from './result';
+import { findCriticalPipe, listPath, type PathPipe } from './resultQueries';
+
+export { getOtherMethod };
 
 export type DisagreementCause =
   'low-reynolds' | 'override' | 'wrought-iron' | 'rough-wall' | 'temperature' | 'material-table';
 
 export interface MethodComparison {
-  results: Record<Method, CalculationResult>;
+  results: Record<Method, SystemResult>;
+  /** The end of the compared path: the critical pipe of the given result. */
+  pipeId: string;
+  frictionPsi: Record<Method, number>;
   higherMethod: Method;
-  /** How far the higher loss is above the lower, as a fraction of the lower. */
+  /** How far the higher friction is above the lower, as a fraction of the lower. */
   relativeDifference: number;
-  /** Null where the methods agree within `MAX_RELATIVE_DIFFERENCE`. */
+  /** Null where the methods agree within `MAX_METHOD_DIFFERENCE`. */
   cause: DisagreementCause | null;
 }
 
-const MAX_RELATIVE_DIFFERENCE = 0.2;
-
-export function getOtherMethod(method: Method): Method {
-  return method === 'hw' ? 'dw' : 'hw';
+/** `pipe` is from the Darcy-Weisbach result. */
+function findCause({ input, result }: PathPipe): DisagreementCause {
+  if ((result.reynolds ?? Infinity) < MIN_TURBULENT_REYNOLDS) return 'low-reynolds';
+  if (input.cValue !== null || input.roughnessMm !== null) return 'override';
+  if (input.materialId === 'wrought-iron') return 'wrought-iron';
+  if (input.materialId === 'concrete' || input.materialId === 'cast-iron') return 'rough-wall';
+  return isOutsideHazenWilliamsTemperature(result.tempF) ? 'temperature' : 'material-table';
 }
 
-export function hasOverride({ materialId, cValue, roughnessMm }: SegmentInput): boolean {
-  return cValue !== MATERIALS[materialId].c || roughnessMm !== MATERIALS[materialId].roughnessMm;
-}
+/**
+ * Solves the system by both methods, each with its equipment in place, and explains a large
+ * difference by the pipe that contributes most to it. Null where `result.input` has problems.
+ */
+export function compareMethods(result: SystemResult): MethodComparison | null {
+  const hw = calculateSystem({ ...result.input, method: 'hw' });
+  const dw = calculateSystem({ ...result.input, method: 'dw' });
+  if (!('result' in hw && 'result' in dw)) return null;
 
-function findCause(segment: SegmentResult, tempF: number): DisagreementCause {
-  if ((segment.reynolds ?? Infinity) < MIN_TURBULENT_REYNOLDS) return 'low-reynolds';
-  if (hasOverride(segment)) return 'override';
-  if (segment.materialId === 'wrought-iron') return 'wrought-iron';
-  if (segment.materialId === 'concrete' || segment.materialId === 'cast-iron') return 'rough-wall';
-  return isOutsideHazenWilliamsTemperature(tempF) ? 'temperature' : 'material-table';
-}
+  const pipeId = findCriticalPipe(result).id;
+  const hwPath = listPath(hw.result, pipeId);
+  const dwPath = listPath(dw.result, pipeId);
+  const hwPsi = hwPath.at(-1)?.result.pathFrictionPsi ?? 0;
+  const dwPsi = dwPath.at(-1)?.result.pathFrictionPsi ?? 0;
+  const lowerPsi = Math.min(hwPsi, dwPsi);
+  const relativeDifference = lowerPsi > 0 ? Math.abs(hwPsi - dwPsi) / lowerPsi : 0;
 
-/** Runs both methods, and explains a large difference by the pipe that contributes most to it. */
-export function compareMethods(input: CalculationInput): MethodComparison {
-  const hw = calculateSupplyRun({ ...input, method: 'hw' });
-  const dw = calculateSupplyRun({ ...input, method: 'dw' });
-  const relativeDifference =
-    Math.abs(hw.headLossFt - dw.headLossFt) / Math.min(hw.headLossFt, dw.headLossFt);
-
-  const differencesFt = dw.segments.map((segment, index) =>
-    Math.abs(segment.headLossFt - (hw.segments[index]?.headLossFt ?? 0)),
+  const differencesPsi = dwPath.map((pipe, index) =>
+    Math.abs(pipe.result.frictionPsi - (hwPath[index]?.result.frictionPsi ?? 0)),
   );
-  const mainSegment = dw.segments[differencesFt.indexOf(Math.max(...differencesFt))];
-
+  const mainPipe = dwPath[differencesPsi.indexOf(Math.max(...differencesPsi))];
   return {
-    results: { hw, dw },
-    higherMethod: hw.headLossFt >= dw.headLossFt ? 'hw' : 'dw',
+    results: { hw: hw.result, dw: dw.result },
+    pipeId,
+    frictionPsi: { hw: hwPsi, dw: dwPsi },
+    higherMethod: hwPsi >= dwPsi ? 'hw' : 'dw',
     relativeDifference,
-    cause:
-      mainSegment && relativeDifference > MAX_RELATIVE_DIFFERENCE
-        ? findCause(mainSegment, input.tempF)
-        : null,
+    cause: mainPipe && relativeDifference > MAX_METHOD_DIFFERENCE ? findCause(mainPipe) : null,
   };
 }

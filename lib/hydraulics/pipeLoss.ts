@@ -6,6 +6,10 @@ import { METERS_PER_FOOT, MM_PER_INCH } from '../units/units';
 export const METHODS = ['hw', 'dw'] as const;
 export type Method = (typeof METHODS)[number];
 
+export function getOtherMethod(method: Method): Method {
+  return method === 'hw' ? 'dw' : 'hw';
+}
+
 export interface PipeLossInput {
   flowGpm: number;
   diameterIn: number;
@@ -20,9 +24,9 @@ export interface PipeLoss {
   velocityFps: number;
   headLossFt: number;
   pressureLossPsi: number;
-  /** Null under Hazen-Williams. */
+  /** Null under Hazen-Williams and at zero flow. */
   reynolds: number | null;
-  /** Darcy friction factor. Null under Hazen-Williams. */
+  /** Darcy friction factor. Null where `reynolds` is. */
   frictionFactor: number | null;
   highVelocity: boolean;
 }
@@ -62,10 +66,7 @@ function calculateHazenWilliamsLossFt({
   lengthFt,
   cValue,
 }: PipeLossInput): number {
-  // In logarithms, which takes a third of the time of two fractional powers.
-  return (
-    10.44 * lengthFt * Math.exp(1.852 * Math.log(flowGpm / cValue) - 4.8655 * Math.log(diameterIn))
-  );
+  return (10.44 * lengthFt * flowGpm ** 1.852) / (cValue ** 1.852 * diameterIn ** 4.8655);
 }
 
 /** hf = f (L / D) V² / 2g. Only L is left in feet, which gives hf in feet. */
@@ -82,7 +83,8 @@ function calculateDarcyWeisbachLossFt(
 export function calculatePipeLoss(input: PipeLossInput): PipeLoss {
   const { flowGpm, diameterIn, roughnessMm, method, tempF } = input;
   const velocityFps = calculateVelocityFps(flowGpm, diameterIn);
-  const reynolds = method === 'dw' ? calculateReynolds(velocityFps, diameterIn, tempF) : null;
+  const reynolds =
+    method === 'dw' && flowGpm > 0 ? calculateReynolds(velocityFps, diameterIn, tempF) : null;
   const frictionFactor =
     reynolds === null
       ? null
@@ -102,7 +104,7 @@ export function calculatePipeLoss(input: PipeLossInput): PipeLoss {
   };
 }
 
-/** The roughness model holds only while the roughness is less than the bore's radius. */
+/** The roughness model holds only while the roughness is less than the pipe's internal radius. */
 export function isRoughnessWithinBore(roughnessMm: number, diameterIn: number): boolean {
   return roughnessMm < (diameterIn * MM_PER_INCH) / 2;
 }
