@@ -3,15 +3,19 @@ import { findLongestPipe } from '../hydraulics/longestPipe';
 import { createAmount } from '../units/amount';
 import { phrase, type Phrase } from '../units/phrase';
 import type { AdviceReport, ReportSource } from './model';
-import { findIndexedPipe, indexSystem, type SystemIndex } from './systemIndex';
+import { findIndexedPipe, indexSystem, isEquipment, type SystemIndex } from './systemIndex';
 import { joinSentences } from './text';
 
 function describeFlowLimit({ limit, flowGpm, pipeId }: MaxFlow, index: SystemIndex): Phrase {
   if (limit === 'equipment') return 'Limited by the equipment.';
-  if (limit === 'pressure')
-    return flowGpm === 0
-      ? 'The supply falls short even with no flow.'
+  if (limit === 'pressure') {
+    const isBoosted = index.input.devices.some(isEquipment);
+    if (flowGpm === 0)
+      return `The ${isBoosted ? 'pressure' : 'supply'} falls short even with no flow.`;
+    return isBoosted
+      ? 'Limited by pressure, with the equipment set as it is here.'
       : 'Limited by the supply pressure.';
+  }
   const pipe = findIndexedPipe(index, pipeId);
   if (!pipe) return 'Limited by velocity.';
   const location = index.isSinglePipe ? '' : ` in ${pipe.reference}`;
@@ -34,6 +38,7 @@ export function buildMaxFlowReport({ result }: ReportSource): AdviceReport | nul
       describeFlowLimit(maxFlow, index),
       isFlowSolved && 'This is a design limit, not the flow that the pipe delivers.',
       !index.isSinglePipe &&
+        maxFlow.flowGpm > 0 &&
         `This is the flow in ${firstPipe?.reference ?? 'the first pipe'}, with the others in proportion.`,
     ]),
   };

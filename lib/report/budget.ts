@@ -1,5 +1,5 @@
 import { findFixturePressure } from '../catalog/fixturePressures';
-import type { ConnectionResult } from '../hydraulics/result';
+import type { ConnectionResult, TankResult } from '../hydraulics/result';
 import { findCriticalPipe } from '../hydraulics/resultQueries';
 import { createAmount } from '../units/amount';
 import { exceedsLimit } from '../units/compare';
@@ -14,6 +14,7 @@ import { describeMargin } from './status';
 import {
   getSourcePsi,
   indexSystem,
+  isEquipment,
   listPathSteps,
   type IndexedDevice,
   type PathStep,
@@ -32,10 +33,15 @@ function createChange(kind: BudgetChangeKind, label: Phrase, changePsi: number):
   return { kind, label, changePsi, value: createAmount('pressureChange', changePsi) };
 }
 
+export function isAtCutIn({ outletFlowingPsi, cutInPsi }: TankResult): boolean {
+  return outletFlowingPsi !== null && !exceedsLimit(Math.abs(outletFlowingPsi - cutInPsi), 0);
+}
+
 function describeDeviceChange({ name, result }: IndexedDevice): Phrase {
   if (result.kind === 'valve') return phrase`${name}, set to ${createSetting(result.settingPsi)}`;
-  const isAtCutIn = result.kind === 'tank' && result.outletFlowingPsi === result.cutInPsi;
-  return isAtCutIn ? phrase`${name}, at its ${createSetting(result.cutInPsi)} cut-in` : name;
+  if (result.kind !== 'tank' || !isAtCutIn(result)) return name;
+  const pump = result.pumpId === null ? ' and its pump' : '';
+  return phrase`${name}${pump}, at ${createSetting(result.cutInPsi)} cut-in`;
 }
 
 function createDeviceChange(device: IndexedDevice): BudgetChange {
@@ -62,7 +68,7 @@ export function listBudgetChanges(index: SystemIndex, steps: readonly PathStep[]
 
 function getSourceLabel({ input }: SystemIndex): string {
   if (input.source.kind === 'main') return 'Supply';
-  const hasPump = input.devices.some(({ kind }) => kind === 'pump');
+  const hasPump = input.devices.some(({ kind }) => kind === 'pump' || kind === 'tank');
   return hasPump ? 'Pumping water level' : 'Water surface';
 }
 
@@ -85,9 +91,10 @@ export function findPressurePath(index: SystemIndex, pipeId: string): PressurePa
     path = { start: { label, pressurePsi }, steps: steps.slice(stepIndex + 1) };
   }
   if (path.start && index.pipes.get(pipeId)?.result.flowingPsi !== null) return path;
-  const isPassive = ({ device }: PathStep): boolean =>
-    device === null || device.input.kind === 'loss' || device.input.kind === 'heater';
-  return { start: null, steps: steps.filter(isPassive) };
+  return {
+    start: null,
+    steps: steps.filter(({ device }) => !device || !isEquipment(device.input)),
+  };
 }
 
 export function createTotalDropRow(dropPsi: number): ReportRow {
@@ -110,7 +117,10 @@ function listClosingRows(index: SystemIndex, connection: ConnectionResult): Repo
     isAtDesignFlow && marginPsi !== null && { label: 'Margin', value: describeMargin(marginPsi) },
     flowingPsi === null &&
       createOptionalRow('Supply pressure needed', 'pressure', index.result.requiredSupplyPsi),
-    index.isStaticPressureKnown && createOptionalRow('Static, with no flow', 'pressure', staticPsi),
+    index.isStaticPressureKnown &&
+      flowingPsi !== null &&
+      (staticPsi ?? 0) >= 0 &&
+      createOptionalRow('Static, with no flow', 'pressure', staticPsi),
   ]);
 }
 

@@ -1,4 +1,4 @@
-import { createSummary } from '../calculation/record';
+import { createSummary } from '../calculation/summary';
 import { listCheckReports, listUncheckedReports } from './checks';
 import { listCitations } from './citations';
 import { listIndexedConnections, summarizeConnections } from './connections';

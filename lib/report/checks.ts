@@ -27,16 +27,16 @@ function describeRule(checkId: CheckId, { input, result }: SystemIndex): Phrase 
   const hasLowerLimit = result.pipes.some((pipe) => pipe.velocityLimitFps < MAX_VELOCITY_FPS);
   const maxStatic = createSetting(MAX_STATIC_PRESSURE_PSI);
   const rules: Record<CheckId, Phrase> = {
-    velocity: phrase`At most ${createAmount('velocityLimit', MAX_VELOCITY_FPS)}${hasLowerLimit ? ', or the pipe’s lower limit' : ''}`,
-    'outlet-pressure': 'Every outlet gets the pressure that it needs',
-    'junction-pressure': 'No point falls below atmospheric pressure',
-    'static-pressure': phrase`At most ${maxStatic} with no flow (${CODE_SECTIONS[input.demandMethod].staticPressure})`,
-    'pipe-rating': 'Within the pipe’s rating at its temperature',
-    continuity: 'No pipe carries less than it feeds',
-    'minimum-size': 'No pipe is under the minimum of the service or of a fixture',
-    equipment: 'Each device works within its range',
-    friction: phrase`At most ${maxStatic} of friction`,
-    method: 'The other method also meets the pressure',
+    velocity: phrase`Must be at most ${createAmount('velocityLimit', MAX_VELOCITY_FPS)}${hasLowerLimit ? ', or the pipe’s lower limit' : ''}`,
+    'outlet-pressure': 'Every outlet must get the pressure that it needs',
+    'junction-pressure': 'No point may fall below atmospheric pressure',
+    'static-pressure': phrase`Must be at most ${maxStatic} with no flow (${CODE_SECTIONS[input.demandMethod].staticPressure})`,
+    'pipe-rating': 'The pressure must be within the pipe’s rating at its temperature',
+    continuity: 'No pipe may carry less than it feeds',
+    'minimum-size': 'No pipe may be under the minimum of the service or of a fixture',
+    equipment: 'Each device must work within its range',
+    friction: phrase`Should be at most ${maxStatic}`,
+    method: 'The other method should also meet the pressure',
   };
   return rules[checkId];
 }
@@ -87,7 +87,10 @@ function describeMissingInput(
       };
     case 'no-highest-supply':
       return {
-        text: 'Only the lowest supply pressure is entered. Mains are often higher at night.',
+        text:
+          index.input.source.lowestPsi === null
+            ? 'The highest supply pressure is not entered.'
+            : 'Only the lowest supply pressure is entered. Mains are often higher at night.',
         action: { kind: 'edit-supply', label: 'Add the highest pressure' },
       };
     case 'no-required-pressure': {

@@ -9,7 +9,7 @@ import { getFixtureUnits, getIapmoFlowGpm, isFixtureListed } from '../demand/fix
 import type { DemandMethod } from '../demand/types';
 import type { OutletInput, SystemInput } from '../hydraulics/input';
 import type { Phrase } from '../units/phrase';
-import { readName } from './names';
+import { readName, SUPPLY_KIND_LABELS } from './names';
 import type { ReportSource, ReportTable } from './model';
 import { createTable, defineNumberColumn, defineTextColumn, listPresent } from './rows';
 import { getIndexedPipe, indexSystem, type SystemIndex } from './systemIndex';
@@ -75,10 +75,13 @@ export function listFixtureLines(input: SystemInput, outlet: OutletInput): Fixtu
   ]);
 }
 
-function getSideLabel(outlet: OutletInput): string {
+function getSideLabel(outlet: OutletInput, { key }: FixtureLine): string {
   if (outlet.isReference) return 'Listed only';
-  if (outlet.hotPipeId !== null) return 'Cold and hot';
-  return { total: 'Total', cold: 'Cold', hot: 'Hot' }[outlet.supplyKind];
+  const supplyKind = getSupplyKind(outlet);
+  if (supplyKind !== 'total') return SUPPLY_KIND_LABELS[supplyKind];
+  const connection = findFixture(key)?.connection;
+  if (connection === 'both') return 'Cold and hot';
+  return SUPPLY_KIND_LABELS[connection ?? 'total'];
 }
 
 function listItems(index: SystemIndex): ScheduleItem[] {
@@ -90,7 +93,7 @@ function listItems(index: SystemIndex): ScheduleItem[] {
       ...line,
       id: `${outlet.id}/${line.key}`,
       outletName: readName(outlet.name) ?? getIndexedPipe(index, outlet.pipeId).name,
-      sideLabel: getSideLabel(outlet),
+      sideLabel: getSideLabel(outlet, line),
       copyCount: copyCounts.get(outlet.id) ?? 1,
     })),
   );

@@ -104,10 +104,10 @@ function describeScope(planCheck: PlanCheck, index: SystemIndex): Phrase | null 
   ]);
 }
 
-/** The figures that a plan checker looks for. Null where the critical outlet has no margin. */
+/** The figures that a plan checker looks for. Null with no margin, and for an outlet at the tank. */
 export function buildPlanCheckReport({ result }: ReportSource): PlanCheckReport | null {
   const planCheck = calculatePlanCheck(result);
-  if (!planCheck) return null;
+  if (!planCheck || planCheck.frictionLengthFt === 0) return null;
   const index = indexSystem(result);
   const allowablePsi = planCheck.allowablePsiPer100Ft;
   return {

@@ -1,4 +1,4 @@
-import { createSummary } from '../calculation/record';
+import { createSummary } from '../calculation/summary';
 import {
   findCriticalConnection,
   findCriticalPipe,
@@ -63,7 +63,7 @@ function describeCaption(index: SystemIndex, { kind }: PrimaryFigure): Phrase {
       : 'To an open outlet';
     const isClosed = index.input.source.kind === 'loop';
     const hasTank = index.input.devices.some((device) => device.kind === 'tank');
-    return joinPhrases([!isClosed && !hasTank && goal, describePiping(summary)]);
+    return joinPhrases([!isClosed && (hasTank ? 'At cut-in' : goal), describePiping(summary)]);
   }
   const requirement = requiredPsi !== null && phrase`needs ${createSetting(requiredPsi)}`;
   if (!critical || index.result.connections.length === 1)

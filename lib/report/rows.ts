@@ -17,7 +17,7 @@ export function createOptionalRow(
 
 /** The items that are neither null nor false. */
 export function listPresent<Item>(items: readonly (Item | null | false)[]): Item[] {
-  return items.filter((item) => item !== null && item !== false);
+  return items.filter((item): item is Item => item !== null && item !== false);
 }
 
 export interface ColumnDefinition<Item> extends TableColumn {

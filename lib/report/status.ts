@@ -85,8 +85,11 @@ export function getFindingLabel({
   value,
   limit,
 }: Pick<Finding, 'cause' | 'value' | 'limit'>): Phrase {
-  if (cause === 'outlet-short' && value !== null && limit !== null)
-    return phrase`${createPressure(limit - value)} short`;
+  if (value !== null && limit !== null) {
+    const shortfall = describeMargin(value - limit);
+    if (cause === 'outlet-short') return shortfall;
+    if (cause === 'other-method-short') return phrase`${shortfall} by the other method`;
+  }
   return CAUSE_LABELS[cause] ?? 'See the notes';
 }
 

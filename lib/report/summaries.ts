@@ -1,4 +1,4 @@
-import type { CalculationSummary } from '../calculation/record';
+import type { CalculationSummary } from '../calculation/summary';
 import { createAmount } from '../units/amount';
 import { formatCount } from '../units/formatNumber';
 import { phrase, type Phrase } from '../units/phrase';

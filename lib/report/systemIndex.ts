@@ -82,6 +82,19 @@ function indexPipes({ input, pipes }: SystemResult, devices: IndexedDevice[]): I
   });
 }
 
+function lacksShutoffHead({ input, result }: IndexedDevice): boolean {
+  if (input.kind !== 'pump' || result.kind !== 'pump' || result.tankId !== null) return false;
+  if (input.curve) return input.curve[0]?.flowGpm !== 0;
+  return input.control === 'fixed-speed' && result.boostPsi !== 0;
+}
+
+/** A failing static check reports no missing input, so the inputs themselves are read. */
+function isStaticPressureKnown({ input, checks }: SystemResult, devices: IndexedDevice[]): boolean {
+  if (checks.some(({ id, level }) => id === 'static-pressure' && level === 'pass')) return true;
+  const { kind, highestPsi } = input.source;
+  return (kind === 'open' || highestPsi !== null) && !devices.some(lacksShutoffHead);
+}
+
 export function indexSystem(result: SystemResult): SystemIndex {
   const devices = indexDevices(result);
   const findings = listFindings(result);
@@ -90,9 +103,7 @@ export function indexSystem(result: SystemResult): SystemIndex {
     result,
     isSinglePipe: result.pipes.length === 1,
     hasHotPipes: result.pipes.some((pipe) => pipe.isHot),
-    isStaticPressureKnown: !findings.some(
-      ({ cause }) => cause === 'no-highest-supply' || cause === 'no-shutoff-head',
-    ),
+    isStaticPressureKnown: isStaticPressureKnown(result, devices),
     pipes: new Map(indexPipes(result, devices).map((pipe) => [pipe.input.id, pipe])),
     devices: new Map(devices.map((device) => [device.input.id, device])),
     outlets: new Map(result.input.outlets.map((outlet) => [outlet.id, outlet])),
@@ -136,6 +147,11 @@ export function listPathSteps(index: SystemIndex, pipeId: string | null): PathSt
     pipe = findIndexedPipe(index, pipe.input.parentId);
   }
   return path.reverse().flatMap(listPipeSteps);
+}
+
+/** True for a pump, a valve or a tank, which set a pressure. Other devices only lose it. */
+export function isEquipment({ kind }: DeviceInput): boolean {
+  return kind === 'pump' || kind === 'valve' || kind === 'tank';
 }
 
 /** The flowing pressure at the source. Null where it is not given, and in a loop. */

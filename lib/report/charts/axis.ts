@@ -2,7 +2,7 @@
 export interface Axis {
   min: number;
   max: number;
-  /** Ascending, from `min` to `max`. */
+  /** Ascending, from `min`. */
   ticks: number[];
 }
 
@@ -32,9 +32,9 @@ export function createAxis(values: readonly number[], intervalCount: number): Ax
   return { min: firstIndex * step, max: lastIndex * step, ticks };
 }
 
-/** An axis that ends exactly at `max`, with one round tick near its middle. */
-export function createExactAxis(max: number): Axis {
+/** An axis that ends exactly at `max`, with the round ticks that lie within it. */
+export function createExactAxis(max: number, intervalCount: number): Axis {
   const end = Math.max(max, MIN_SPAN);
-  const step = findStep(end, 8);
-  return { min: 0, max: end, ticks: [0, Math.round(end / 2 / step) * step, end] };
+  const { ticks } = createAxis([end], intervalCount);
+  return { min: 0, max: end, ticks: ticks.filter((tick) => tick <= end * (1 + TOLERANCE)) };
 }

@@ -43,13 +43,15 @@ function listCurveCandidates(
   width: number,
   height: number,
 ): Box[] {
-  return CURVE_FRACTIONS.flatMap((fraction) => {
+  // A muted curve starts on top of the main one, so its label goes where they have separated.
+  const isMuted = series.color === 'muted';
+  return (isMuted ? [...CURVE_FRACTIONS].reverse() : CURVE_FRACTIONS).flatMap((fraction) => {
     const point = series.points[Math.round(fraction * (series.points.length - 1))];
     if (!point) return [];
     const { x, y } = plot.scalePoint(point);
     const left = Math.min(x + GAP, plot.area.right - width);
     const tops = [y - GAP - height, y + GAP];
-    return (series.isDashed ? tops.reverse() : tops).map((top) =>
+    return (series.isDashed && !isMuted ? tops.reverse() : tops).map((top) =>
       createBox({ x: left, y: top }, width, height),
     );
   });

@@ -30,21 +30,24 @@ function drawGridline(y: number, area: Box, labels: readonly ChartLabel[], color
   return `<path d="${path}" fill="none" stroke="${color}"/>`;
 }
 
+/** Drawn from the last tick, which has the unit. A label that would touch the next one is omitted. */
+function drawXLabels({ xTicks }: Plot, style: ChartStyle): string[] {
+  const { width, height, fontSize, colors } = style;
+  let freeRight = width;
+  return [...xTicks].reverse().flatMap(({ offset, text }) => {
+    const halfWidth = estimateTextWidth(text, fontSize) / 2;
+    const x = Math.min(offset, width - halfWidth);
+    if (x + halfWidth > freeRight) return [];
+    freeRight = x - halfWidth - TICK_GAP;
+    const y = height - fontSize * 0.4;
+    return drawText({ text, x, y, color: colors.textSecondary, anchor: 'middle' }, style);
+  });
+}
+
 function drawAxes(plot: Plot, labels: readonly ChartLabel[], style: ChartStyle): string[] {
-  const { area, xTicks, yTicks } = plot;
+  const { area, yTicks } = plot;
   const { fontSize, colors } = style;
   const color = colors.textSecondary;
-  const lastTick = xTicks.at(-1);
-  const lastTickLeft = style.width - estimateTextWidth(lastTick?.text ?? '', fontSize);
-
-  const xLabels = xTicks.flatMap((tick) => {
-    const label = { text: tick.text, y: style.height - fontSize * 0.4, color };
-    if (tick === lastTick) return drawText({ ...label, x: style.width - 1, anchor: 'end' }, style);
-    const right = tick.offset + estimateTextWidth(tick.text, fontSize) / 2;
-    return right + TICK_GAP > lastTickLeft
-      ? []
-      : drawText({ ...label, x: tick.offset, anchor: 'middle' }, style);
-  });
   const yLabels = yTicks.flatMap(({ offset, text }) => [
     drawGridline(offset, area, labels, colors.border),
     drawText(
@@ -52,7 +55,11 @@ function drawAxes(plot: Plot, labels: readonly ChartLabel[], style: ChartStyle):
       style,
     ),
   ]);
-  return [drawText({ text: plot.yUnit, x: 0, y: fontSize, color }, style), ...yLabels, ...xLabels];
+  return [
+    drawText({ text: plot.yUnit, x: 0, y: fontSize, color }, style),
+    ...yLabels,
+    ...drawXLabels(plot, style),
+  ];
 }
 
 function drawSeries(series: ChartSeries, plot: Plot, { colors }: ChartStyle): string {

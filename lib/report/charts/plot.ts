@@ -41,7 +41,12 @@ export function createPlot(chart: Chart, { width, height, fontSize, format }: Ch
     ...chart.series.flatMap((series) => series.points),
     ...chart.markers.map((marker) => marker.point),
   ];
-  const xAxis = createExactAxis(points.reduce((max, { x }) => Math.max(max, convertX(x)), 0));
+  const xAxis = createExactAxis(
+    points.reduce((max, { x }) => Math.max(max, convertX(x)), 0),
+    INTERVAL_COUNT + 1,
+  );
+  // A profile's last tick is the developed length.
+  const xTicks = chart.xKind === 'length' ? [...new Set([...xAxis.ticks, xAxis.max])] : xAxis.ticks;
   const yAxis = createAxis(
     [...points.map(({ y }) => y), ...listBandEdges(chart, 'y')].map(convertY),
     INTERVAL_COUNT,
@@ -62,9 +67,9 @@ export function createPlot(chart: Chart, { width, height, fontSize, format }: Ch
 
   return {
     area,
-    xTicks: xAxis.ticks.map((tick) => ({
+    xTicks: xTicks.map((tick) => ({
       offset: scaleX(tick),
-      text: tick === xAxis.max ? `${formatTick(tick)} ${xUnit}` : formatTick(tick),
+      text: tick === xTicks.at(-1) ? `${formatTick(tick)} ${xUnit}` : formatTick(tick),
     })),
     yTicks: yAxis.ticks.map((tick) => ({ offset: scaleY(tick), text: formatTick(tick) })),
     yUnit: `${getDisplayUnit(chart.yKind, format)} ${chart.yUnitSuffix ?? ''}`.trim(),

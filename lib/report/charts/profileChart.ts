@@ -1,11 +1,12 @@
 import { createAmount } from '../../units/amount';
 import { phrase, type Phrase } from '../../units/phrase';
+import { sumBy } from '../../units/sumBy';
 import { PSI_PER_FOOT_OF_HEAD } from '../../units/units';
 import { findPressurePath } from '../budget';
 import { findConnection, getConnectionReference } from '../connections';
 import type { ReportSource } from '../model';
 import { isMarginNegative } from '../status';
-import { getIndexedPipe, indexSystem, type PathStep } from '../systemIndex';
+import { getIndexedPipe, indexSystem, type PathStep, type SystemIndex } from '../systemIndex';
 import { createPressure, createSetting, joinPhrases, joinSentences } from '../text';
 import type { Chart, ChartMarker, ChartPoint, ChartSeries } from './chart';
 
@@ -35,6 +36,14 @@ function listLegs(steps: readonly PathStep[], startPsi: number): ProfileLeg[] {
     start = end;
     return leg;
   });
+}
+
+/** The boost at an open source of the existing pump that a tank without one stands for. */
+function findWellBoostPsi(steps: readonly PathStep[], { input }: SystemIndex): number {
+  if (input.source.kind !== 'open') return 0;
+  return sumBy(steps, ({ device }) =>
+    device?.result.kind === 'tank' ? (device.result.existingBoostPsi ?? 0) : 0,
+  );
 }
 
 function listSeries(legs: readonly ProfileLeg[]): ChartSeries[] {
@@ -75,7 +84,7 @@ export function buildProfileChart({ result }: ReportSource, connectionId?: strin
   if (!connection) return null;
   const index = indexSystem(result);
   const { start, steps } = findPressurePath(index, connection.pipeId);
-  const legs = start ? listLegs(steps, start.pressurePsi) : [];
+  const legs = start ? listLegs(steps, start.pressurePsi + findWellBoostPsi(steps, index)) : [];
   const end = legs.at(-1)?.end;
   if (!start || !end || end.x === 0) return null;
 

@@ -1,7 +1,10 @@
+import { groupBy } from '../../calculation/tree';
+import { findFixture, usesSupply } from '../../catalog/fixtures';
+import type { Finding } from '../../hydraulics/findings';
 import type { DeviceKind } from '../../hydraulics/input';
 import { createAmount, type Amount } from '../../units/amount';
 import { phrase, type Phrase } from '../../units/phrase';
-import { groupBy } from '../../calculation/tree';
+
 import type { ConnectionResult, SystemResult } from '../../hydraulics/result';
 import {
   describeFixtures,
@@ -15,14 +18,16 @@ import type { EquipmentReport, PipeReport } from '../model';
 import { getSourceName, readName } from '../names';
 import { layOutPipes, type OutlineNode } from '../outlineLayout';
 import { createFlag, listPipeProblems } from '../pipeReports';
+import { listPresent } from '../rows';
+import { getFindingLabel } from '../status';
 import {
   findIndexedPipe,
   getIndexedPipe,
   getSourcePsi,
   indexSystem,
   listPipeSteps,
-  type IndexedDevice,
   type IndexedPipe,
+  type PathStep,
   type SystemIndex,
 } from '../systemIndex';
 import { createOptionalAmount, createSetting, describeRange, joinPhrases } from '../text';
@@ -58,7 +63,7 @@ interface SchematicContext {
   equipmentById: Map<string, EquipmentReport>;
 }
 
-type RowContent = Omit<SchematicRow, 'rail'>;
+type RowContent = Omit<SchematicRow, 'rail' | 'outletText'>;
 
 const MAX_LANE = 8;
 
@@ -90,67 +95,69 @@ function describeOutlet(
   connection: ConnectionResult,
   pipe: IndexedPipe,
   index: SystemIndex,
-): Phrase | null {
-  const outlet = connection.outletId === null ? undefined : index.outlets.get(connection.outletId);
-  if (!outlet) return null;
+): Phrase[] {
+  const { outletId, pipeId, side, requiredPsi } = connection;
+  const outlet = outletId === null ? undefined : index.outlets.get(outletId);
+  if (!outlet) return [];
   const name = readName(outlet.name);
-  return joinPhrases([
+  const sideCounts = Object.entries(outlet.fixtureCounts).filter(([id]) => {
+    const fixture = findFixture(id);
+    return fixture && usesSupply(fixture, side);
+  });
+  const continuousFlowGpm = outlet.pipeId === pipeId ? outlet.continuousFlowGpm : 0;
+  const parts = listPresent([
     name !== pipe.name && name,
-    connection.requiredPsi ? phrase`Needs ${createSetting(connection.requiredPsi)}` : null,
-    describeFixtures(outlet.fixtureCounts) || null,
+    requiredPsi ? phrase`Needs ${createSetting(requiredPsi)}` : null,
+    describeFixtures(Object.fromEntries(sideCounts)) || null,
     outlet.typedFixtureUnits > 0 && describeFixtureUnits(outlet.typedFixtureUnits),
-    outlet.continuousFlowGpm > 0 &&
-      phrase`${createAmount('flow', outlet.continuousFlowGpm)} continuous`,
+    continuousFlowGpm > 0 && phrase`${createAmount('flow', continuousFlowGpm)} continuous`,
   ]);
+  return parts.length > 0 ? [joinPhrases(parts)] : [];
 }
 
-function describePipeRow(
-  pipe: IndexedPipe,
+/** The tone of the first of `problems`, and the labels of the first two. */
+function createFlags(problems: readonly Finding[]): PipeReport['flag'] {
+  const flag = createFlag(problems[0]);
+  return flag && { ...flag, label: joinPhrases(problems.slice(0, 2).map(getFindingLabel)) };
+}
+
+function describeStep(
+  { pipe, device }: PathStep,
   node: OutlineNode,
   context: SchematicContext,
 ): RowContent {
-  const { index, connectionsByPipeId } = context;
+  const { index, equipmentById } = context;
   const { input, result } = pipe;
-  const connections = connectionsByPipeId.get(input.id) ?? [];
-  const outletTexts = connections.flatMap((connection) => {
-    const text = describeOutlet(connection, pipe, index);
-    return text === null ? [] : [text];
-  });
-  const endDevice = pipe.devices.find((device) => device.input.position === 'end');
-  const feedName = node.isLaneClamped
-    ? findIndexedPipe(index, input.parentId)?.fullName
-    : undefined;
+  const problems = listPipeProblems(index, input.id);
+  const flag = createFlags(
+    problems.filter(({ deviceId }) => deviceId === (device?.input.id ?? null)),
+  );
+  if (device) {
+    return {
+      symbol: device.input.kind,
+      name: device.name,
+      detail: equipmentById.get(device.input.id)?.summary ?? '',
+      pressure: createOptionalAmount('pressure', device.result.outletFlowingPsi),
+      flag,
+    };
+  }
+  const endDevice = pipe.devices.find((item) => item.input.position === 'end');
+  const feed = node.isLaneClamped ? findIndexedPipe(index, input.parentId) : undefined;
   return {
-    symbol: connections.length > 0 ? 'outlet' : 'junction',
+    symbol: !endDevice && context.connectionsByPipeId.has(input.id) ? 'outlet' : 'junction',
     name: input.repeatCount > 1 ? `${input.repeatCount} × ${pipe.fullName}` : pipe.fullName,
     detail: joinPhrases([
-      feedName ? `From ${feedName}` : null,
+      feed ? `From ${feed.fullName}` : null,
       describePipe(getSolvedSize(pipe)),
       createAmount('length', input.lengthFt),
       describeLevelChange(input.riseFt),
       createAmount('flow', result.flowGpm),
     ]),
-    outletText: outletTexts.length > 0 ? joinPhrases(outletTexts, '; ') : null,
     pressure: createOptionalAmount(
       'pressure',
       endDevice ? endDevice.result.inletFlowingPsi : result.flowingPsi,
     ),
-    flag: createFlag(listPipeProblems(index, input.id).find(({ deviceId }) => deviceId === null)),
-  };
-}
-
-function describeDeviceRow(
-  { input, result, name }: IndexedDevice,
-  context: SchematicContext,
-): RowContent {
-  const problems = listPipeProblems(context.index, input.pipeId);
-  return {
-    symbol: input.kind,
-    name,
-    detail: context.equipmentById.get(input.id)?.summary ?? '',
-    outletText: null,
-    pressure: createOptionalAmount('pressure', result.outletFlowingPsi),
-    flag: createFlag(problems.find(({ deviceId }) => deviceId === input.id)),
+    flag,
   };
 }
 
@@ -169,14 +176,18 @@ function listNodeRows(node: OutlineNode, context: SchematicContext): SchematicRo
   const passingLines = node.passingFeedIds.map((feedId) => isHotAtEnd(index, feedId));
   const firstEntry = node.isLaneClamped ? 'none' : node.isBranch ? 'branch' : 'straight';
   let isHot = isHotAtEnd(index, node.parentId);
-  return steps.map(({ device }, stepIndex) => {
+  const outletTexts = (context.connectionsByPipeId.get(node.pipeId) ?? []).flatMap((connection) =>
+    describeOutlet(connection, pipe, index),
+  );
+  return steps.map((step, stepIndex) => {
+    const isLast = stepIndex === steps.length - 1;
     const isEntryHot = isHot;
-    isHot ||= device?.input.kind === 'heater';
-    const hasExit =
-      stepIndex < steps.length - 1 || (node.descendantCount > 0 && !node.isLaneClamped);
+    isHot ||= step.device?.input.kind === 'heater';
+    const hasExit = !isLast || (node.descendantCount > 0 && !node.isLaneClamped);
     const entry = stepIndex === 0 ? firstEntry : 'straight';
     return {
-      ...(device ? describeDeviceRow(device, context) : describePipeRow(pipe, node, context)),
+      ...describeStep(step, node, context),
+      outletText: isLast && outletTexts.length > 0 ? joinPhrases(outletTexts, '; ') : null,
       rail: { lane: node.lane, passingLines, entry, isEntryHot, isHot, hasExit },
     };
   });

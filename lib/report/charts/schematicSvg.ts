@@ -120,7 +120,7 @@ function listTexts(row: SchematicRow, baseline: number, style: SchematicStyle): 
       text: row.pressure ? formatAmount(row.pressure, format) : '',
       x: width - 1,
       y: baseline,
-      color: row.flag ? flagColor : colors.text,
+      color: colors.text,
       anchor: 'end',
       isBold: row.symbol === 'outlet',
     },

@@ -3,7 +3,7 @@ import type { Finding, FindingCause } from '../../hydraulics/findings';
 import type { DeviceReportKind, EquipmentReport, ReportSource } from '../model';
 import { describeFindings } from '../notices/notices';
 import { createFlag } from '../pipeReports';
-import { indexSystem, type IndexedDevice, type SystemIndex } from '../systemIndex';
+import { indexSystem, isEquipment, type IndexedDevice, type SystemIndex } from '../systemIndex';
 import type { DeviceDetails } from './deviceReport';
 import { describeLoss } from './lossReport';
 import { describePump } from './pumpReport';
@@ -87,9 +87,8 @@ export function buildEquipmentReport(
   const index = indexSystem(result);
   const device = index.devices.get(deviceId);
   if (!device) return null;
-  const isPassive = device.input.kind === 'loss' || device.input.kind === 'heater';
-  const sideEffects = isPassive
-    ? []
-    : index.findings.filter(({ cause }) => SIDE_EFFECT_CAUSES.includes(cause));
+  const sideEffects = isEquipment(device.input)
+    ? index.findings.filter(({ cause }) => SIDE_EFFECT_CAUSES.includes(cause))
+    : [];
   return createReport(device, index, groupDeviceFindings(index).get(deviceId) ?? [], sideEffects);
 }

@@ -9,7 +9,13 @@ import { sumBy } from '../../units/sumBy';
 import { getRequiredLabel, listBudgetChanges } from '../budget';
 import type { ReportRow } from '../model';
 import { createOptionalRow, createRow, listPresent } from '../rows';
-import { findIndexedDevice, listPathSteps, type PathStep, type SystemIndex } from '../systemIndex';
+import {
+  findIndexedDevice,
+  isEquipment,
+  listPathSteps,
+  type PathStep,
+  type SystemIndex,
+} from '../systemIndex';
 
 /** A term of the sum that gives a pump's boost. */
 interface BoostTerm {
@@ -80,12 +86,7 @@ export function listBoostRows(pump: PumpResult, index: SystemIndex): ReportRow[]
   if (requiredBoostPsi === null) return [];
   const { kind, lowestPsi } = index.input.source;
   const steps = target.steps.filter(({ device }) => device?.input.id !== pump.id);
-  if (
-    steps.some(
-      ({ device }) => device && device.input.kind !== 'loss' && device.input.kind !== 'heater',
-    )
-  )
-    return [];
+  if (steps.some(({ device }) => device && isEquipment(device.input))) return [];
 
   const terms = listPresent<BoostTerm>([
     kind !== 'loop' && target,

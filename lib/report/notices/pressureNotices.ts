@@ -9,7 +9,7 @@ import { CODE_SECTIONS } from '../citations';
 import { getConnectionReference } from '../connections';
 import type { ReportAction } from '../model';
 import { METHOD_NAMES } from '../names';
-import { getIndexedPipe, type SystemIndex } from '../systemIndex';
+import { getIndexedPipe, isEquipment, type SystemIndex } from '../systemIndex';
 import { createComparison, createPressure, createSetting, joinSentences } from '../text';
 import {
   createDeviceAction,
@@ -18,7 +18,7 @@ import {
   getFindingReference,
   type NoticeWriters,
 } from './noticeText';
-import { findPressureRemedy, listJunctionSteps } from './pressureRemedy';
+import { findPressureRemedy, findSizeRemedy, listJunctionSteps } from './pressureRemedy';
 
 function describeShortfall({ value, limit }: Finding): Phrase {
   return createPressure((limit ?? 0) - (value ?? 0));
@@ -31,9 +31,7 @@ function describeVacuum(finding: Finding, index: SystemIndex): Phrase {
 function findStaticAction(finding: Finding, index: SystemIndex): ReportAction {
   const excessPsi = (finding.value ?? 0) - (finding.limit ?? 0);
   const regulator = listJunctionSteps(finding, index)
-    .flatMap(({ device }) =>
-      device && device.input.kind !== 'loss' && device.input.kind !== 'heater' ? device : [],
-    )
+    .flatMap(({ device }) => (device && isEquipment(device.input) ? device : []))
     .at(-1);
   if (regulator?.result.kind === 'valve') {
     const { settingPsi, minSettingPsi } = regulator.result;
@@ -82,11 +80,18 @@ export const PRESSURE_WRITERS = {
     };
   },
 
-  'suction-limit': (finding, index) => ({
-    title: 'Water cannot be lifted that far',
-    body: phrase`${describeVacuum(finding, index)} Suction lifts water about ${createAmount('equivalentLength', MAX_SUCTION_LIFT_FT)} at most, friction included. Lower that point, or push the water from below with a pump in the water.`,
-    action: null,
-  }),
+  'suction-limit': (finding, index) => {
+    const shortfallPsi = (finding.limit ?? 0) - (finding.value ?? 0);
+    const sizeRemedy = findSizeRemedy(listJunctionSteps(finding, index), shortfallPsi);
+    const advice = sizeRemedy
+      ? 'Larger pipe before that point would lose less.'
+      : 'Lower that point, or push the water up with a pump that sits in it.';
+    return {
+      title: 'Water cannot be lifted that far',
+      body: phrase`${describeVacuum(finding, index)} Suction lifts water about ${createAmount('equivalentLength', MAX_SUCTION_LIFT_FT)} at most, friction included. ${advice}`,
+      action: sizeRemedy?.action ?? null,
+    };
+  },
 
   suction: (finding, index) => ({
     title: 'The pump draws by suction',

@@ -2,6 +2,7 @@ import type { Finding } from '../../hydraulics/findings';
 import { exceedsLimit } from '../../units/compare';
 import type { Phrase } from '../../units/phrase';
 import { sumBy } from '../../units/sumBy';
+import { isAtCutIn } from '../budget';
 import type { ReportAction } from '../model';
 import { getEquipmentTitle } from '../names';
 import { listPathSteps, type IndexedDevice, type PathStep, type SystemIndex } from '../systemIndex';
@@ -26,12 +27,15 @@ export function listJunctionSteps({ pipeId, deviceId }: Finding, index: SystemIn
 
 /** True if a higher inlet pressure would not raise the device's outlet pressure. */
 function isRegulating({ result }: IndexedDevice): boolean {
-  const { inletFlowingPsi, outletFlowingPsi } = result;
-  if (result.kind === 'valve') return !exceedsLimit(result.settingPsi, inletFlowingPsi ?? 0);
-  return result.kind === 'tank' && outletFlowingPsi === result.cutInPsi;
+  if (result.kind === 'valve') return !exceedsLimit(result.settingPsi, result.inletFlowingPsi ?? 0);
+  return result.kind === 'tank' && isAtCutIn(result);
 }
 
-function findSizeRemedy(steps: readonly PathStep[], shortfallPsi: number): PressureRemedy | null {
+/** Null where even pipes without friction would not recover `shortfallPsi`. */
+export function findSizeRemedy(
+  steps: readonly PathStep[],
+  shortfallPsi: number,
+): PressureRemedy | null {
   const pipes = steps.filter((step) => step.device === null).map((step) => step.pipe);
   const exceedsShortfall = (candidates: typeof pipes): boolean =>
     sumBy(candidates, (pipe) => pipe.result.frictionPsi) > shortfallPsi;
