@@ -1,7 +1,7 @@
 import { printAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
-import type { ExportPdf } from '../lib/pdf/pdfDocument';
+import type { ExportPdf } from '../lib/export/pdf/pdfDocument';
 
 /** Shows the report without react-native-share, which neither a browser nor Expo Go has. */
 export const previewPdf: ExportPdf = async ({ html }) => {

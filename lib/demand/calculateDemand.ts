@@ -10,37 +10,41 @@ import {
 import { exceedsLimit } from '../units/compare';
 import { sumBy } from '../units/sumBy';
 import { calculateUpcDemandGpm, findIpcRow, MAX_FIXTURE_UNITS } from './demandCurves';
-import {
-  getFixtureUnits,
-  getIapmoFlowGpm,
-  listCountedFixtures,
-  listUnlistedFixtureIds,
-} from './fixtureValues';
+import { findCountedUnits, getIapmoFlowGpm, listCountedFixtures, isListed } from './fixtureValues';
 import { calculateIapmoDemandGpm, calculateUseProbability, type IapmoFixture } from './iapmo';
 import type { Demand, DemandOptions, DemandProblem, PipeLoad } from './types';
 
 interface LoadEntry {
-  fixtureId: string;
+  fixture: Fixture;
   supplyKind: SupplyKind;
   count: number;
 }
 
+const RESIDUE_SCALE = 1e9;
+
+// These functions run for each of up to 500 pipes on every edit, so they use plain loops.
+
 /** The fixtures of `load` that draw water from the pipe, as `method` counts them. */
 function listLoadEntries(load: PipeLoad, { method }: DemandOptions): LoadEntry[] {
-  return SUPPLY_KINDS.flatMap((supplyKind) =>
-    Object.entries(load.fixtureCounts[supplyKind]).flatMap(([fixtureId, count]) =>
-      listCountedFixtures(fixtureId, method)
-        .filter((fixture) => count > 0 && usesSupply(fixture, supplyKind))
-        .map(({ id }) => ({ fixtureId: id, supplyKind, count })),
-    ),
-  );
+  const entries: LoadEntry[] = [];
+  for (const supplyKind of SUPPLY_KINDS) {
+    const counts = load.fixtureCounts[supplyKind];
+    for (const fixtureId in counts) {
+      const count = counts[fixtureId] ?? 0;
+      for (const fixture of listCountedFixtures(fixtureId, method)) {
+        if (count > 0 && usesSupply(fixture, supplyKind))
+          entries.push({ fixture, supplyKind, count });
+      }
+    }
+  }
+  return entries;
 }
 
 /** The count of each single fixture that draws water from the pipe, with bathroom groups expanded. */
 function countParts(entries: readonly LoadEntry[]): Map<Fixture, number> {
   const counts = new Map<Fixture, number>();
-  for (const { fixtureId, supplyKind, count } of entries) {
-    for (const part of listFixtureParts(fixtureId)) {
+  for (const { fixture, supplyKind, count } of entries) {
+    for (const part of listFixtureParts(fixture.id)) {
       if (usesSupply(part, supplyKind)) counts.set(part, (counts.get(part) ?? 0) + count);
     }
   }
@@ -49,7 +53,7 @@ function countParts(entries: readonly LoadEntry[]): Map<Fixture, number> {
 
 /** Removes the floating-point residue of a sum, so that 25 × 2.2 is exactly 55. */
 function removeResidue(sum: number): number {
-  return Number(sum.toPrecision(12));
+  return Math.round(sum * RESIDUE_SCALE) / RESIDUE_SCALE;
 }
 
 function sumFixtureUnits(
@@ -59,18 +63,18 @@ function sumFixtureUnits(
 ): number {
   let sum = load.typedFixtureUnits;
   let hasHoseBibb = false;
-  for (const { fixtureId, supplyKind, count } of entries) {
-    const units = getFixtureUnits(fixtureId, options)?.[supplyKind] ?? 0;
-    if (options.method === 'upc' && fixtureId === HOSE_BIBB_ID) {
-      sum +=
-        (hasHoseBibb ? UPC_ADDITIONAL_HOSE_BIBB_UNITS : units) +
-        (count - 1) * UPC_ADDITIONAL_HOSE_BIBB_UNITS;
+  for (const { fixture, supplyKind, count } of entries) {
+    const units = findCountedUnits(fixture, options)?.[supplyKind] ?? 0;
+    if (options.method === 'upc' && fixture.id === HOSE_BIBB_ID) {
+      sum += count * UPC_ADDITIONAL_HOSE_BIBB_UNITS;
+      if (!hasHoseBibb) sum += units - UPC_ADDITIONAL_HOSE_BIBB_UNITS;
       hasHoseBibb = true;
     } else {
       sum += count * units;
     }
   }
-  return removeResidue(sum);
+  // A typed load below the rounding step must not become no load.
+  return removeResidue(sum) || sum;
 }
 
 /**
@@ -140,11 +144,10 @@ function findEntryProblem(
   options: DemandOptions,
 ): DemandProblem | null {
   const { method, fixtureValues } = options;
-  const fixtureId = listUnlistedFixtureIds(
-    entries.map((entry) => entry.fixtureId),
-    method,
-  ).find((id) => fixtureValues[id] === undefined);
-  if (fixtureId !== undefined) return { cause: 'unlisted-fixture', fixtureId };
+  const unlisted = entries.find(
+    ({ fixture }) => !isListed(fixture, method) && fixtureValues[fixture.id] === undefined,
+  );
+  if (unlisted) return { cause: 'unlisted-fixture', fixtureId: unlisted.fixture.id };
   if (method === 'iapmo')
     return load.typedFixtureUnits > 0 ? { cause: 'typed-fixture-units' } : null;
   return exceedsLimit(sumFixtureUnits(load, entries, options), MAX_FIXTURE_UNITS[method])

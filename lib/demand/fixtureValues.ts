@@ -29,17 +29,20 @@ function findListedUnits(fixture: Fixture, method: DemandMethod): FixtureUnits |
   return method === 'ipc' ? fixture.ipcUnits : fixture.upcUnits;
 }
 
+/** Whether `method` has a value for `fixture`, one of `listCountedFixtures`. */
+export function isListed(fixture: Fixture, method: DemandMethod): boolean {
+  return (
+    (method === 'iapmo' ? findListedFlowGpm(fixture) : findListedUnits(fixture, method)) !== null
+  );
+}
+
 /** The keys that `DemandOptions.fixtureValues` must have. A bathroom group gives its unlisted part. */
 export function listUnlistedFixtureIds(
   fixtureIds: readonly string[],
   method: DemandMethod,
 ): string[] {
   return listDistinctFixtures(fixtureIds, method)
-    .filter(
-      (fixture) =>
-        (method === 'iapmo' ? findListedFlowGpm(fixture) : findListedUnits(fixture, method)) ===
-        null,
-    )
+    .filter((fixture) => !isListed(fixture, method))
     .map(({ id }) => id);
 }
 
@@ -62,6 +65,18 @@ function splitTotalUnits(fixture: Fixture, total: number): FixtureUnits {
   return { cold: getUnits('cold'), hot: getUnits('hot'), total };
 }
 
+/** The units of `fixture`, one of `listCountedFixtures`: the method's, else the user's, else null. */
+export function findCountedUnits(
+  fixture: Fixture,
+  { method, fixtureValues }: DemandOptions,
+): FixtureUnits | null {
+  const typedUnits = fixtureValues[fixture.id];
+  return (
+    findListedUnits(fixture, method) ??
+    (typedUnits === undefined ? null : splitTotalUnits(fixture, typedUnits))
+  );
+}
+
 /** The method's units, else the user's. Null under IAPMO and for an unlisted fixture without a value. */
 export function getFixtureUnits(
   fixtureId: string,
@@ -70,10 +85,7 @@ export function getFixtureUnits(
   if (method === 'iapmo') return null;
   const sum = { cold: 0, hot: 0, total: 0 };
   for (const fixture of listCountedFixtures(fixtureId, method)) {
-    const typedUnits = fixtureValues[fixture.id];
-    const units =
-      findListedUnits(fixture, method) ??
-      (typedUnits === undefined ? null : splitTotalUnits(fixture, typedUnits));
+    const units = findCountedUnits(fixture, { method, fixtureValues });
     if (!units) return null;
     sum.cold += units.cold;
     sum.hot += units.hot;

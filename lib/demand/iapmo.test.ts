@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readCsvFixture } from '../../test/support/csv';
 import { calculateIapmoDemandGpm, calculateUseProbability, type IapmoFixture } from './iapmo';

@@ -8,7 +8,9 @@ export const UPC_MIN_PRESSURE_PSI = 15;
 export const MIN_SERVICE_SIZE_IN = 0.75;
 
 function listServedFixtures(fixtureIds: readonly string[], side: SupplyKind): Fixture[] {
-  return fixtureIds.flatMap(listFixtureParts).filter((fixture) => usesSupply(fixture, side));
+  const fixtures: Fixture[] = [];
+  for (const fixtureId of fixtureIds) fixtures.push(...listFixtureParts(fixtureId));
+  return fixtures.filter((fixture) => usesSupply(fixture, side));
 }
 
 function findLargest(values: (number | null)[]): number | null {

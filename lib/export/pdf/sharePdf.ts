@@ -2,14 +2,12 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import Share from 'react-native-share';
 
-import type { PdfDocument } from './pdfDocument';
+import { PAGE_MARGIN_IN, PAPER_SIZES_IN, type PdfDocument } from './pdfDocument';
 
 const POINTS_PER_INCH = 72;
-const MARGIN_POINTS = 0.5 * POINTS_PER_INCH;
+const MARGIN_POINTS = PAGE_MARGIN_IN * POINTS_PER_INCH;
 
-const US_LETTER_OPTIONS: FilePrintOptions = {
-  width: 8.5 * POINTS_PER_INCH,
-  height: 11 * POINTS_PER_INCH,
+const PRINT_OPTIONS: FilePrintOptions = {
   // iOS only. Android reads the HTML's `@page` margin, which must have the same value. WebKit
   // either ignores that rule or substitutes it for these margins, so the two are never summed.
   margins: { top: MARGIN_POINTS, right: MARGIN_POINTS, bottom: MARGIN_POINTS, left: MARGIN_POINTS },
@@ -18,8 +16,14 @@ const US_LETTER_OPTIONS: FilePrintOptions = {
 };
 
 /** Prints `html` to a PDF named `fileName` and opens the system share sheet for it. */
-export async function sharePdf({ html, fileName }: PdfDocument): Promise<void> {
-  const { uri: printedUri } = await printToFileAsync({ html, ...US_LETTER_OPTIONS });
+export async function sharePdf({ html, fileName, paperSize }: PdfDocument): Promise<void> {
+  const { width, height } = PAPER_SIZES_IN[paperSize];
+  const { uri: printedUri } = await printToFileAsync({
+    html,
+    width: Math.round(width * POINTS_PER_INCH),
+    height: Math.round(height * POINTS_PER_INCH),
+    ...PRINT_OPTIONS,
+  });
 
   // react-native-share's FileProvider exposes the cache directory. `fileName` is encoded here
   // because `Paths.join` leaves characters such as `[` unescaped, which java.net.URI rejects.

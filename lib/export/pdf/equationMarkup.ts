@@ -1,5 +1,5 @@
-import { listSymbols, type Equation } from '../formulas/equations';
-import type { Term } from '../formulas/terms';
+import { listSymbols, type Equation } from '../../report/formulas/equations';
+import type { Term } from '../../report/formulas/terms';
 import { markup, type Markup } from './markup';
 
 function renderTerm(term: Term): Markup {

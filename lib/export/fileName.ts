@@ -1,4 +1,4 @@
-import { getDayKey } from '../dates';
+import { getDayKey } from '../report/dates';
 
 /** File systems allow 255 bytes. The rest is for the prefix, the date and a receiver's suffix. */
 const MAX_TITLE_BYTES = 120;
@@ -26,12 +26,15 @@ function truncateToBytes(text: string, maxByteCount: number): string {
  * "Truebore Riser A 2027-01-10.pdf", with the local date. The prefix also keeps `title` from making
  * a hidden file or a Windows device name.
  */
-export function buildFileName(title: string, date: Date): string {
+export function createFileName(title: string, date: Date, extension: string): string {
   const safeTitle = title
     .replace(PATH_SEPARATORS, '-')
     .replace(/″/g, ' in')
     .replace(RESERVED_CHARACTERS, ' ')
     .replace(CONTROL_CHARACTERS, ' ');
   const day = String(getDayKey(date)).replace(/(\d\d)(\d\d)$/, '-$1-$2');
-  return `Truebore ${truncateToBytes(safeTitle, MAX_TITLE_BYTES)} ${day}.pdf`.replace(/\s+/g, ' ');
+  return `Truebore ${truncateToBytes(safeTitle, MAX_TITLE_BYTES)} ${day}.${extension}`.replace(
+    /\s+/g,
+    ' ',
+  );
 }

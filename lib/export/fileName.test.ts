@@ -1,8 +1,8 @@
-import { buildFileName } from './fileName';
+import { createFileName } from './fileName';
 
 const DATE = new Date(2027, 0, 9, 23, 59);
 
-describe('buildFileName', () => {
+describe('createFileName', () => {
   it.each([
     ['a plain name', 'Riser A', 'Riser A'],
     ['a default title', '3/4″ Type L copper · 100 ft', '3-4 in Type L copper 100 ft'],
@@ -13,15 +13,15 @@ describe('buildFileName', () => {
     ['a lone surrogate', 'a\ud83db', 'ab'],
     ['emoji and right-to-left text', '🚿 מקלחת', '🚿 מקלחת'],
   ])('names a file from %s', (_description, title, expectedTitle) => {
-    expect(buildFileName(title, DATE)).toBe(`Truebore ${expectedTitle} 2027-01-09.pdf`);
+    expect(createFileName(title, DATE, 'pdf')).toBe(`Truebore ${expectedTitle} 2027-01-09.pdf`);
   });
 
   it('keeps the prefix and date when no character of the title is allowed', () => {
-    expect(buildFileName('???', DATE)).toBe('Truebore 2027-01-09.pdf');
+    expect(createFileName('???', DATE, 'pdf')).toBe('Truebore 2027-01-09.pdf');
   });
 
   it('truncates to 120 bytes of title without splitting a character', () => {
-    expect(buildFileName(`a${'🚿'.repeat(59)}`, DATE)).toBe(
+    expect(createFileName(`a${'🚿'.repeat(59)}`, DATE, 'pdf')).toBe(
       `Truebore a${'🚿'.repeat(29)} 2027-01-09.pdf`,
     );
   });

@@ -11,7 +11,11 @@ jest.mock('react-native-share', () => ({ open: jest.fn() }));
 const printMock = jest.mocked(printToFileAsync);
 const shareMock = jest.mocked(Share.open);
 
-const DOCUMENT = { html: '<h1>Riser A</h1>', fileName: 'Riser A.pdf' };
+const DOCUMENT = {
+  html: '<h1>Riser A</h1>',
+  fileName: 'Riser A.pdf',
+  paperSize: 'letter',
+} as const;
 const PRINTED_URI = `${Paths.cache.uri}Print/0b5fc7.pdf`;
 
 function getSharedUrl() {
@@ -37,6 +41,12 @@ describe('page setup', () => {
     await sharePdf(DOCUMENT);
 
     expect(printMock).toHaveBeenCalledWith(expect.objectContaining(expectedOptions));
+  });
+
+  it('prints on A4', async () => {
+    await sharePdf({ ...DOCUMENT, paperSize: 'a4' });
+
+    expect(printMock).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
   });
 });
 
