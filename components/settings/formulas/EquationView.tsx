@@ -30,6 +30,7 @@ export function EquationView({
       {caption !== undefined && <Caption style={styles.caption}>{caption}</Caption>}
       <ScrollView
         horizontal
+        style={styles.scroller}
         contentContainerStyle={styles.content}
         onLayout={({ nativeEvent }) => setPanelWidth(nativeEvent.layout.width)}
         onContentSizeChange={(newWidth) => setContentWidth(newWidth)}
@@ -50,6 +51,8 @@ export function EquationView({
 
 const useStyles = createStyleHook((colors) => ({
   panel: { overflow: 'hidden', borderRadius: RADII.control, backgroundColor: colors.field },
+  // A long equation would otherwise open at its end on a right-to-left phone.
+  scroller: { direction: 'ltr' },
   caption: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
   hint: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
   content: {

@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DEMAND_TOPICS } from '../../../lib/report/formulas/demandTopics';
+import { createEquations } from '../../../lib/report/formulas/equations';
+import { PIPE_TOPICS } from '../../../lib/report/formulas/pipeTopics';
 import { DATA_SOURCES } from '../../../lib/report/formulas/sources';
-import { PIPE_TOPICS, RUN_TOPICS } from '../../../lib/report/formulas/topics';
+import { SYSTEM_TOPICS } from '../../../lib/report/formulas/systemTopics';
+import type { FormulaTopic } from '../../../lib/report/formulas/topic';
+import { attachUnits } from '../../../lib/units/formatNumber';
+import { formatPhrase } from '../../../lib/units/phrase';
+import { useDisplayFormat } from '../../../providers/useDisplayFormat';
 import { Card } from '../../ui/Card';
 import { layout } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
@@ -11,21 +18,23 @@ import { MaterialTable } from './MaterialTable';
 import { TopicCard } from './TopicCard';
 
 export function FormulasScreen(): ReactElement {
+  const format = useDisplayFormat();
+  const equations = createEquations(format);
+  const renderTopic = (topic: FormulaTopic): ReactElement => (
+    <TopicCard key={topic.title} topic={topic} equations={equations} format={format} />
+  );
   return (
     <Screen>
-      {PIPE_TOPICS.map((topic) => (
-        <TopicCard key={topic.title} topic={topic} />
-      ))}
-      <MaterialTable />
-      {RUN_TOPICS.map((topic) => (
-        <TopicCard key={topic.title} topic={topic} />
-      ))}
+      {PIPE_TOPICS.map(renderTopic)}
+      <MaterialTable locale={format} />
+      {DEMAND_TOPICS.map(renderTopic)}
+      {SYSTEM_TOPICS.map(renderTopic)}
       <Card title="Data sources">
         {DATA_SOURCES.map(({ subject, description }) => (
           <View key={subject} accessible style={layout.tightStack}>
             <Text variant="labelStrong">{subject}</Text>
             <Text variant="detail" color="textSecondary">
-              {description}
+              {attachUnits(formatPhrase(description, format))}
             </Text>
           </View>
         ))}

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MATERIAL_IDS, MATERIALS, type MaterialId } from '../../../lib/catalog/materials';
-import { formatMaterialProperties } from '../../../lib/catalog/pipeNames';
+import { formatMaterialProperties, formatRoughnessMm } from '../../../lib/catalog/pipeNames';
+import type { NumberLocale } from '../../../lib/units/numberLocale';
 import { Card, Divider } from '../../ui/Card';
 import { layout } from '../../ui/layout';
 import { MaterialRing } from '../../ui/MaterialRing';
@@ -13,12 +14,14 @@ const RING_SIZE = 20;
 function MaterialRow({
   materialId,
   hasColumns,
+  locale,
 }: {
   materialId: MaterialId;
   hasColumns: boolean;
+  locale: NumberLocale;
 }): ReactElement {
   const material = MATERIALS[materialId];
-  const properties = formatMaterialProperties(material);
+  const properties = formatMaterialProperties(material, locale);
   return (
     <View
       accessible
@@ -35,7 +38,7 @@ function MaterialRow({
         <>
           <Text variant="bodyMedium">{material.c}</Text>
           <Text variant="bodyMedium" style={styles.roughness}>
-            {material.roughnessMm}
+            {formatRoughnessMm(material.roughnessMm, locale)}
           </Text>
         </>
       )}
@@ -43,7 +46,7 @@ function MaterialRow({
   );
 }
 
-export function MaterialTable(): ReactElement {
+export function MaterialTable({ locale }: { locale: NumberLocale }): ReactElement {
   // Enlarged text outgrows the columns, so the values move under each name.
   const hasColumns = useWindowDimensions().fontScale <= 1;
   return (
@@ -57,7 +60,12 @@ export function MaterialTable(): ReactElement {
       )}
       <Divider />
       {MATERIAL_IDS.map((materialId) => (
-        <MaterialRow key={materialId} materialId={materialId} hasColumns={hasColumns} />
+        <MaterialRow
+          key={materialId}
+          materialId={materialId}
+          hasColumns={hasColumns}
+          locale={locale}
+        />
       ))}
       <Divider />
       <Text variant="detail" color="textSecondary">

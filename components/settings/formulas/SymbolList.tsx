@@ -22,7 +22,7 @@ export function SymbolList({ symbols }: { symbols: readonly SymbolDefinition[] }
         const unitText = unit && ` (${unit})`;
         return (
           <View
-            key={meaning}
+            key={meaning + unit}
             accessible
             role="group"
             aria-label={`${name}: ${meaning}${unitText}`}

@@ -144,7 +144,8 @@ export function TermRow({ terms, fontSize }: SizeProps & { terms: readonly Term[
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  // Mathematics reads left to right in every language.
+  row: { direction: 'ltr', flexDirection: 'row', alignItems: 'flex-start' },
   fraction: { alignItems: 'center', marginHorizontal: 2 },
   bar: { alignSelf: 'stretch', height: STROKE_WIDTH, marginBottom: 1 },
   mirrored: { transform: [{ scaleX: -1 }] },

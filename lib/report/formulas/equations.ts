@@ -1,6 +1,6 @@
 import { PSI_PER_FOOT_OF_HEAD } from '../../catalog/water';
-import { MAX_STATIC_PRESSURE_PSI } from '../../hydraulics/pressure';
-import { SYMBOLS, type SymbolDefinition } from './symbols';
+import { MAX_STATIC_PRESSURE_PSI } from '../../hydraulics/limits';
+import { createSymbols, type FormulaFormat, type SymbolDefinition } from './symbols';
 import {
   createConstant,
   createFraction,
@@ -18,132 +18,176 @@ export interface Equation {
   spokenText: string;
 }
 
+export type EquationId =
+  | 'velocity'
+  | 'pressureLoss'
+  | 'hazenWilliams'
+  | 'darcyWeisbach'
+  | 'reynolds'
+  | 'swameeJain'
+  | 'laminar'
+  | 'fitting'
+  | 'segmentedLoss'
+  | 'deviceLoss'
+  | 'hunterNumber'
+  | 'normalDemand'
+  | 'pumpHead'
+  | 'brakePower'
+  | 'minSetting'
+  | 'maxSetting'
+  | 'drawdown';
+
 const EQUALS = createOperator('=');
 const PLUS = createOperator('+');
 const MINUS = createOperator('−');
-const PSI_PER_FOOT = createConstant(String(PSI_PER_FOOT_OF_HEAD));
+const SUM = createConstant('Σ');
 
+/** The solver works in US units. The SI constants are the same equations converted, to four digits. */
 // prettier-ignore
-export const EQUATIONS = {
-  velocity: {
-    terms: [
-      SYMBOLS.velocity, EQUALS,
-      createFraction([createConstant('0.4085'), SYMBOLS.flow], [raiseToPower(SYMBOLS.bore, '2')]),
-    ],
-    spokenText: 'Velocity equals 0.4085 times flow, divided by internal diameter squared.',
+const CONSTANTS = {
+  us: {
+    velocity: 0.4085, pressurePerHead: PSI_PER_FOOT_OF_HEAD, hazenWilliams: 10.44,
+    diametersPerLength: 12, power: 3960, maxStaticPressure: MAX_STATIC_PRESSURE_PSI,
   },
-  pressureLoss: {
-    terms: [SYMBOLS.pressureLoss, EQUALS, PSI_PER_FOOT, SYMBOLS.headLoss],
-    spokenText: `Friction loss in psi equals ${PSI_PER_FOOT_OF_HEAD} times head loss in feet.`,
+  si: {
+    velocity: 21.22, pressurePerHead: 9.797, hazenWilliams: 6.071,
+    diametersPerLength: 1000, power: 6127, maxStaticPressure: 551.6,
   },
-  hazenWilliams: {
-    terms: [
-      SYMBOLS.headLoss, EQUALS,
-      createFraction(
-        [createConstant('10.44'), SYMBOLS.length, raiseToPower(SYMBOLS.flow, '1.852')],
-        [raiseToPower(SYMBOLS.cValue, '1.852'), raiseToPower(SYMBOLS.bore, '4.8655')],
-      ),
-    ],
-    spokenText:
-      'Head loss equals 10.44 times length times flow to the power 1.852, divided by the product of C to the power 1.852 and internal diameter to the power 4.8655.',
-  },
-  darcyWeisbach: {
-    terms: [
-      SYMBOLS.headLossSi, EQUALS, SYMBOLS.frictionFactor,
-      createFraction([SYMBOLS.lengthSi], [SYMBOLS.boreSi]),
-      createFraction([raiseToPower(SYMBOLS.velocitySi, '2')], [createConstant('2'), SYMBOLS.gravity]),
-    ],
-    spokenText:
+};
+
+/** Every equation, with the constants, units and decimal separator of `format`. */
+// prettier-ignore
+export function createEquations(format: FormulaFormat): Record<EquationId, Equation> {
+  const symbols = createSymbols(format);
+  const constants = CONSTANTS[format.unitSystem];
+  const isSi = format.unitSystem === 'si';
+  const formatConstant = (value: number): string => String(value).replace('.', format.decimalSeparator);
+  const createNumber = (value: number): Atom => createConstant(formatConstant(value));
+  const createPower = (base: Atom, exponent: number): Atom => raiseToPower(base, formatConstant(exponent));
+  const createEquation = (left: Atom, right: Term[], text: string): Equation => ({
+    terms: [left, EQUALS, ...right],
+    spokenText: text.replace(/(\d)\.(?=\d)/g, `$1${format.decimalSeparator}`),
+  });
+  const pressurePerHead = createNumber(constants.pressurePerHead);
+  const millions = isSi ? [createConstant('×'), createPower(createNumber(10), 6)] : [];
+
+  return {
+    velocity: createEquation(
+      symbols.velocity,
+      [createFraction([createNumber(constants.velocity), symbols.flow], [createPower(symbols.diameter, 2)])],
+      `Velocity equals ${constants.velocity} times flow, divided by internal diameter squared.`,
+    ),
+    pressureLoss: createEquation(
+      symbols.pressureLoss,
+      [pressurePerHead, symbols.headLoss],
+      `Friction loss equals ${constants.pressurePerHead} times head loss.`,
+    ),
+    hazenWilliams: createEquation(
+      symbols.headLoss,
+      [createFraction(
+        [createNumber(constants.hazenWilliams), ...millions, symbols.length, createPower(symbols.flow, 1.852)],
+        [createPower(symbols.cValue, 1.852), createPower(symbols.diameter, 4.8655)],
+      )],
+      `Head loss equals ${constants.hazenWilliams}${isSi ? ' million' : ''} times length times flow to the power 1.852, divided by the product of C to the power 1.852 and internal diameter to the power 4.8655.`,
+    ),
+    darcyWeisbach: createEquation(
+      symbols.headLossSi,
+      [
+        symbols.frictionFactor,
+        createFraction([symbols.lengthSi], [symbols.diameterSi]),
+        createFraction([createPower(symbols.velocitySi, 2)], [createNumber(2), symbols.gravity]),
+      ],
       'Head loss equals the friction factor, times length over internal diameter, times velocity squared over 2 g.',
-  },
-  reynolds: {
-    terms: [
-      SYMBOLS.reynolds, EQUALS,
-      createFraction([SYMBOLS.velocitySi, SYMBOLS.boreSi], [SYMBOLS.viscosity]),
-    ],
-    spokenText:
+    ),
+    reynolds: createEquation(
+      symbols.reynolds,
+      [createFraction([symbols.velocitySi, symbols.diameterSi], [symbols.viscosity])],
       'The Reynolds number equals velocity times internal diameter, divided by kinematic viscosity.',
-  },
-  swameeJain: {
-    terms: [
-      SYMBOLS.frictionFactor, EQUALS,
-      createFraction([createConstant('0.25')], [
+    ),
+    swameeJain: createEquation(
+      symbols.frictionFactor,
+      [createFraction([createNumber(0.25)], [
         createGroup('square', [
           createConstant('log', { subscript: '10' }),
           createGroup('round', [
-            createFraction([SYMBOLS.roughness], [createConstant('3.7'), SYMBOLS.boreSi]),
+            createFraction([symbols.roughness], [createNumber(3.7), symbols.diameterSi]),
             PLUS,
-            createFraction([createConstant('5.74')], [raiseToPower(SYMBOLS.reynolds, '0.9')]),
+            createFraction([createNumber(5.74)], [createPower(symbols.reynolds, 0.9)]),
           ]),
         ], '2'),
-      ]),
-    ],
-    spokenText:
+      ])],
       'The friction factor equals 0.25 divided by the square of the base 10 logarithm of this sum: roughness over 3.7 diameters, plus 5.74 over the Reynolds number to the power 0.9.',
-  },
-  laminar: {
-    terms: [
-      SYMBOLS.frictionFactor, EQUALS, createFraction([createConstant('64')], [SYMBOLS.reynolds]),
-    ],
-    spokenText: 'The friction factor equals 64 divided by the Reynolds number.',
-  },
-  fitting: {
-    terms: [
-      SYMBOLS.equivalentLength, EQUALS, createConstant('max'),
-      createGroup('round', [
-        SYMBOLS.tableLength, createConstant(', '),
-        createFraction([SYMBOLS.craneRatio, SYMBOLS.bore], [createConstant('12')]),
-      ]),
-    ],
-    spokenText:
-      'Equivalent length is the larger of the table length, and the Crane ratio times internal diameter divided by 12.',
-  },
-  segmentedLoss: {
-    terms: [
-      SYMBOLS.fixturePressure, EQUALS, SYMBOLS.supplyPressure, MINUS, SYMBOLS.deviceLoss, MINUS,
-      createConstant('Σ'), SYMBOLS.pressureLoss, MINUS, PSI_PER_FOOT, SYMBOLS.rise,
-    ],
-    spokenText: `Pressure at the fixture equals supply pressure, minus device losses, minus the sum of the friction losses, minus ${PSI_PER_FOOT_OF_HEAD} times the net rise.`,
-  },
-  pumpHead: {
-    terms: [
-      SYMBOLS.pumpHead, EQUALS,
-      createFraction([SYMBOLS.neededSupply, MINUS, SYMBOLS.supplyPressure], [PSI_PER_FOOT]),
-    ],
-    spokenText: `Total dynamic head equals the difference between the pressure the run needs and the supply pressure, divided by ${PSI_PER_FOOT_OF_HEAD}.`,
-  },
-  brakePower: {
-    terms: [
-      SYMBOLS.brakePower, EQUALS,
-      createFraction([SYMBOLS.flow, SYMBOLS.pumpHead], [createConstant('3960'), SYMBOLS.efficiency]),
-    ],
-    spokenText:
-      'Brake horsepower equals flow times total dynamic head, divided by the product of 3960 and efficiency.',
-  },
-  minSetting: {
-    terms: [SYMBOLS.minSetting, EQUALS, SYMBOLS.neededSupply, PLUS, SYMBOLS.falloff],
-    spokenText: 'The lowest setting equals the pressure the run needs, plus the fall-off.',
-  },
-  maxSetting: {
-    terms: [
-      SYMBOLS.maxSetting, EQUALS, createConstant(String(MAX_STATIC_PRESSURE_PSI)), MINUS,
-      PSI_PER_FOOT, SYMBOLS.depth,
-    ],
-    spokenText: `The highest setting equals ${MAX_STATIC_PRESSURE_PSI}, minus ${PSI_PER_FOOT_OF_HEAD} times the depth of the lowest point.`,
-  },
-  drawdown: {
-    terms: [
-      SYMBOLS.drawdown, EQUALS, SYMBOLS.tankVolume,
-      createGroup('round', [
-        createFraction([SYMBOLS.precharge], [SYMBOLS.cutIn]),
-        MINUS,
-        createFraction([SYMBOLS.precharge], [SYMBOLS.cutOut]),
-      ]),
-    ],
-    spokenText:
+    ),
+    laminar: createEquation(
+      symbols.frictionFactor,
+      [createFraction([createNumber(64)], [symbols.reynolds])],
+      'The friction factor equals 64 divided by the Reynolds number.',
+    ),
+    fitting: createEquation(
+      symbols.equivalentLength,
+      [
+        createConstant('max'),
+        createGroup('round', [
+          symbols.tableLength, createConstant(', '),
+          createFraction([symbols.craneRatio, symbols.diameter], [createNumber(constants.diametersPerLength)]),
+        ]),
+      ],
+      `Equivalent length is the larger of the table length, and the Crane ratio times internal diameter divided by ${constants.diametersPerLength}.`,
+    ),
+    segmentedLoss: createEquation(
+      symbols.fixturePressure,
+      [symbols.supplyPressure, MINUS, SUM, symbols.deviceLoss, MINUS, SUM, symbols.pressureLoss, MINUS, pressurePerHead, symbols.rise],
+      `Pressure at the fixture equals supply pressure, minus the sum of the device losses, minus the sum of the friction losses, minus ${constants.pressurePerHead} times the net rise.`,
+    ),
+    deviceLoss: createEquation(
+      symbols.deviceLoss,
+      [symbols.ratedLoss, createGroup('round', [createFraction([symbols.flow], [symbols.ratedFlow])], '2')],
+      'A device’s loss equals its stated loss, times the square of the flow over the stated flow.',
+    ),
+    hunterNumber: createEquation(
+      symbols.hunterNumber,
+      [SUM, symbols.fixtureCount, symbols.probability],
+      'The expected number of fixtures in use is the sum of each count times its chance of use.',
+    ),
+    normalDemand: createEquation(
+      symbols.demand,
+      [symbols.meanFlow, PLUS, createNumber(2.326), symbols.flowDeviation],
+      'Peak demand equals the mean flow plus 2.326 standard deviations.',
+    ),
+    pumpHead: createEquation(
+      symbols.pumpHead,
+      [createFraction([symbols.pumpOutletPressure, MINUS, symbols.pumpInletPressure], [pressurePerHead])],
+      `Total dynamic head equals the difference between the pressures after and before the pump, divided by ${constants.pressurePerHead}.`,
+    ),
+    brakePower: createEquation(
+      symbols.brakePower,
+      [createFraction([symbols.flow, symbols.pumpHead], [createNumber(constants.power), symbols.efficiency])],
+      `Brake power equals flow times total dynamic head, divided by the product of ${constants.power} and efficiency.`,
+    ),
+    minSetting: createEquation(
+      symbols.minSetting,
+      [symbols.valveOutletPressure, PLUS, symbols.falloff],
+      'The lowest setting equals the pressure needed after the valve, plus the fall-off.',
+    ),
+    maxSetting: createEquation(
+      symbols.maxSetting,
+      [createNumber(constants.maxStaticPressure), MINUS, pressurePerHead, symbols.depth],
+      `The highest setting equals ${constants.maxStaticPressure}, minus ${constants.pressurePerHead} times the depth of the lowest point.`,
+    ),
+    drawdown: createEquation(
+      symbols.drawdown,
+      [
+        symbols.tankVolume,
+        createGroup('round', [
+          createFraction([symbols.precharge], [symbols.cutIn]),
+          MINUS,
+          createFraction([symbols.precharge], [symbols.cutOut]),
+        ]),
+      ],
       'Drawdown equals tank volume times this difference: precharge over cut-in, minus precharge over cut-out, all as absolute pressures.',
-  },
-} satisfies Record<string, Equation>;
+    ),
+  };
+}
 
 function isSymbol(atom: Atom): atom is SymbolDefinition {
   return 'meaning' in atom;
@@ -154,5 +198,7 @@ export function listSymbols(equations: readonly Equation[]): SymbolDefinition[] 
   const symbols = listAtoms(equations.flatMap((equation) => equation.terms))
     .filter(isSymbol)
     .map((symbol) => ({ ...symbol, superscript: undefined }));
-  return [...new Map(symbols.map((symbol) => [symbol.meaning, symbol])).values()];
+  return [
+    ...new Map(symbols.map((symbol) => [`${symbol.meaning} ${symbol.unit}`, symbol])).values(),
+  ];
 }
