@@ -1,4 +1,5 @@
-const STEP_COUNT = 60;
+const STEP_COUNT = 90;
+const RELATIVE_TOLERANCE = 1e-14;
 
 /**
  * The largest value from `min` to `max` that satisfies `isFeasible`, which must hold at `min` and
@@ -12,7 +13,7 @@ export function findLargestFeasible(
 ): number {
   let lower = min;
   let upper = max;
-  for (let step = 0; step < STEP_COUNT && upper - lower > lower * 1e-10; step += 1) {
+  for (let step = 0; step < STEP_COUNT && upper - lower > lower * RELATIVE_TOLERANCE; step += 1) {
     const middle = (lower + upper) / 2;
     if (isFeasible(middle)) lower = middle;
     else upper = middle;

@@ -3,48 +3,56 @@ import type { DemandOptions } from '../../demand/types';
 import { createProblem, type InputProblem } from '../problems';
 import { getPipeNode } from './connections';
 import type { Network } from './nodes';
-import { addOutletLoad, createEmptyLoad, hasFixtureLoad, sumPipeLoads } from './pipeLoads';
+import { addOutletLoad, createEmptyLoad, sumPipeLoads } from './pipeLoads';
 
-function findOutletProblems(network: Network, options: DemandOptions): InputProblem[] {
-  const problems: InputProblem[] = [];
-  for (const outlet of network.input.outlets) {
-    if (outlet.isReference) continue;
-    const { id: outletId, pipeId, hotPipeId } = outlet;
-    if (
-      hotPipeId !== null &&
-      getPipeNode(network, pipeId).count !== getPipeNode(network, hotPipeId).count
-    ) {
-      problems.push(createProblem('unequal-repeats', { pipeId, outletId }));
-    }
-    if (!hasFixtureLoad(outlet)) continue;
+function findRepeatProblems(network: Network): InputProblem[] {
+  return network.input.outlets
+    .filter(
+      ({ isReference, pipeId, hotPipeId }) =>
+        !isReference &&
+        hotPipeId !== null &&
+        getPipeNode(network, pipeId).count !== getPipeNode(network, hotPipeId).count,
+    )
+    .map(({ id, pipeId }) => createProblem('unequal-repeats', { pipeId, outletId: id }));
+}
 
+/** The outlets with an entry that the demand method cannot count. */
+function findOutletProblems({ input }: Network, options: DemandOptions): InputProblem[] {
+  return input.outlets.flatMap((outlet) => {
+    if (outlet.isReference) return [];
     const load = createEmptyLoad();
-    addOutletLoad(load, outlet, hotPipeId === null ? outlet.supplyKind : 'total', 1);
+    addOutletLoad(load, outlet, outlet.hotPipeId === null ? outlet.supplyKind : 'total', 1);
     const problem = findDemandProblem(load, options);
+    const ids = { pipeId: outlet.pipeId, outletId: outlet.id };
     if (problem?.cause === 'unlisted-fixture') {
-      problems.push(
-        createProblem(problem.cause, { pipeId, outletId, fixtureId: problem.fixtureId }),
-      );
-    } else if (problem?.cause === 'typed-fixture-units') {
-      problems.push(createProblem('typed-units-unsupported', { pipeId, outletId }));
+      return createProblem(problem.cause, { ...ids, fixtureId: problem.fixtureId });
     }
-  }
-  return problems;
+    return problem?.cause === 'typed-fixture-units'
+      ? createProblem('typed-units-unsupported', ids)
+      : [];
+  });
 }
 
 /** Sets `demand`. A load past the table is a problem unless a typed flow replaces it. */
-function assignDemands(network: Network, options: DemandOptions): InputProblem[] {
+function assignDemands(network: Network): InputProblem[] {
+  const options = {
+    method: network.input.demandMethod,
+    fixtureValues: network.input.fixtureValues,
+  };
   const loads = sumPipeLoads(network);
   const problems: InputProblem[] = [];
   for (const pipe of network.pipes) {
     const load = loads[pipe.index];
     if (!load) continue;
     const isTyped = pipe.input.flowGpm !== null;
-    // A load that is part of its parent's is within the table if the parent's is.
+    // A load that is part of its parent's has no problem if the parent's has none.
     const isPartOfValidLoad = !isTyped && pipe.parentPipe?.demand;
-    if (isPartOfValidLoad || findDemandProblem(load, options) === null) {
+    const problem = isPartOfValidLoad ? null : findDemandProblem(load, options);
+    if (!problem) {
       const demand = calculateDemand(load, options);
       pipe.demand = demand.flowGpm > 0 ? demand : null;
+    } else if (problem.cause !== 'above-table') {
+      return findOutletProblems(network, options);
     } else if (!isTyped) {
       problems.push(createProblem('demand-above-table', { pipeId: pipe.input.id }));
     }
@@ -76,11 +84,9 @@ function sumAutomaticFlows({ pipes, connections }: Network): void {
 
 /** Sets each pipe's `designFlowGpm` from the loads and the typed flows, which no size affects. */
 export function assignDesignFlows(network: Network): InputProblem[] {
-  const { demandMethod, fixtureValues, source } = network.input;
-  if (source.kind !== 'loop') {
-    const options = { method: demandMethod, fixtureValues };
-    const outletProblems = findOutletProblems(network, options);
-    const problems = outletProblems.length > 0 ? outletProblems : assignDemands(network, options);
+  if (network.input.source.kind !== 'loop') {
+    const repeatProblems = findRepeatProblems(network);
+    const problems = repeatProblems.length > 0 ? repeatProblems : assignDemands(network);
     if (problems.length > 0) return problems;
   }
 

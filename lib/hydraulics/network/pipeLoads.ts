@@ -21,7 +21,7 @@ export function createEmptyLoad(): LoadTotal {
   };
 }
 
-export function hasFixtureLoad({ fixtureCounts, typedFixtureUnits }: OutletInput): boolean {
+function hasFixtureLoad({ fixtureCounts, typedFixtureUnits }: OutletInput): boolean {
   return typedFixtureUnits > 0 || Object.keys(fixtureCounts).length > 0;
 }
 
