@@ -9,7 +9,7 @@ export function getPipeNode({ pipesById }: Network, pipeId: string): PipeNode {
   return pipe;
 }
 
-export function listFixtureIds({ fixtureCounts }: OutletInput): string[] {
+function listFixtureIds({ fixtureCounts }: OutletInput): string[] {
   return Object.keys(fixtureCounts).filter((fixtureId) => (fixtureCounts[fixtureId] ?? 0) > 0);
 }
 

@@ -38,7 +38,7 @@ export function findOwnPumpFlowGpm(tank: TankNode): number | null {
 }
 
 /** The pump's own flow, else the largest typed on a pipe to the tank, else the peak demand. */
-export function findPumpFlowGpm(network: Network, tank: TankNode): number | null {
+function findPumpFlowGpm(network: Network, tank: TankNode): number | null {
   const typedFlowsGpm = tank.chargingNodes.map((node) =>
     node.kind === 'pipe' ? node.input.flowGpm : null,
   );

@@ -84,7 +84,7 @@ function solveFlow(
 }
 
 /** The highest pressure required at the end of a series system. 0 in a loop and where none is known. */
-export function getSeriesTargetPsi({ connections }: Network): number {
+function getSeriesTargetPsi({ connections }: Network): number {
   return connections.reduce((psi, { requiredPsi }) => Math.max(psi, requiredPsi ?? 0), 0);
 }
 
