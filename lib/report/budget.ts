@@ -144,13 +144,14 @@ export function buildBudget({ result }: ReportSource, connectionId?: string): Bu
   const hasOnlyFriction = changes.every(({ kind }) => kind === 'friction' || kind === 'fittings');
   if (!start && closingRows.length === 0 && hasOnlyFriction) return null;
 
+  const endName = result.input.flowGoal === 'open-outlet' ? 'open outlet' : 'fixture';
   const remainingPsi = start && (connection?.flowingPsi ?? null);
   return {
     title: getBudgetTitle(index, connection),
     supplyRow: start && createRow(start.label, 'pressure', start.pressurePsi),
     changes,
     totalRow:
-      createOptionalRow('Pressure at the fixture', 'pressure', remainingPsi) ??
+      createOptionalRow(`Pressure at the ${endName}`, 'pressure', remainingPsi) ??
       createTotalDropRow(-sumBy(changes, (change) => change.changePsi)),
     closingRows,
     remainingPsi,

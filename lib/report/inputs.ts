@@ -6,6 +6,7 @@ import { findPipeType } from '../catalog/pipeSizes';
 import type { OutletInput } from '../hydraulics/input';
 import { createAmount, type QuantityKind } from '../units/amount';
 import { phrase, type Phrase } from '../units/phrase';
+import { UNITS } from '../units/units';
 import { describeDemand, describePipe, getSizeLabel, getSolvedSize } from './descriptions';
 import { listFixtureLines } from './fixtureSchedule';
 import type { ReportRow, ReportSection, ReportSource } from './model';
@@ -21,7 +22,7 @@ const FLOW_GOAL_TEXTS = {
   'required-pressure': 'At the pressure needed',
 };
 
-/** `value` in the unit in which `fields[name]` was typed, or as a calculated figure if it was not. */
+/** `value` in the unit in which `fields[name]` was typed, except that metric leads in SI. */
 function createEnteredRow(
   label: Phrase,
   kind: QuantityKind,
@@ -29,7 +30,11 @@ function createEnteredRow(
   fields: Fields,
   name: FieldName,
 ): ReportRow | null {
-  return value === null ? null : { label, value: createAmount(kind, value, fields[name]?.unit) };
+  if (value === null) return null;
+  const unit = fields[name]?.unit;
+  const entered = createAmount(kind, value, unit);
+  const isUsUnit = unit !== undefined && UNITS[unit].system === 'us';
+  return { label, value: isUsUnit ? { us: entered, si: createAmount(kind, value) } : entered };
 }
 
 /** Marks a value that replaces the material's own. */

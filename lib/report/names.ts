@@ -3,7 +3,7 @@ import type { DeviceKind, LossKind, SourceKind } from '../hydraulics/input';
 import type { Method } from '../hydraulics/pipeLoss';
 import type { EquipmentKind } from './model';
 
-export { DEMAND_METHOD_LABELS as DEMAND_METHOD_NAMES } from '../demand/demandMethod';
+export { DEMAND_METHOD_LABELS as DEMAND_METHOD_NAMES } from '../demand/types';
 
 export const METHOD_NAMES: Record<Method, string> = { hw: 'Hazen-Williams', dw: 'Darcy-Weisbach' };
 

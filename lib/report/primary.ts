@@ -7,6 +7,7 @@ import {
 } from '../hydraulics/resultQueries';
 import { createAmount, type Amount } from '../units/amount';
 import { PER_100_LENGTH, phrase, type Phrase } from '../units/phrase';
+import { PSI_PER_FOOT_OF_HEAD } from '../units/units';
 import { buildConnectionReport, describeConnection } from './connections';
 import type { PrimaryReport, ReportRow, ReportSource } from './model';
 import { calculateLossPer100FtPsi, createFrictionRow, createHeadLossRow } from './resultRows';
@@ -80,7 +81,11 @@ function listKeyRows(index: SystemIndex, { kind }: PrimaryFigure): ReportRow[] {
     return [createFrictionRow(index, critical.pathFrictionPsi), headLossRow];
   if (!index.isSinglePipe) return [headLossRow];
   const lossPsi = calculateLossPer100FtPsi(getIndexedPipe(index, critical.id));
-  return [headLossRow, createRow(phrase`Per ${PER_100_LENGTH}`, 'pressurePer100Ft', lossPsi)];
+  return [
+    headLossRow,
+    createRow(phrase`Per ${PER_100_LENGTH}`, 'pressurePer100Ft', lossPsi),
+    createRow(phrase`Head per ${PER_100_LENGTH}`, 'headPer100Ft', lossPsi / PSI_PER_FOOT_OF_HEAD),
+  ];
 }
 
 export function buildIndexedPrimary(index: SystemIndex): PrimaryReport {

@@ -71,7 +71,7 @@ function describeChange(change: SizeChange, index: SystemIndex): ProposalChange 
   const pipe = getIndexedPipe(index, change.pipeId);
   return {
     id: change.pipeId,
-    name: pipe.fullName,
+    name: index.isSinglePipe ? 'Pipe size' : pipe.fullName,
     reason: describeReason(change, pipe),
     from: describeSize(getSolvedSize(pipe)),
     to: getSizeLabel(pipe.input.pipeTypeId, change.sizeId),

@@ -5,6 +5,7 @@ import { describeNominalSize } from './descriptions';
 import type { ActionTarget, ReportAction } from './model';
 import { getEquipmentTitle } from './names';
 import { describeFinding } from './notices/notices';
+import { NO_FRICTION_ALLOWANCE_TEXT } from './notices/pressureRemedy';
 import {
   findIndexedDevice,
   findIndexedPipe,
@@ -30,7 +31,7 @@ export function describeSizingCause(
     case 'size-unavailable':
       return `${capitalizeText(typeName)} is not made in the size that ${reference} needs.`;
     case 'no-friction-allowance':
-      return 'No pipe size can fix this. Even with no friction, too little pressure gets there.';
+      return NO_FRICTION_ALLOWANCE_TEXT;
     case 'friction':
       return 'Even the largest sizes that sizing may use lose too much.';
     case 'static-pressure':

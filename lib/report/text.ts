@@ -15,16 +15,16 @@ export function joinSentences(sentences: readonly (Phrase | null | false)[]): Ph
   return joinPhrases(sentences, ' ');
 }
 
-/** "A", "A and B", "A, B and C", or "A, B, C and 4 more". Names with commas take semicolons. */
+/** "A and B", "A, B and C" or "A, B, C and 4 more". Fewer are listed of names that have commas. */
 export function joinNames(names: readonly string[]): string {
+  const hasComma = names.slice(0, MAX_LISTED_COUNT + 1).some((name) => name.includes(','));
+  const listedCount = hasComma ? 1 : MAX_LISTED_COUNT;
   const items =
-    names.length > MAX_LISTED_COUNT + 1
-      ? [...names.slice(0, MAX_LISTED_COUNT), `${names.length - MAX_LISTED_COUNT} more`]
+    names.length > listedCount + 1
+      ? [...names.slice(0, listedCount), `${names.length - listedCount} more`]
       : [...names];
   const last = items.pop() ?? '';
-  if (items.length === 0) return last;
-  const hasComma = [...items, last].some((item) => item.includes(','));
-  return hasComma ? `${items.join('; ')}; and ${last}` : `${items.join(', ')} and ${last}`;
+  return items.length === 0 ? last : `${items.join(', ')} and ${last}`;
 }
 
 export function capitalizeText(text: string): string {

@@ -3,7 +3,7 @@ import { MAX_REDUCTION_RATIO, MAX_STATIC_PRESSURE_PSI } from '../../hydraulics/l
 import type { ValveResult } from '../../hydraulics/result';
 import { createAmount, type Amount } from '../../units/amount';
 import { exceedsLimit } from '../../units/compare';
-import { phrase, type Phrase } from '../../units/phrase';
+import { phrase } from '../../units/phrase';
 import { CODE_SECTIONS } from '../citations';
 import type { Notice, ReportRow } from '../model';
 import { createOptionalRow, createRow, listPresent } from '../rows';
@@ -80,39 +80,38 @@ function describeUnrequiredValve(input: ValveInput, staticPsi: number): ValveAns
   };
 }
 
-function describeSettingRange({
-  isRequired,
-  minSettingPsi,
-  maxSettingPsi,
-}: ValveResult): ValveAnswer {
+function describeSettingRange({ minSettingPsi, maxSettingPsi }: ValveResult): ValveAnswer {
   const max: Amount = { ...createSetting(maxSettingPsi), rounding: 'down' };
-  const requirement = isRequired
-    ? 'A valve is required.'
-    : 'Whether a valve is required is not checked.';
-  const summarize = (setting: Phrase): Phrase =>
-    isRequired ? phrase`Required: set to ${setting}` : phrase`Set to ${setting}`;
+
   if (minSettingPsi === null) {
     return {
       primaryRow: { label: 'Set the valve to at most', value: max },
-      summary: summarize(phrase`at most ${max}`),
-      explanation: phrase`${requirement} This setting keeps static pressure within ${MAX_STATIC}.`,
+      summary: phrase`Required: set to at most ${max}`,
+      explanation: phrase`A valve is required. This setting keeps static pressure within ${MAX_STATIC}.`,
     };
   }
   const min: Amount = { ...createSetting(minSettingPsi), rounding: 'up' };
   return {
     primaryRow: { label: 'Set the valve to', value: max, rangeStart: min },
-    summary: summarize(describeRange(min, max, '–')),
-    explanation: phrase`${requirement} This range supplies the fixtures and stays within ${MAX_STATIC}.`,
+    summary: phrase`Required: set to ${describeRange(min, max, '–')}`,
+    explanation: phrase`A valve is required. This range supplies the fixtures and stays within ${MAX_STATIC}.`,
   };
 }
 
 function describeAnswer(input: ValveInput, valve: ValveResult, hasFailure: boolean): ValveAnswer {
   if (valve.isRequired === false && valve.unreducedStaticPsi !== null)
     return describeUnrequiredValve(input, valve.unreducedStaticPsi);
+  if (!valve.isRequired) {
+    return {
+      primaryRow: { label: LABEL, value: 'Not checked' },
+      summary: 'Not checked: a pressure is missing',
+      explanation: phrase`Whether a valve is required is not checked. It is if static pressure can exceed ${MAX_STATIC}.`,
+    };
+  }
   if (!hasFailure) return describeSettingRange(valve);
   return {
     primaryRow: { label: LABEL, value: 'No setting works' },
-    summary: valve.isRequired ? 'Required, but no setting works' : 'No setting works',
+    summary: 'Required, but no setting works',
     explanation: phrase`No setting both supplies the fixtures and stays within ${MAX_STATIC}.`,
   };
 }
@@ -145,7 +144,8 @@ export function describeValve(
     keyRows: isInUse
       ? listPresent([
           createRow('Setting used', 'pressureSetting', valve.settingPsi),
-          createOptionalRow('Static without it', 'pressure', valve.unreducedStaticPsi),
+          valve.isRequired &&
+            createOptionalRow('Static without it', 'pressure', valve.unreducedStaticPsi),
         ])
       : [],
     notices: [

@@ -167,9 +167,12 @@ export const PIPE_WRITERS = {
     };
   },
 
-  'straight-pipe-only': () => ({
+  'straight-pipe-only': (_finding, { input, isSinglePipe }) => ({
     title: 'Straight pipe only',
     body: 'Fittings, valves and rise are not counted.',
-    action: null,
+    action:
+      isSinglePipe && input.pipes[0]
+        ? { kind: 'edit-fittings', pipeId: input.pipes[0].id, label: 'Add fittings and rise' }
+        : { kind: 'edit-supply', label: 'Add an allowance for fittings' },
   }),
 } satisfies NoticeWriters;

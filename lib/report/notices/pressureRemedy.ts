@@ -18,6 +18,9 @@ export interface PressureRemedy {
   action: ReportAction | null;
 }
 
+export const NO_FRICTION_ALLOWANCE_TEXT =
+  'No pipe size can fix this. Even with no friction, too little pressure gets there.';
+
 /** The steps from the source to the finding's junction. */
 export function listJunctionSteps({ pipeId, deviceId }: Finding, index: SystemIndex): PathStep[] {
   const steps = listPathSteps(index, pipeId);
@@ -86,7 +89,7 @@ export function findPressureRemedy(finding: Finding, index: SystemIndex): Pressu
   const regulator = steps[regulatorIndex]?.device;
   if (regulator) return findRegulatorRemedy(regulator, shortfallPsi);
 
-  const text = 'No pipe size can fix this. Even with no friction, too little pressure gets there.';
+  const text = NO_FRICTION_ALLOWANCE_TEXT;
   const otherPump = [...index.devices.values()].find(({ input }) => input.kind === 'pump');
   if (otherPump)
     return {
