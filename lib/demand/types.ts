@@ -1,9 +1,16 @@
 import * as v from 'valibot';
 
 import type { SupplyKind } from '../catalog/fixtures';
-import type { DemandMethod } from './demandMethod';
 
-export * from './demandMethod';
+export const DEMAND_METHODS = ['ipc', 'upc', 'iapmo'] as const;
+export type DemandMethod = (typeof DEMAND_METHODS)[number];
+export type FixtureUnitMethod = Exclude<DemandMethod, 'iapmo'>;
+
+export const DEMAND_METHOD_LABELS: Record<DemandMethod, string> = {
+  ipc: 'IPC',
+  upc: 'UPC',
+  iapmo: 'IAPMO',
+};
 
 /** Everything downstream of one pipe, except typed and continuous flows. */
 export interface PipeLoad {

@@ -5,7 +5,7 @@ import type { Equation } from '../../../lib/report/formulas/equations';
 import { RADII, SPACING } from '../../../lib/theme/metrics';
 import { createStyleHook } from '../../ui/createStyleHook';
 import { Caption } from '../../ui/Text';
-import { TermRow } from './TermRow';
+import { LEFT_TO_RIGHT, TermRow } from './TermRow';
 
 const FONT_SIZE = 20;
 /** The widest equation fits a 320 pt screen at this size. */
@@ -30,7 +30,7 @@ export function EquationView({
       {caption !== undefined && <Caption style={styles.caption}>{caption}</Caption>}
       <ScrollView
         horizontal
-        style={styles.scroller}
+        style={LEFT_TO_RIGHT}
         contentContainerStyle={styles.content}
         onLayout={({ nativeEvent }) => setPanelWidth(nativeEvent.layout.width)}
         onContentSizeChange={(newWidth) => setContentWidth(newWidth)}
@@ -51,8 +51,6 @@ export function EquationView({
 
 const useStyles = createStyleHook((colors) => ({
   panel: { overflow: 'hidden', borderRadius: RADII.control, backgroundColor: colors.field },
-  // A long equation would otherwise open at its end on a right-to-left phone.
-  scroller: { direction: 'ltr' },
   caption: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
   hint: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
   content: {

@@ -47,11 +47,10 @@ describe('FormulasScreen', () => {
   });
 
   it('keeps an equation left to right on a right-to-left phone', () => {
-    const [termRow] = screen
-      .getByRole('img', { name: EQUATIONS.swameeJain.spokenText })
-      .findAll(
-        (node) => node.type === ('View' as string) && node.props.style?.flexDirection === 'row',
-      );
+    const equation = screen.getByRole('img', { name: EQUATIONS.swameeJain.spokenText });
+    const [termRow] = equation.findAll(
+      (node) => typeof node.type === 'string' && node !== equation,
+    );
     expect(termRow).toHaveStyle({ direction: 'ltr' });
   });
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import {
@@ -25,6 +25,9 @@ const SCRIPT_OFFSETS_EM = {
   subscript: { top: 0.58, left: -0.1 },
 };
 const STROKE_WIDTH = 1;
+
+/** Keeps an equation from being mirrored on a right-to-left phone. Children inherit it. */
+export const LEFT_TO_RIGHT: ViewStyle = { direction: 'ltr' };
 
 function Glyphs({
   text,
@@ -133,7 +136,7 @@ function TermView({ term, fontSize }: SizeProps & { term: Term }): ReactElement 
 export function TermRow({ terms, fontSize }: SizeProps & { terms: readonly Term[] }): ReactElement {
   const axisOffset = terms.some(hasFraction) ? (fontSize * LINE_HEIGHT_EM) / 2 : 0;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, LEFT_TO_RIGHT]}>
       {terms.map((term, index) => (
         <View key={index} style={{ marginTop: hasFraction(term) ? 0 : axisOffset }}>
           <TermView term={term} fontSize={fontSize} />
@@ -144,8 +147,7 @@ export function TermRow({ terms, fontSize }: SizeProps & { terms: readonly Term[
 }
 
 const styles = StyleSheet.create({
-  // Mathematics reads left to right in every language.
-  row: { direction: 'ltr', flexDirection: 'row', alignItems: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
   fraction: { alignItems: 'center', marginHorizontal: 2 },
   bar: { alignSelf: 'stretch', height: STROKE_WIDTH, marginBottom: 1 },
   mirrored: { transform: [{ scaleX: -1 }] },

@@ -20,7 +20,7 @@ import {
   readPdfTable,
 } from '../../../test/support/pdfText';
 import type { SystemDocument } from '../../calculation/document';
-import type { DemandMethod } from '../../demand/demandMethod';
+import type { DemandMethod } from '../../demand/types';
 
 interface HouseRow {
   demand_method: DemandMethod;

@@ -5,7 +5,7 @@ import { createEquations, type EquationId } from '../../report/formulas/equation
 import { METHOD_NAMES } from '../../report/names';
 import { listPresent } from '../../report/rows';
 import { createAmount } from '../../units/amount';
-import { joinPhrases, phrase, type Phrase } from '../../units/phrase';
+import { joinPhrases, PER_100_LENGTH, phrase, type Phrase } from '../../units/phrase';
 import { PSI_PER_FOOT_OF_HEAD } from '../../units/units';
 import { renderCaption, renderList, renderSection } from './blocks';
 import { renderEquations } from './equationMarkup';
@@ -30,7 +30,7 @@ function describeMethod(result: SystemResult): Phrase {
   const { pipes, demandMethod } = result.input;
   const sentences = listPresent([
     listAppliedEquationIds(result).includes('swameeJain') && 'Friction factor by Swamee-Jain.',
-    phrase`${createAmount('length', 100)} of head is ${createAmount('pressure', 100 * PSI_PER_FOOT_OF_HEAD)}.`,
+    phrase`${PER_100_LENGTH} of head is ${createAmount('pressurePer100Ft', 100 * PSI_PER_FOOT_OF_HEAD)}.`,
     pipes.some(({ fittingCounts }) => Object.values(fittingCounts).some(Boolean)) &&
       'Each fitting adds the larger of its table length and its Crane TP-410 length.',
     pipes.length > 1 &&

@@ -38,7 +38,7 @@ export const DEMAND_TOPICS: readonly FormulaTopic[] = [
     remarks: [
       phrase`The first hose bibb on a pipe counts ${HOSE_BIBB_UNITS} units, and each further one ${createAmount('number', UPC_ADDITIONAL_HOSE_BIBB_UNITS)}. Cold and hot are each three quarters of a fixture’s total. The curve ends at ${createAmount('count', MAX_FIXTURE_UNITS.upc)} fixture units.`,
       'Table 610.4 gives a meter and building supply, shown beside the calculated sizes. It does not apply with flushometer valves.',
-      phrase`Sources: the printed code was not opened. Two transcriptions agree on the fixture units, on nearly all of the curve up to ${createAmount('flow', 500)}, and on Table 610.4 to about ${createAmount('length', 250)}. Beyond that there is one. None gives units for flushometer water closets or urinals, so you enter them.`,
+      phrase`Sources: the printed code was not opened. Two transcriptions agree on the fixture units, on nearly all of the curve up to ${createAmount('count', 3620)} units, and on Table 610.4 to about ${createAmount('length', 250)}. Beyond that there is one. None gives units for flushometer water closets or urinals, so you enter them.`,
     ],
   },
   {

@@ -7,7 +7,7 @@ import {
 } from '../../hydraulics/pipeLoss';
 import { COPPER_LIMITS, LOOP_LIMITS_FPS } from '../../hydraulics/velocityLimit';
 import { createAmount, type Amount } from '../../units/amount';
-import { phrase } from '../../units/phrase';
+import { PER_100_LENGTH, phrase } from '../../units/phrase';
 import { METHOD_NAMES } from '../names';
 import type { FormulaTopic } from './topic';
 
@@ -45,7 +45,7 @@ export const PIPE_TOPICS: readonly FormulaTopic[] = [
   },
   {
     title: 'Head and pressure',
-    summary: phrase`A column of water ${createAmount('length', 100)} high presses with ${createAmount('pressure', 100 * PSI_PER_FOOT_OF_HEAD)} at ${createTemperature(60)}.`,
+    summary: phrase`A column of water ${PER_100_LENGTH} high presses with ${createAmount('pressurePer100Ft', 100 * PSI_PER_FOOT_OF_HEAD)} at ${createTemperature(60)}.`,
     equations: [{ id: 'pressureLoss' }],
     remarks: [
       phrase`Hot water is lighter, so this reads ${createAmount('percent', 1.6)} high at ${createTemperature(140)} and ${createAmount('percent', 3.7)} high at ${createTemperature(200)}.`,
