@@ -6,7 +6,6 @@ import {
   createFactory,
   createLoss,
   createOutlet,
-  createPipe,
   createPump,
   createSystem,
   createTank,

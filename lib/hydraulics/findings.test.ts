@@ -40,3 +40,11 @@ it('passes without claiming a check that was not made', () => {
     uncheckedIds: ['outlet-pressure'],
   });
 });
+
+it('leads the status with a short outlet over a failing velocity', () => {
+  const checks = [
+    createCheck('velocity', [createFinding('high-velocity', {}, 9, 8)]),
+    createCheck('outlet-pressure', [createFinding('outlet-short', {}, 12, 20)]),
+  ];
+  expect(getSystemStatus(checks).causes).toEqual(['outlet-short', 'high-velocity']);
+});

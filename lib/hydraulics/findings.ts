@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { nullableFiniteSchema, nullableStringSchema } from './input';
 
-/** In order of precedence. `friction` and `method` are present only when they warn. */
+/** In display order. `friction` and `method` are present only when they warn. */
 export const CHECK_IDS = [
   'velocity',
   'outlet-pressure',
@@ -164,7 +164,7 @@ export const checkSchema = v.object({
 
 export const systemStatusSchema = v.object({
   level: v.picklist(STATUS_LEVELS),
-  /** Distinct causes that fail, then those that warn, in check order. Empty when `level` passes. */
+  /** Distinct causes that fail, then those that warn: outlet pressure first, then in check order. */
   causes: v.array(v.picklist(FINDING_CAUSES)),
   /** Of the worst finding of `causes[0]`. */
   value: nullableFiniteSchema,
@@ -211,8 +211,14 @@ export function createCheck(id: CheckId, findings: Finding[]): Check {
 
 /** The worst of `checks`. A check that was not made neither passes nor lowers the status. */
 export function getSystemStatus(checks: readonly Check[]): SystemStatus {
+  // A short outlet leads, because the status is shown beside the critical outlet's pressure.
+  const isOutletCheck = ({ id }: Check): boolean => id === 'outlet-pressure';
+  const ordered = [
+    ...checks.filter(isOutletCheck),
+    ...checks.filter((check) => !isOutletCheck(check)),
+  ];
   const listAtLevel = (level: FindingLevel): Finding[] =>
-    checks.flatMap(({ findings }) => findings.filter((finding) => finding.level === level));
+    ordered.flatMap(({ findings }) => findings.filter((finding) => finding.level === level));
   const findings = listAtLevel('fail').concat(listAtLevel('warn'));
   const [worst] = findings;
   return {
@@ -220,7 +226,7 @@ export function getSystemStatus(checks: readonly Check[]): SystemStatus {
     causes: [...new Set(findings.map(({ cause }) => cause))],
     value: worst?.value ?? null,
     limit: worst?.limit ?? null,
-    isPressureMet: checks.some(({ id, level }) => id === 'outlet-pressure' && level === 'pass'),
+    isPressureMet: checks.find(isOutletCheck)?.level === 'pass',
     uncheckedIds: checks.filter(({ level }) => level === 'not-checked').map(({ id }) => id),
   };
 }
