@@ -32,20 +32,25 @@ export interface CodeComparisonReport {
 
 type Calculated = Extract<DemandComparison, { kind: 'calculated' }>;
 
-function describeProblem(comparison: Exclude<DemandComparison, Calculated>): string {
+type Uncalculated = Exclude<DemandComparison, Calculated>;
+
+function listUnlistedIds(comparison: Uncalculated): string[] {
+  if (comparison.kind === 'typed-units') return [];
+  if (comparison.kind === 'unlisted-fixtures') return comparison.fixtureIds;
+  return [...new Set(comparison.problems.flatMap(({ fixtureId }) => fixtureId ?? []))];
+}
+
+function describeProblem(comparison: Uncalculated): string {
   const name = DEMAND_METHOD_NAMES[comparison.method];
   const value = comparison.method === 'iapmo' ? 'flow' : 'fixture units';
-  switch (comparison.kind) {
-    case 'typed-units':
-      return `The load that you typed belongs to another method. Switch to enter its ${value} under ${name}.`;
-    case 'unlisted-fixtures': {
-      const fixtures = comparison.fixtureIds.flatMap((id) => findFixture(id) ?? []);
-      const names = fixtures.map((fixture) => `“${formatFixtureName(fixture)}”`);
-      return `${name} has no value here for ${joinNames(names)}. Switch to enter the ${value}.`;
-    }
-    case 'invalid':
-      return `This system cannot be calculated under ${name} as it is. Switch to see what to enter.`;
-  }
+  if (comparison.kind === 'typed-units')
+    return `The load that you typed belongs to another method. Switch to enter its ${value} under ${name}.`;
+  const fixtureNames = listUnlistedIds(comparison)
+    .flatMap((id) => findFixture(id) ?? [])
+    .map((fixture) => `“${formatFixtureName(fixture)}”`);
+  return fixtureNames.length > 0
+    ? `${name} has no value here for ${joinNames(fixtureNames)}. Switch to enter the ${value}.`
+    : `This system cannot be calculated under ${name} as it is. Switch to see what to enter.`;
 }
 
 function createColumn(comparison: DemandComparison, currentMethod: DemandMethod): CodeColumn {

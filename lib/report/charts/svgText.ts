@@ -19,19 +19,15 @@ export interface SvgText {
 
 const ELLIPSIS = '…';
 
-/** Upper estimates of advance widths in IBM Plex Sans and the system sans-serif fonts, in em. */
-const CHARACTER_WIDTHS: readonly (readonly [RegExp, number])[] = [
-  [/[ijlI.,:;'’|!\s]/, 0.3],
-  [/[frt\-/()·″]/, 0.42],
-  [/[mwMW@%…]/, 0.95],
-  [/[a-z]/, 0.58],
-  [/[0-9]/, 0.61],
-  [/[ -\u052f−–]/, 0.74],
-];
-const FULL_WIDTH = 1.2;
-
+/** An upper estimate of the advance width in IBM Plex Sans and the system sans-serif fonts, in em. */
 function estimateCharacterWidth(character: string): number {
-  return CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? FULL_WIDTH;
+  if ('ijlI.,:;’|! '.includes(character)) return 0.3;
+  if ('frt-/()·″'.includes(character)) return 0.42;
+  if ('mwMW@%…'.includes(character)) return 0.95;
+  if (character >= 'a' && character <= 'z') return 0.58;
+  if (character >= '0' && character <= '9') return 0.61;
+  // Latin, Greek and Cyrillic end at U+052F. Other scripts and emoji can be wider than one em.
+  return character <= '\u052f' || '−–'.includes(character) ? 0.74 : 1.2;
 }
 
 export function estimateTextWidth(text: string, fontSize: number): number {

@@ -69,7 +69,7 @@ function describeCurvePump(input: PumpInput, pump: PumpResult, index: SystemInde
   const calculationRows = [
     ...operatingPoints.map((point) => ({
       label: CONDITION_LABELS[point.condition],
-      value: describeDutyPoint(point),
+      value: phrase`${createAmount('flow', point.flowGpm)} at ${createAmount('pumpHead', point.headFt)}`,
     })),
     ...curveRows,
     ...listPowerRows(input, pump).slice(0, 2),
@@ -115,7 +115,9 @@ function describeUnrequiredPump(
 ): DeviceDetails {
   const marginPsi = Math.max(0, -(pump.requiredBoostPsi ?? 0));
   const margin = phrase`${createPressure(marginPsi)} to spare`;
-  const source = index.input.source.kind === 'open' ? 'Gravity' : 'The supply';
+  const source = index.input.devices.some(({ id, kind }) => kind === 'pump' && id !== pump.id)
+    ? 'The rest of the system'
+    : { main: 'The supply', open: 'Gravity', loop: 'The loop' }[index.input.source.kind];
   return {
     ...EMPTY_DETAILS,
     primaryRow: { label, value: 'No pump needed' },
