@@ -77,7 +77,7 @@ export function PreferenceCards(): ReactElement {
           onChange={selectTheme}
         />
         {settings.theme === 'system' && !isPro && (
-          <Caption>System stays light, because the dark theme is part of Pro.</Caption>
+          <Caption>System stays light: the dark theme is part of Pro.</Caption>
         )}
       </Card>
     </>

@@ -15,6 +15,7 @@ const VARIANTS = {
   danger: { fill: 'dangerFill', content: 'onDangerFill' },
   dangerSecondary: { fill: 'dangerSurface', content: 'danger' },
   onDanger: { fill: 'onDangerFill', content: 'dangerFill' },
+  onSummary: { fill: 'onSummary', content: 'summarySurface' },
   disabled: { fill: 'field', content: 'textSecondary' },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
 

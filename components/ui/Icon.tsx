@@ -1,3 +1,15 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Building2 from 'lucide-react-native/icons/building-2';
+import House from 'lucide-react-native/icons/house';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Folder from 'lucide-react-native/icons/folder';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import FolderX from 'lucide-react-native/icons/folder-x';
+import Send from 'lucide-react-native/icons/send';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -51,6 +63,12 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Funnel from 'lucide-react-native/icons/funnel';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Table from 'lucide-react-native/icons/table';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Box from 'lucide-react-native/icons/box';
+import Sheet from 'lucide-react-native/icons/sheet';
+import CircleGauge from 'lucide-react-native/icons/circle-gauge';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 
@@ -112,6 +130,24 @@ const ICONS = {
   funnel: Funnel,
   'shield-check': ShieldCheck,
   'circle-dashed': CircleDashed,
+  archive: Archive,
+  'archive-restore': ArchiveRestore,
+  'building-2': Building2,
+  house: House,
+  mountain: Mountain,
+  folder: Folder,
+  'folder-plus': FolderPlus,
+  'folder-input': FolderInput,
+  'folder-x': FolderX,
+  send: Send,
+  circle: Circle,
+  'circle-check': CircleCheck,
+  'chevron-up': ChevronUp,
+  table: Table,
+  'list-checks': ListChecks,
+  box: Box,
+  sheet: Sheet,
+  'circle-gauge': CircleGauge,
   x: X,
 };
 

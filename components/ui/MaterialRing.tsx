@@ -5,7 +5,7 @@ import type { MaterialId } from '../../lib/catalog/materials';
 import { MATERIAL_COLORS } from '../../lib/theme/colors';
 import { useTheme } from '../../providers/ThemeProvider';
 
-/** A pipe seen end-on, in its material's colour. */
+/** A pipe seen end-on, in its material's color. */
 export function MaterialRing({
   materialId,
   size = 36,

@@ -15,6 +15,7 @@ export type NoticeTone = 'danger' | 'warning' | 'note' | 'success';
 
 export interface NoticeAction {
   label: string;
+  isGuarded?: boolean;
   onPress: () => void;
 }
 
@@ -47,8 +48,8 @@ export function NoticeCard({ tone, title, body, action, secondaryAction }: Props
         {body !== undefined && <Text variant="detail">{attachUnits(body)}</Text>}
         {actions.length > 0 && (
           <View style={styles.actions}>
-            {actions.map(({ label, onPress }) => (
-              <Touchable key={label} label={label} onPress={onPress} style={styles.action}>
+            {actions.map(({ label, ...pressProps }) => (
+              <Touchable key={label} label={label} {...pressProps} style={styles.action}>
                 <Text variant="bodyMedium" color="primary">
                   {label}
                 </Text>

@@ -23,6 +23,8 @@ interface Props<Value> {
   options: readonly SegmentOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** For a control outside a card, where the usual track has too little contrast. */
+  isOnBackground?: boolean;
 }
 
 const MAX_SEGMENT_COUNT = 4;
@@ -33,6 +35,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  isOnBackground,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   if (options.length > MAX_SEGMENT_COUNT) {
@@ -40,7 +43,11 @@ export function SegmentedControl<Value>({
     return <ChipStrip label={label} options={chips} value={value} onChange={onChange} />;
   }
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isOnBackground && styles.backgroundTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -81,6 +88,7 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.field,
   },
+  backgroundTrack: { backgroundColor: colors.border },
   target: { flexGrow: 1, padding: 3 },
   segment: {
     flexGrow: 1,

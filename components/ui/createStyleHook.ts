@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { COLORS, type Colors } from '../../lib/theme/colors';
 import { useTheme } from '../../providers/ThemeProvider';
 
-/** Builds a style sheet for each colour scheme once, and returns a hook that picks the current one. */
+/** Builds a style sheet for each color scheme once, and returns a hook that picks the current one. */
 export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (colors: Colors) => Styles,
 ): () => Styles {
