@@ -2,7 +2,7 @@ import { useState, type PropsWithChildren, type ReactElement, type ReactNode } f
 import { StyleSheet, View } from 'react-native';
 
 import type { DeviceDocument } from '../../lib/calculation/document';
-import type { Notice } from '../../lib/report/model';
+import type { EquipmentReport, Notice } from '../../lib/report/model';
 import { getDeviceName } from '../../lib/report/names';
 import { SPACING } from '../../lib/theme/metrics';
 import { DoneButton } from '../calculator/DoneButton';
@@ -15,7 +15,7 @@ import { layout } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { DeviceSummary } from './DeviceSummary';
 import { PlacementCard } from './PlacementCard';
-import { lacksPressure, PressureCard } from './PressureCard';
+import { isInPressureCard, lacksPressure, PressureCard } from './PressureCard';
 import type { DeviceState } from './useDeviceState';
 import { useRemoveDevice } from './useRemoveDevice';
 
@@ -28,7 +28,7 @@ const NOUNS: Record<DeviceDocument['kind'], string> = {
 };
 
 function DeviceFooter({ state }: { state: DeviceState }): ReactElement {
-  const { document, device, isPreview, applyEdit } = state;
+  const { document, device, isPreview, isUnnecessaryPreview, applyEdit } = state;
   const closeScreen = useCloseScreen();
   const removeDevice = useRemoveDevice();
   const noun = device.lossKind === 'meter' ? 'meter' : NOUNS[device.kind];
@@ -39,19 +39,23 @@ function DeviceFooter({ state }: { state: DeviceState }): ReactElement {
     closeScreen();
   }
 
+  function removeAndClose(): void {
+    closeScreen();
+    removeDevice(device.id, name);
+  }
+
+  function getSecondaryAction(): { label: string; onPress: () => void } {
+    if (!isPreview) return { label: `Remove ${noun}`, onPress: removeAndClose };
+    return isUnnecessaryPreview
+      ? { label: 'Add anyway', onPress: addPreviewedDevice }
+      : { label: 'Not now', onPress: closeScreen };
+  }
+
   return (
     <View style={layout.spread}>
-      <TextButton
-        label={isPreview ? 'Not now' : `Remove ${noun}`}
-        isGuarded
-        onPress={() => {
-          closeScreen();
-          removeDevice(device.id, name);
-        }}
-        style={styles.secondaryButton}
-      />
+      <TextButton {...getSecondaryAction()} isGuarded style={styles.secondaryButton} />
       <View style={styles.mainButton}>
-        {isPreview ? (
+        {isPreview && !isUnnecessaryPreview ? (
           <Button label={`Add ${noun}`} isGuarded onPress={addPreviewedDevice} />
         ) : (
           <DoneButton isOnScreen={(_, { ownerId }) => ownerId === device.id} />
@@ -61,17 +65,24 @@ function DeviceFooter({ state }: { state: DeviceState }): ReactElement {
   );
 }
 
-/** Keeps the actions that open another screen. Result offers the ones that edit the system. */
-function limitAction(notice: Notice, deviceId: string): Notice {
-  const { action } = notice;
-  const isSelf = action?.kind === 'edit-device' && action.deviceId === deviceId;
-  return action && isScreenTarget(action) && !isSelf ? notice : { ...notice, action: null };
+function listNotices(report: EquipmentReport, state: DeviceState): Notice[] {
+  return report.notices.flatMap((notice) => {
+    const { tone, action } = notice;
+    // The failures of a preview are not failures of the system.
+    if (state.isUnnecessaryPreview && tone !== 'note') return [];
+    if (tone === 'note' && action && isInPressureCard(action, state)) return [];
+    // Actions that edit the system are offered on Result.
+    const isSelf = action?.kind === 'edit-device' && action.deviceId === report.deviceId;
+    return action && isScreenTarget(action) && !isSelf ? notice : { ...notice, action: null };
+  });
 }
 
 interface Props extends PropsWithChildren {
   state: DeviceState;
   /** Above the summary: the selector of the task. */
   header?: ReactNode;
+  /** The selected task. A change of it resets the summary's height. */
+  task?: string;
   /** See `DeviceSummary`. */
   prompt?: string;
   /** Output that is placed under the fields. */
@@ -82,22 +93,29 @@ interface Props extends PropsWithChildren {
  * The frame of every device screen. `children` are the device's fields. Output of variable height
  * is placed under the fields, so that a keystroke does not move the focused one.
  */
-export function DeviceLayout({ state, header, prompt, details, children }: Props): ReactElement {
+export function DeviceLayout({
+  state,
+  header,
+  task,
+  prompt,
+  details,
+  children,
+}: Props): ReactElement {
   const openTarget = useOpenTarget();
   const [isPressureFirst] = useState(() => lacksPressure(state));
-  const { device, format } = state;
+  const { format } = state;
   const report = prompt === undefined ? state.report : null;
 
   return (
     <Screen footer={<DeviceFooter state={state} />}>
       {header}
       {isPressureFirst && <PressureCard state={state} />}
-      <DeviceSummary state={state} prompt={prompt} />
+      <DeviceSummary key={task} state={state} prompt={prompt} />
       {children}
       {!isPressureFirst && <PressureCard state={state} />}
       {report && (
         <Notices
-          notices={report.notices.map((notice) => limitAction(notice, device.id))}
+          notices={listNotices(report, state)}
           format={format}
           onAction={(target) => isScreenTarget(target) && openTarget(target)}
         />

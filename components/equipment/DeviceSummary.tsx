@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { FieldError } from '../../lib/calculation/fieldReader';
+import { findFieldDefinition } from '../../lib/calculation/fields';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { useRevealField } from '../calculator/useRevealField';
 import { describeFieldError } from '../result/describeFieldError';
@@ -22,7 +24,15 @@ interface Props {
   prompt?: string;
 }
 
-function PromptCard({ state: { document, device, errors }, prompt }: Props): ReactElement {
+function describeError({ document, device }: DeviceState, error: FieldError): string {
+  if (error.ownerId !== device.id) return describeFieldError(document, error);
+  const label = findFieldDefinition(error.name)?.label.toLowerCase();
+  if (label === undefined || error.isMissing) return error.message;
+  return `Correct the ${label} to see the answer.`;
+}
+
+function PromptCard({ state, prompt }: Props): ReactElement {
+  const { device, errors } = state;
   const styles = useStyles();
   const revealField = useRevealField();
   const error = errors.find(({ ownerId }) => ownerId === device.id) ?? errors[0];
@@ -31,7 +41,7 @@ function PromptCard({ state: { document, device, errors }, prompt }: Props): Rea
     <View style={styles.prompt}>
       <Icon name={getDeviceIcon(device)} color="summaryAccent" size={32} />
       <Text variant="bodyMedium" color="onSummary" style={layout.centeredText}>
-        {prompt ?? (error && describeFieldError(document, error))}
+        {prompt ?? (error && describeError(state, error))}
       </Text>
       {isElsewhere && (
         <TextButton
@@ -61,7 +71,7 @@ export function DeviceSummary({ state, prompt }: Props): ReactElement {
       {report && prompt === undefined ? (
         <SummaryCard
           primary={{ row: report.primaryRow, caption: report.explanation, keyRows: report.keyRows }}
-          status={report.badge}
+          status={state.isUnnecessaryPreview ? null : report.badge}
           format={format}
           style={styles.summary}
         />

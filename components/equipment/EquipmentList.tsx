@@ -32,8 +32,12 @@ function describePreview({ document }: ReportSource, kind: EquipmentKind): Phras
   if (kind === 'tank') return PROMPTS.tank;
   const preview = evaluateDocument(addDevice(document, { id: PREVIEW_DEVICE_ID, kind }));
   const { result } = preview;
-  const report = result && buildEquipmentReport({ ...preview, result }, PREVIEW_DEVICE_ID);
-  return report?.summary ?? PROMPTS[kind];
+  const device = result?.devices.find(({ id }) => id === PREVIEW_DEVICE_ID);
+  const isDetermined =
+    (device?.kind === 'pump' && device.boostPsi !== null) ||
+    (device?.kind === 'valve' && device.isRequired !== null);
+  if (!result || !isDetermined) return PROMPTS[kind];
+  return buildEquipmentReport({ ...preview, result }, PREVIEW_DEVICE_ID)?.summary ?? PROMPTS[kind];
 }
 
 function listPreviews(source: ReportSource): { kind: EquipmentKind; summary: Phrase }[] {

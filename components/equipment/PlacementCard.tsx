@@ -78,7 +78,8 @@ export function PlacementCard({ state }: { state: DeviceState }): ReactElement {
     <Card title="Where it sits">
       {document.pipes.length > 1 && (
         <ListRow
-          title={`On ${findPipeName(document, device.pipeId)}`}
+          title={findPipeName(document, device.pipeId)}
+          subtitle="The pipe that it is on"
           accessibilityHint="Moves it to another pipe"
           trailing={<Icon name="chevrons-up-down" color="textSecondary" />}
           onPress={() => setIsSheetOpen(true)}

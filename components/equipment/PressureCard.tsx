@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { SYSTEM_ID } from '../../lib/calculation/document';
 import { updateSystem } from '../../lib/calculation/edits/update';
 import { getLastPipe, isSeries } from '../../lib/calculation/tree';
+import type { ActionTarget } from '../../lib/report/model';
 import { useDocumentActions } from '../../providers/DocumentProvider';
 import { RequiredPressureField } from '../calculator/RequiredPressureField';
 import { DocumentField } from '../fields/DocumentField';
@@ -20,6 +21,11 @@ function readsPressures({ document, device }: DeviceState): boolean {
   return (
     document.system.sourceKind !== 'loop' && (device.kind === 'pump' || device.kind === 'valve')
   );
+}
+
+export function isInPressureCard({ kind }: ActionTarget, state: DeviceState): boolean {
+  const isShown = kind === 'edit-supply' || (kind === 'edit-outlet' && isSeries(state.document));
+  return isShown && readsPressures(state);
 }
 
 /** True if the device cannot be sized until a field of `PressureCard` is filled in. */
@@ -45,7 +51,7 @@ export function PressureCard({ state }: { state: DeviceState }): ReactElement | 
   const isValve = device.kind === 'valve';
 
   return (
-    <Card isCompact>
+    <Card>
       {!isValve && (
         <SegmentedControl
           label="Source"

@@ -17,6 +17,8 @@ export interface DeviceState {
   device: DeviceDocument;
   /** True until the device is in the stored document. */
   isPreview: boolean;
+  /** True for a previewed pump or valve that the system does not require. */
+  isUnnecessaryPreview: boolean;
   errors: Evaluation['errors'];
   /** `source`, `result` and `report` are null while the document has an error. */
   source: ReportSource | null;
@@ -31,6 +33,11 @@ export interface DeviceState {
 }
 
 const keepDocument: Edit = (document) => document;
+
+function isUnnecessary(result: DeviceResult | null): boolean {
+  if (result?.kind === 'pump') return result.boostPsi === 0;
+  return result?.kind === 'valve' && result.isRequired === false;
+}
 
 /**
  * `prepare` adds the device if it is absent. Until an edit runs it on the stored document, the state
@@ -58,6 +65,7 @@ export function useDeviceState(deviceId: string, prepare = keepDocument): Device
 
   const device = findDevice(document, deviceId);
   if (!device) return null;
+  const isPreview = document !== storedDocument;
 
   function applyEdit(label: string, edit: Edit): void {
     editDocument(label, (current) => edit(prepare(current)));
@@ -67,7 +75,8 @@ export function useDeviceState(deviceId: string, prepare = keepDocument): Device
     ...outputs,
     document,
     device,
-    isPreview: document !== storedDocument,
+    isPreview,
+    isUnnecessaryPreview: isPreview && isUnnecessary(outputs.result),
     format,
     binding: { ownerId: deviceId, prepare },
     applyEdit,

@@ -1,17 +1,23 @@
-import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../lib/theme/metrics';
+import { attachUnits } from '../../lib/units/formatNumber';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { ListRow } from '../ui/ListRow';
+import { RowContent } from '../ui/ListRow';
+import { Caption } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-type RowProps = Pick<
-  ComponentProps<typeof ListRow>,
-  'label' | 'title' | 'subtitle' | 'leading' | 'trailing'
->;
-
-interface Props extends RowProps {
+interface Props {
+  title: string;
+  subtitle: string;
+  /** The accessible name. Defaults to the title and subtitle. */
+  label?: string;
+  /** A full-width line under the title row. */
+  detail?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
   isInitiallyExpanded?: boolean;
   /** Mounted only while the row is expanded. */
   children: ReactNode;
@@ -19,31 +25,44 @@ interface Props extends RowProps {
 
 /** A list row that expands in place. */
 export function Disclosure({
-  isInitiallyExpanded = false,
+  title,
+  subtitle,
+  label = `${title}, ${subtitle}`,
+  detail,
+  leading,
   trailing,
+  isInitiallyExpanded = false,
   children,
-  ...rowProps
 }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   return (
     <View>
-      <ListRow
-        {...rowProps}
+      <Touchable
+        label={label}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        trailing={
-          <View style={styles.trailing}>
-            {trailing}
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
-          </View>
-        }
-      />
+        style={styles.row}
+      >
+        <RowContent
+          title={title}
+          subtitle={subtitle}
+          leading={leading}
+          trailing={
+            <View style={styles.trailing}>
+              {trailing}
+              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
+            </View>
+          }
+        />
+        {detail !== undefined && <Caption>{attachUnits(detail)}</Caption>}
+      </Touchable>
       {isExpanded && <View style={[layout.stack, styles.content]}>{children}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   trailing: { maxWidth: '45%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

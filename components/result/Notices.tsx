@@ -1,25 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { HIGH_VELOCITY_NOTICE_ID, type Notice, type UncheckedReport } from '../../lib/report/model';
+import { HIGH_VELOCITY_NOTICE_ID, type Notice } from '../../lib/report/model';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import type { DisplayFormat } from '../../lib/units/amount';
 import { attachUnits } from '../../lib/units/formatNumber';
 import { formatPhrase } from '../../lib/units/phrase';
 import { Announcement } from '../ui/Announcement';
 import { Button } from '../ui/Button';
-import { ListCard } from '../ui/Card';
 import { createStyleHook } from '../ui/createStyleHook';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { RowContent } from '../ui/ListRow';
 import { NoticeCard, type NoticeAction } from '../ui/NoticeCard';
-import { StatusIcon } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import type { RunAction } from './reportProps';
 
-interface BaseProps {
+interface Props {
+  notices: readonly Notice[];
   format: DisplayFormat;
   /** Without it, no action is offered. */
   onAction?: RunAction;
@@ -53,11 +50,7 @@ function VelocityBanner({ title, body, action }: BannerProps): ReactElement {
   );
 }
 
-export function Notices({
-  notices,
-  format,
-  onAction,
-}: BaseProps & { notices: readonly Notice[] }): ReactElement[] {
+export function Notices({ notices, format, onAction }: Props): ReactElement[] {
   return notices.map(({ id, tone, title, body, action }) => {
     const props = {
       title: formatPhrase(title, format),
@@ -79,50 +72,6 @@ export function Notices({
   });
 }
 
-/** The checks that lack an input. A row opens the screen that holds it. */
-export function UncheckedCard({
-  checks,
-  format,
-  onAction,
-}: BaseProps & { checks: readonly UncheckedReport[] }): ReactElement | null {
-  const styles = useStyles();
-  if (checks.length === 0) return null;
-  return (
-    <ListCard>
-      {checks.map(({ id, title, body, action }) => {
-        const subtitle = formatPhrase(body, format);
-        const actionLabel = formatPhrase(action.label, format);
-        const content = (
-          <RowContent
-            title={title}
-            subtitle={subtitle}
-            leading={<StatusIcon tone="neutral" size={22} />}
-            trailing={onAction && <Icon name="chevron-right" />}
-          />
-        );
-        return onAction ? (
-          <Touchable
-            key={id}
-            label={`${title}. ${subtitle} ${actionLabel}`}
-            isGuarded
-            onPress={() => onAction(action)}
-            style={styles.uncheckedRow}
-          >
-            {content}
-            <Text variant="label" color="primary" style={styles.uncheckedAction}>
-              {actionLabel}
-            </Text>
-          </Touchable>
-        ) : (
-          <View key={id} style={styles.uncheckedRow}>
-            {content}
-          </View>
-        );
-      })}
-    </ListCard>
-  );
-}
-
 const useStyles = createStyleHook((colors) => ({
   banner: {
     gap: SPACING.md,
@@ -132,6 +81,4 @@ const useStyles = createStyleHook((colors) => ({
   },
   bannerText: { flexDirection: 'row', gap: SPACING.md },
   bannerButton: { minHeight: 46 },
-  uncheckedRow: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  uncheckedAction: { marginTop: SPACING.xs, marginStart: 22 + SPACING.md },
 }));

@@ -15,7 +15,7 @@ import { SavedEquipment } from '../equipment/SavedEquipment';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FlowRangeCard } from './FlowRangeCard';
-import { Notices, UncheckedCard } from './Notices';
+import { Notices } from './Notices';
 import type { ReportProps, ResultControls } from './reportProps';
 import { SectionCard } from './SectionCard';
 import { assignSizeAdvice } from './sizing/sizeAdvice';
@@ -25,6 +25,7 @@ import { SummaryCard } from './SummaryCard';
 import { CodeCards } from './system/CodeCards';
 import { PipeList } from './system/PipeList';
 import { PressureCards } from './system/PressureCards';
+import { UncheckedCard } from './UncheckedCard';
 import { VelocityGauge } from './VelocityGauge';
 
 interface SectionProps extends ReportProps {

@@ -64,7 +64,7 @@ export function VelocityGauge({
         </View>
         <StatusIcon tone={tone} size={22} />
       </View>
-      <View accessible role="img" aria-label={`The limit is ${limitText}`} style={styles.scale}>
+      <View accessible role="img" aria-label={`The limit is ${limitText}`}>
         <View style={styles.track}>
           {zones.map(({ color, spanFps }) => (
             <View key={color} style={[styles.zone, { flex: spanFps, backgroundColor: color }]} />
@@ -102,8 +102,6 @@ export function VelocityGauge({
 
 const useStyles = createStyleHook((colors) => ({
   gauge: { gap: SPACING.sm },
-  // A numeric scale increases to the right in every locale.
-  scale: { direction: 'ltr' },
   track: { height: MARKER_SIZE, flexDirection: 'row', alignItems: 'center', gap: 3 },
   zone: { height: 8, borderRadius: RADII.pill, opacity: 0.35 },
   marker: {

@@ -4,7 +4,7 @@ import type { Edit } from '../../lib/calculation/document';
 import { selectSize } from '../../lib/calculation/edits/pipeEdits';
 import { applySizeProposal } from '../../lib/calculation/edits/sizingEdits';
 import { updateSystem } from '../../lib/calculation/edits/update';
-import type { DemandMethod } from '../../lib/demand/demandMethod';
+import type { DemandMethod } from '../../lib/demand/types';
 import type { Method } from '../../lib/hydraulics/pipeLoss';
 import type { ActionTarget, ReportSource } from '../../lib/report/model';
 import { DEMAND_METHOD_NAMES, METHOD_NAMES } from '../../lib/report/names';

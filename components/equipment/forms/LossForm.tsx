@@ -45,7 +45,6 @@ export function LossForm({ state }: { state: DeviceState }): ReactElement {
             name="heaterTemperature"
             isInline
             placeholderValue={DEFAULT_HEATER_TEMP_F}
-            helperText="Every pipe after the heater carries water at this temperature."
           />
         )}
         <DocumentField

@@ -51,6 +51,7 @@ export function PumpForm({ state }: { state: DeviceState }): ReactElement {
           isOnBackground
         />
       }
+      task={isChecking ? 'check' : 'size'}
       prompt={isAwaitingCurve ? 'Enter two or more points from the maker’s curve.' : undefined}
       details={
         !isChecking &&

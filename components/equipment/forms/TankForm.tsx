@@ -4,10 +4,16 @@ import { View } from 'react-native';
 import { SWITCH_SETTINGS, type Edit } from '../../../lib/calculation/document';
 import { updateDevice } from '../../../lib/calculation/edits/update';
 import { DEFAULT_RUN_TIME_MIN } from '../../../lib/hydraulics/defaults';
+import {
+  createAmount,
+  formatAmountValue,
+  getDisplayUnit,
+  type DisplayFormat,
+} from '../../../lib/units/amount';
 import { DocumentField } from '../../fields/DocumentField';
 import { Card } from '../../ui/Card';
 import { layout } from '../../ui/layout';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import { SegmentedControl, type SegmentOption } from '../../ui/SegmentedControl';
 import { Label } from '../../ui/Text';
 import { DeviceLayout } from '../DeviceLayout';
 import type { DeviceState } from '../useDeviceState';
@@ -17,13 +23,22 @@ const TASK_OPTIONS = [
   { value: true, label: 'Existing tank' },
 ];
 
-const SWITCH_OPTIONS = [
-  { value: 'auto' as const, label: 'Auto' },
-  ...SWITCH_SETTINGS.map((value) => ({ value, label: value === 'custom' ? 'Custom' : value })),
-];
+type SwitchChoice = (typeof SWITCH_SETTINGS)[number] | 'auto';
+
+function listSwitchOptions(format: DisplayFormat): SegmentOption<SwitchChoice>[] {
+  const formatPsi = (psi: string): string =>
+    formatAmountValue(createAmount('pressureSetting', Number(psi)), format);
+  return [
+    { value: 'auto', label: 'Auto' },
+    ...SWITCH_SETTINGS.map((value) => ({
+      value,
+      label: value === 'custom' ? 'Custom' : value.split('/').map(formatPsi).join('/'),
+    })),
+  ];
+}
 
 export function TankForm({ state }: { state: DeviceState }): ReactElement {
-  const { device, binding } = state;
+  const { device, format, binding } = state;
   const tank = state.result?.kind === 'tank' ? state.result : null;
   // Selecting "Existing tank" changes the document only once there is a volume to check.
   const [isAwaitingVolume, setIsAwaitingVolume] = useState(false);
@@ -67,10 +82,10 @@ export function TankForm({ state }: { state: DeviceState }): ReactElement {
     >
       <Card isCompact>
         <View style={layout.tightStack}>
-          <Label>Switch setting, psi</Label>
-          <SegmentedControl
+          <Label>Switch setting, {getDisplayUnit('pressureSetting', format)}</Label>
+          <SegmentedControl<SwitchChoice>
             label="Switch setting"
-            options={SWITCH_OPTIONS}
+            options={listSwitchOptions(format)}
             value={device.switchSetting ?? 'auto'}
             onChange={(value) =>
               state.updateDevice('Change switch setting', {

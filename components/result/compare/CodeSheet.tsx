@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { listMethodInputs } from '../../../lib/calculation/methodInputs';
-import type { DemandMethod } from '../../../lib/demand/demandMethod';
+import type { DemandMethod } from '../../../lib/demand/types';
 import { iterateDemandComparison } from '../../../lib/hydraulics/planCheck/demandComparison';
 import type { DemandComparison } from '../../../lib/hydraulics/planCheck/types';
 import { buildCodeComparison } from '../../../lib/report/codeComparison';

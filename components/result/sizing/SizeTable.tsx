@@ -25,14 +25,22 @@ interface RowProps {
 function SizeRow({ option, format, onPress }: RowProps): ReactElement {
   const styles = useStyles();
   const { label, isCurrent, status } = option;
-  const velocity = createMeasure(option.velocity, format);
-  const figure = createMeasure(option.figure, format);
+  const velocity = { ...createMeasure(option.velocity, format), secondary: null };
+  const figure = { ...createMeasure(option.figure, format), secondary: null };
   const statusLabel = formatPhrase(status.label, format);
-  const parts = [label, formatMeasure(velocity), formatMeasure(figure), statusLabel];
+  const hasProblem = status.tone === 'danger' || status.tone === 'warning';
+  const parts = [
+    label,
+    formatMeasure(velocity),
+    hasProblem && statusLabel,
+    formatMeasure(figure),
+    !hasProblem && statusLabel,
+    isCurrent && 'current size',
+  ];
 
   return (
     <Touchable
-      label={[...parts, ...(isCurrent ? ['current size'] : [])].join(', ')}
+      label={parts.filter(Boolean).join(', ')}
       isGuarded
       onPress={onPress}
       style={[styles.row, isCurrent && styles.current]}
@@ -44,13 +52,15 @@ function SizeRow({ option, format, onPress }: RowProps): ReactElement {
         <View style={[layout.row, styles.velocity]}>
           <StatusIcon tone={status.tone} />
           <View>
-            <MeasureText measure={{ ...velocity, secondary: null }} variant="body" />
-            {(status.tone === 'danger' || status.tone === 'warning') && (
-              <Caption color={status.tone}>{statusLabel}</Caption>
+            <MeasureText measure={velocity} variant="body" />
+            {hasProblem && (
+              <Caption color={status.tone === 'danger' ? 'danger' : 'warning'}>
+                {statusLabel}
+              </Caption>
             )}
           </View>
         </View>
-        <MeasureText measure={{ ...figure, secondary: null }} align="right" />
+        <MeasureText measure={figure} align="right" />
       </View>
     </Touchable>
   );

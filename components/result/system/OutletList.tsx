@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { describeConnection } from '../../../lib/report/connections';
 import type { ConnectionReport, Report } from '../../../lib/report/model';
 import { RADII, SPACING } from '../../../lib/theme/metrics';
 import { createMeasure, formatMeasure, type DisplayFormat } from '../../../lib/units/amount';
@@ -66,11 +65,12 @@ function OutletRow(props: RowProps): ReactElement {
   const pressure = flowing && createMeasure(flowing, format);
   const margin = formatPhrase(marginText, format);
   const isSelected = id === selectedId;
-  const qualifiers = [sideLabel, count > 1 && `×${count}`].filter(Boolean).join(' ');
+  const countLabel = count > 1 && `×${count}`;
+  const qualifiers = [sideLabel, countLabel].filter(Boolean).join(' ');
 
   return (
     <Touchable
-      label={[describeConnection(connection), pressure && formatMeasure(pressure), margin]
+      label={[name, sideLabel, countLabel, margin, pressure && formatMeasure(pressure)]
         .filter(Boolean)
         .join(', ')}
       accessibilityHint="Shows the pressure along the way to it"
@@ -194,7 +194,6 @@ const useStyles = createStyleHook((colors) => ({
   track: {
     width: '25%',
     height: 8,
-    direction: 'ltr',
     justifyContent: 'center',
     borderRadius: RADII.pill,
     backgroundColor: colors.border,

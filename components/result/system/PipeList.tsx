@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { buildPipeSection } from '../../../lib/report/inputs';
 import type { PipeReport } from '../../../lib/report/model';
-import { listPipeReports } from '../../../lib/report/pipeReports';
-import { buildVelocityReport } from '../../../lib/report/velocity';
+import { appendSide } from '../../../lib/report/names';
+import { buildVelocityReport, listPipeReports } from '../../../lib/report/pipeReports';
+
 import { SPACING } from '../../../lib/theme/metrics';
 import { createMeasure, formatMeasure } from '../../../lib/units/amount';
 import { formatPhrase } from '../../../lib/units/phrase';
@@ -55,20 +56,20 @@ function PipeRow({ pipe, ...props }: Props & { pipe: PipeReport }): ReactElement
   const materialId = source.result.input.pipes.find(({ id }) => id === pipe.id)?.materialId;
   const description = formatPhrase(pipe.description, format);
   const detail = formatPhrase(pipe.detail, format);
-  const loss = createMeasure(pipe.loss, format);
+  const name = appendSide(pipe.name, pipe.isHot ? 'hot' : null);
+  const loss = { ...createMeasure(pipe.loss, format), secondary: null };
   const flagLabel = pipe.flag && formatPhrase(pipe.flag.label, format);
 
   return (
     <Disclosure
-      label={[pipe.name, description, detail, formatMeasure(loss), flagLabel]
-        .filter(Boolean)
-        .join(', ')}
-      title={pipe.name}
-      subtitle={`${description}\n${detail}`}
-      leading={materialId && <MaterialRing materialId={materialId} />}
+      label={[name, description, formatMeasure(loss), flagLabel, detail].filter(Boolean).join(', ')}
+      title={name}
+      subtitle={description}
+      detail={detail}
+      leading={materialId && <MaterialRing materialId={materialId} size={28} />}
       trailing={
         <View style={styles.figures}>
-          <MeasureText measure={{ ...loss, secondary: null }} align="right" />
+          <MeasureText measure={loss} align="right" />
           {pipe.flag && (
             <View style={styles.flag}>
               <StatusIcon tone={pipe.flag.tone} size={13} />
