@@ -1,13 +1,13 @@
 import { createMemoryStore, type MemoryStore } from '../../dev/fakes/memoryStore';
-import { getCalculationKey } from '../../lib/storage/calculationRepository';
-import type { SavedCalculation } from '../../lib/storage/calculationSchema';
-import { encodeValue } from '../../lib/storage/codec';
+import { CALCULATION_FORMAT, type SavedCalculation } from '../../lib/calculation/record';
+import { getCalculationKey } from '../../lib/history/historyKeys';
+import { encodeValue } from '../../lib/storage/format';
 
 export function createStoreWith(...calculations: SavedCalculation[]): MemoryStore {
   return createMemoryStore(
     calculations.map((calculation) => [
       getCalculationKey(calculation.id),
-      encodeValue(calculation),
+      encodeValue(CALCULATION_FORMAT, calculation),
     ]),
   );
 }
