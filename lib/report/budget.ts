@@ -97,7 +97,7 @@ export function findPressurePath(index: SystemIndex, pipeId: string): PressurePa
   };
 }
 
-export function createTotalDropRow(dropPsi: number): ReportRow {
+function createTotalDropRow(dropPsi: number): ReportRow {
   const label = dropPsi < 0 ? 'Total pressure gain' : 'Total pressure drop';
   return createRow(label, 'pressure', Math.abs(dropPsi));
 }

@@ -25,7 +25,7 @@ import { buildProfileChart } from './charts/profileChart';
 import { buildPumpChart } from './charts/pumpChart';
 import { buildMethodComparison } from './comparison';
 import { buildEquipmentReport } from './equipment/equipmentReports';
-import { listInputSections, listPipeSections } from './inputs';
+import { buildPipeSection, listInputSections } from './inputs';
 import type { ReportSource } from './model';
 import { buildPipeSchedule } from './pipeSchedule';
 import { buildPlanCheckReport } from './planCheck';
@@ -46,7 +46,6 @@ function formatAllSections(source: ReportSource, format: DisplayFormat): string 
     buildBudget,
     buildPipeSchedule,
     listInputSections,
-    listPipeSections,
     buildPlanCheckReport,
     buildUpcTableReport,
     buildMaxFlowReport,
@@ -57,6 +56,7 @@ function formatAllSections(source: ReportSource, format: DisplayFormat): string 
   ];
   const sections = [
     ...builders.map((buildSection) => buildSection(source)),
+    ...source.result.pipes.map(({ id }) => buildPipeSection(source, id)),
     ...deviceIds.flatMap((id) => [buildEquipmentReport(source, id), buildPumpChart(source, id)]),
   ];
   return listTexts(sections, format).join('\n');

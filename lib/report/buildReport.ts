@@ -6,7 +6,7 @@ import { listEquipmentReports } from './equipment/equipmentReports';
 import type { Report, ReportSource } from './model';
 import { listNotices } from './notices/notices';
 import { buildWorstVelocityReport } from './pipeReports';
-import { buildIndexedPrimary } from './primary';
+import { buildPrimaryReport } from './primary';
 import { listResultRows } from './resultRows';
 import { describeStatus } from './status';
 import { createDefaultTitle } from './summaries';
@@ -22,7 +22,7 @@ export function buildReport({ result }: ReportSource): Report {
   return {
     defaultTitle: createDefaultTitle(createSummary(result)),
     status: describeStatus(result.status),
-    primary: buildIndexedPrimary(index),
+    primary: buildPrimaryReport(index),
     velocity: buildWorstVelocityReport(index),
     notices: listNotices(index),
     unchecked: listUncheckedReports(index),

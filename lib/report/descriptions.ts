@@ -85,7 +85,7 @@ export function describeFixtures(fixtureCounts: Readonly<Record<string, number>>
   return capitalizeText(items.join(', '));
 }
 
-export function describeDemandColumn({ hasFlushometers }: Demand): string {
+function describeDemandColumn({ hasFlushometers }: Demand): string {
   return hasFlushometers ? 'flushometer column' : 'flush tank column';
 }
 

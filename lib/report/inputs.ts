@@ -211,11 +211,3 @@ export function buildPipeSection(
   const fields = document.pipes.find(({ id }) => id === pipeId)?.fields ?? {};
   return createPipeSection(index, getIndexedPipe(index, pipeId), fields);
 }
-
-export function listPipeSections({ document, result }: ReportSource): ReportSection[] {
-  const index = indexSystem(result);
-  const fieldsById = new Map(document.pipes.map(({ id, fields }) => [id, fields]));
-  return [...index.pipes].map(([id, pipe]) =>
-    createPipeSection(index, pipe, fieldsById.get(id) ?? {}),
-  );
-}

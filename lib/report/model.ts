@@ -130,7 +130,7 @@ export interface ConnectionReport {
   pipeId: string;
   outletId: string | null;
   name: string;
-  /** "cold" or "hot" in a system that has hot pipes, otherwise null. */
+  /** "hot" on a hot pipe, "cold" on the cold side of an outlet that has both, otherwise null. */
   sideLabel: string | null;
   isHot: boolean;
   /** The number of identical outlets that this one stands for. */

@@ -13,7 +13,7 @@ export const SUPPLY_KIND_LABELS: Record<SupplyKind, string> = {
   hot: 'Hot',
 };
 
-export const LOSS_KIND_NAMES: Record<LossKind, string> = {
+const LOSS_KIND_NAMES: Record<LossKind, string> = {
   meter: 'Meter',
   backflow: 'Backflow preventer',
   softener: 'Softener',

@@ -9,11 +9,11 @@ import { createAmount, type Amount } from '../units/amount';
 import { PER_100_LENGTH, phrase, type Phrase } from '../units/phrase';
 import { PSI_PER_FOOT_OF_HEAD } from '../units/units';
 import { buildConnectionReport, describeConnection } from './connections';
-import type { PrimaryReport, ReportRow, ReportSource } from './model';
+import type { PrimaryReport, ReportRow } from './model';
 import { calculateLossPer100FtPsi, createFrictionRow, createHeadLossRow } from './resultRows';
 import { createRow } from './rows';
 import { describePiping, describeRun } from './summaries';
-import { getIndexedPipe, indexSystem, type SystemIndex } from './systemIndex';
+import { getIndexedPipe, type SystemIndex } from './systemIndex';
 import { createPressure, createSetting, joinPhrases } from './text';
 
 export interface FigureReport {
@@ -88,15 +88,11 @@ function listKeyRows(index: SystemIndex, { kind }: PrimaryFigure): ReportRow[] {
   ];
 }
 
-export function buildIndexedPrimary(index: SystemIndex): PrimaryReport {
+export function buildPrimaryReport(index: SystemIndex): PrimaryReport {
   const figure = getPrimaryFigure(index.result);
   return {
     row: createPrimaryRow(index),
     caption: describeCaption(index, figure),
     keyRows: listKeyRows(index, figure),
   };
-}
-
-export function buildPrimaryReport({ result }: ReportSource): PrimaryReport {
-  return buildIndexedPrimary(indexSystem(result));
 }
