@@ -52,7 +52,7 @@ function gradeJunctions(result: SystemResult, walk: Walk): ExpectedLevel[] {
     // On an open source, only the discharge of an existing pump has no known pressure.
     if (isOpen && level === 'unknown') return 'pass';
     const canSiphon = isOpen && !isOutletPoint(result, walk, point);
-    return level === 'fail' && canSiphon && point.flowingPsi >= -10.8 ? 'warn' : level;
+    return level === 'fail' && canSiphon && point.flowingPsi >= -10.8 - TOLERANCE ? 'warn' : level;
   });
 }
 

@@ -2,7 +2,7 @@ import { exceedsLimit } from '../../units/compare';
 import { measureExcess, type Finding } from '../findings';
 import { findRatingPsi } from '../pipeRating';
 import type { SystemResult } from '../result';
-import { listBlockingFindings } from './blockingFindings';
+import { listBlockingFindings, PRESSURE_CHECK_IDS } from './blockingFindings';
 import type { BoostLimits } from './buildProblem';
 import { createCause } from './failureCause';
 import type { SizingCause } from './outcome';
@@ -13,6 +13,7 @@ import {
   isPressureSource,
   isSelfSizingPump,
   isSizeFixed,
+  listPathNodes,
   listPipeNodes,
   type PipeNode,
 } from './systemTree';
@@ -88,10 +89,30 @@ function tightenRatings(trial: SystemResult, constraints: Constraints): Tighteni
   return { constraints: { sizes, boostLimits }, cause: createCause('rating', reported) };
 }
 
+/** An unset boost covers only its own zone, so past another pump it counts as its value in `trial`. */
+function tightenBoosts(trial: SystemResult, constraints: Constraints): Tightening | null {
+  const [finding] = listBlockingFindings(trial, PRESSURE_CHECK_IDS);
+  if (!finding) return null;
+  const pumps = listPathNodes(listPipeNodes(trial), finding.pipeId).flatMap(({ devices }) =>
+    devices.filter(({ input }) => input.kind === 'pump'),
+  );
+  const boostLimits = new Map(constraints.boostLimits);
+  for (const { input, result } of pumps.slice(0, -1)) {
+    const boostPsi = result.changePsi ?? 0;
+    if (isSelfSizingPump(input) && !boostLimits.has(input.id)) boostLimits.set(input.id, boostPsi);
+  }
+  if (boostLimits.size === constraints.boostLimits.size) return null;
+  return { constraints: { ...constraints, boostLimits }, cause: createCause('friction', finding) };
+}
+
 /** Null when `trial` has no failure that other sizes could clear. */
 export function tightenConstraints(
   trial: SystemResult,
   constraints: Constraints,
 ): Tightening | null {
-  return tightenVelocities(trial, constraints) ?? tightenRatings(trial, constraints);
+  return (
+    tightenVelocities(trial, constraints) ??
+    tightenRatings(trial, constraints) ??
+    tightenBoosts(trial, constraints)
+  );
 }

@@ -3,7 +3,8 @@ import { applyRemedy } from './applyRemedy';
 import { listBlockingFindings } from './blockingFindings';
 import { solveInput } from './inputEdits';
 import type { Remedy, RemedyEdit, SizingCause, SizingCauseKind } from './outcome';
-import { listRemedyCandidates, type Alternatives } from './remedyCandidates';
+import { listRemedyCandidates } from './remedyCandidates';
+import type { Alternatives } from './remedyEdits';
 import { searchSizes, type SearchOutcome } from './searchSizes';
 
 /** The search meets causes in this order, so only a later cause proves that an earlier one is gone. */

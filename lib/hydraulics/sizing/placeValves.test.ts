@@ -67,6 +67,11 @@ it('proposes a valve when only the highest pressure is known', () => {
   expect(getProposal(solveRun([{}], { highestPsi: 95 })).valves).toHaveLength(1);
 });
 
+it('proposes a valve when only the source is above 80 psi', () => {
+  const current = solveRun([{ riseFt: 50 }], { lowestPsi: 90, highestPsi: 90, requiredPsi: 20 });
+  expect(getProposal(current).valves).toMatchObject([{ position: 'inlet' }]);
+});
+
 it('serves a whole house with one valve', () => {
   const source = { kind: 'main', lowestPsi: 90, highestPsi: 110 } as const;
   const { valves } = getProposal(solveSystem({ ...createExampleHouse(), source }));

@@ -78,7 +78,10 @@ export function* placeValves(
   const isUnregulated = (node: PipeNode): boolean =>
     overpressureIds.has(node.input.id) &&
     findUpstreamDevice(node, 'end', setsPressure)?.input.kind !== 'valve';
-  const affected = collectUpstream(nodes, isUnregulated);
+  const affected = collectUpstream(
+    nodes,
+    (node) => isUnregulated(node) || (!node.parent && overpressureIds.has(null)),
+  );
   const listInletSites = (candidates: readonly PipeNode[]): Site[] =>
     candidates.filter((node) => affected.has(node)).map((node) => ({ node, position: 'inlet' }));
   const isAllowed = createSiteFilter(nodes, trial.input);

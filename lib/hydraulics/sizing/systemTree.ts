@@ -67,6 +67,11 @@ export function collectUpstream(
   return collected;
 }
 
+/** The nodes from the source to `pipeId`. Empty for a null `pipeId`. */
+export function listPathNodes(nodes: readonly PipeNode[], pipeId: string | null): PipeNode[] {
+  return [...collectUpstream(nodes, ({ input }) => input.id === pipeId)].reverse();
+}
+
 /** The last device that matches `predicate` between the source and `position` on `node`. */
 export function findUpstreamDevice(
   node: PipeNode,
