@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { MATERIALS, type MaterialId } from '../catalog/materials';
 import { getDefaultPipeTypeId } from '../catalog/pipeSizes';
-import type { DemandMethod } from '../demand/demandMethod';
+import type { DemandMethod } from '../demand/types';
 import type { DecimalSeparator } from '../units/numberLocale';
 import { createQuantity, type Quantity } from '../units/quantity';
 import { DEFAULT_UNITS, type Unit, type UnitChoices, type UnitSystem } from '../units/units';

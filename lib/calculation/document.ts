@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { JOINT_TYPE_IDS } from '../catalog/fittings';
 import { MATERIAL_IDS } from '../catalog/materials';
-import { DEMAND_METHODS } from '../demand/demandMethod';
+import { DEMAND_METHODS } from '../demand/types';
 import { DEVICE_KINDS, DEVICE_POSITIONS, LOSS_KINDS, SOURCE_KINDS } from '../hydraulics/input';
 import { METHODS } from '../hydraulics/pipeLoss';
 import { UNIT_GROUPS, type Unit, type UnitChoices } from '../units/units';

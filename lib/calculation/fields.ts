@@ -1,5 +1,5 @@
 import type { FittingId } from '../catalog/fittings';
-import type { DemandMethod } from '../demand/demandMethod';
+import type { DemandMethod } from '../demand/types';
 import type { Quantity, Range } from '../units/quantity';
 import { UNIT_GROUPS, type Unit, type UnitGroup } from '../units/units';
 

@@ -1,4 +1,4 @@
-import type { DemandMethod } from '../demand/demandMethod';
+import type { DemandMethod } from '../demand/types';
 import type { SystemInput } from '../hydraulics/input';
 import type { SystemDocument } from './document';
 import { updateSystem } from './edits/update';

@@ -1,13 +1,11 @@
 import { expect, test, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
-import { reachState, STATES } from './states';
-
-/** Pro turns on the dark theme, so the states that only a free user can reach have no dark version. */
-const FREE_ONLY_STATE = /^(upgrade-|result-ad|settings-free|settings-nothing|app-error)/;
+import { STATES } from './states';
+import { reachState } from './steps';
 
 async function listSeriousViolations(page: Page) {
-  // Colours are measured once transitions have ended. Spinners never end.
+  // Colors are measured once transitions have ended. Spinners never end.
   await page.waitForFunction(() =>
     document
       .getAnimations()
@@ -25,7 +23,7 @@ async function listSeriousViolations(page: Page) {
 }
 
 for (const [name, state] of Object.entries(STATES)) {
-  for (const theme of FREE_ONLY_STATE.test(name) ? ['light'] : ['light', 'dark']) {
+  for (const theme of state.isFreeOnly ? ['light'] : ['light', 'dark']) {
     test(`${name} has no serious accessibility violation in the ${theme} theme`, async ({
       page,
     }) => {

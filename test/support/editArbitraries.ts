@@ -18,7 +18,7 @@ import {
 } from '../../lib/calculation/edits/treeEdits';
 import { updateSystem } from '../../lib/calculation/edits/update';
 import { MATERIAL_IDS } from '../../lib/catalog/materials';
-import { DEMAND_METHODS } from '../../lib/demand/demandMethod';
+import { DEMAND_METHODS } from '../../lib/demand/types';
 import { DEVICE_KINDS, SOURCE_KINDS } from '../../lib/hydraulics/input';
 
 function pick<Item>(items: readonly Item[], index: number) {

@@ -1,6 +1,5 @@
 import { findFixturePressure } from '../../catalog/fixturePressures';
-import { DEMAND_METHODS } from '../../demand/demandMethod';
-import { DEMAND_METHOD_LABELS } from '../../demand/types';
+import { DEMAND_METHOD_LABELS, DEMAND_METHODS } from '../../demand/types';
 import type { OutletInput } from '../../hydraulics/input';
 import type { OutletDocument } from '../document';
 import type { FieldReader } from '../fieldReader';
