@@ -1,5 +1,5 @@
 import { MATERIALS } from '../../catalog/materials';
-import { findEquivalentSize, findNearestPipeSize } from '../../catalog/pipeSizes';
+import { findEquivalentSize } from '../../catalog/pipeSizes';
 import { DEFAULT_EFFICIENCY_PERCENT } from '../defaults';
 import type { DeviceInput, PipeInput, SystemInput } from '../input';
 import { applySizes, insertDevice, updateDevice } from './inputEdits';
@@ -16,17 +16,14 @@ function updatePipes(
   return { ...input, pipes: input.pipes.map((pipe) => (ids.has(pipe.id) ? update(pipe) : pipe)) };
 }
 
-/** Keeps the trade size, else takes the nearest diameter. A new material resets the overrides. */
+/** Keeps the trade size. A new material resets the overrides. */
 function changePipeType(pipe: PipeInput, { materialId, pipeTypeId }: TypeChange): PipeInput {
   const jointTypeId = MATERIALS[materialId].jointTypeIds[0] ?? null;
   const overrides =
     materialId === pipe.materialId ? {} : { jointTypeId, cValue: null, roughnessMm: null };
   const changed = { ...pipe, ...overrides, materialId, pipeTypeId, ratingPsi: null };
-  if (pipe.sizeId === null || pipe.diameterIn === null) return changed;
-  const size =
-    findEquivalentSize(pipe.pipeTypeId, pipe.sizeId, pipeTypeId) ??
-    findNearestPipeSize(pipeTypeId, pipe.diameterIn);
-  return { ...changed, sizeId: size.id, diameterIn: size.diameterIn };
+  const size = findEquivalentSize(pipe.pipeTypeId, pipe.sizeId, pipeTypeId);
+  return size ? { ...changed, sizeId: size.id, diameterIn: size.diameterIn } : changed;
 }
 
 function createPump({ pipeId, position }: DevicePlacement): DeviceInput {

@@ -1,5 +1,6 @@
 import { METERS } from '../../catalog/meters';
 import {
+  findEquivalentSize,
   findNearestPipeSize,
   findPipeType,
   getDefaultPipeTypeId,
@@ -28,6 +29,15 @@ export function listUnlockEdits(nodes: Iterable<PipeNode>): Alternatives {
   return pipeIds.length > 0 ? [{ kind: 'unlock-pipes', pipeIds, sizeIds }] : [];
 }
 
+/** Empty where `type` is not made in the size of one of `pipes`. */
+function createTypeEdit(pipes: readonly PipeInput[], { id, materialId }: PipeType): RemedyEdit[] {
+  const isMade = ({ pipeTypeId, sizeId }: PipeInput): boolean =>
+    sizeId === null || findEquivalentSize(pipeTypeId, sizeId, id) !== undefined;
+  if (pipes.length === 0 || !pipes.every(isMade)) return [];
+  const pipeIds = pipes.map((pipe) => pipe.id);
+  return [{ kind: 'change-pipe-type', pipeIds, materialId, pipeTypeId: id }];
+}
+
 /** For `node` and `others`: another type of `node`'s material, or copper for all of them. */
 export function listTypeEdits(
   node: PipeNode | undefined,
@@ -37,19 +47,15 @@ export function listTypeEdits(
   const { materialId, pipeTypeId } = node.input;
   const unitSystem = findPipeType(pipeTypeId)?.unitSystem ?? 'us';
   const pipes = [...new Set([node, ...others])].map(({ input }) => input);
-  const createEdit = (type: PipeType, changed: PipeInput[]): RemedyEdit => ({
-    kind: 'change-pipe-type',
-    pipeIds: changed.map(({ id }) => id),
-    materialId: type.materialId,
-    pipeTypeId: type.id,
-  });
   const sameType = pipes.filter((pipe) => pipe.pipeTypeId === pipeTypeId);
-  const edits = listPipeTypes(materialId, unitSystem)
-    .filter((type) => type.id !== pipeTypeId && type.unitSystem === unitSystem)
-    .map((type) => createEdit(type, sameType));
-  const copper = findPipeType(getDefaultPipeTypeId('copper', unitSystem));
   const notCopper = pipes.filter((pipe) => pipe.materialId !== 'copper');
-  return copper && notCopper.length > 0 ? [...edits, createEdit(copper, notCopper)] : edits;
+  const copper = findPipeType(getDefaultPipeTypeId('copper', unitSystem));
+  return [
+    ...listPipeTypes(materialId, unitSystem)
+      .filter((type) => type.id !== pipeTypeId && type.unitSystem === unitSystem)
+      .flatMap((type) => createTypeEdit(sameType, type)),
+    ...(copper ? createTypeEdit(notCopper, copper) : []),
+  ];
 }
 
 function listMeterEdits(device: DeviceInput): Alternatives {
