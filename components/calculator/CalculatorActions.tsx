@@ -1,9 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { clearDocument } from '../../lib/calculation/createDocument';
+import { clearDocument, isDocumentEmpty } from '../../lib/calculation/createDocument';
 import { SPACING } from '../../lib/theme/metrics';
-import { useDocumentActions, useDocumentState } from '../../providers/DocumentProvider';
+import {
+  useDocument,
+  useDocumentActions,
+  useDocumentState,
+} from '../../providers/DocumentProvider';
 import { useUnitSystem } from '../../providers/SettingsProvider';
 import { useAppNavigation } from '../navigation/routes';
 import { announce } from '../ui/announce';
@@ -17,12 +21,10 @@ import { useUndoActions } from './useUndoActions';
 interface Props {
   /** Listed first in the menu. */
   items: readonly MenuItem[];
-  /** False keeps Clear in the menu, where a whole building is not one stray tap from empty. */
-  hasClearButton: boolean;
 }
 
 /** The buttons beside the Calculator's title. */
-export function CalculatorActions({ items, hasClearButton }: Props): ReactElement {
+export function CalculatorActions({ items }: Props): ReactElement {
   const navigation = useAppNavigation();
   const unitSystem = useUnitSystem();
   const isNarrow = useIsNarrow();
@@ -30,6 +32,10 @@ export function CalculatorActions({ items, hasClearButton }: Props): ReactElemen
   const { redoEdit } = useUndoActions();
   const canUndo = useDocumentState(({ past }) => past.length > 0);
   const canRedo = useDocumentState(({ future }) => future.length > 0);
+  const isEmpty = useDocument(isDocumentEmpty);
+  // With more pipes, Clear is in the menu, so that a building is not one stray tap from empty.
+  const hasClearButton = useDocument(({ pipes }) => pipes.length === 1) && !isEmpty;
+  const openTemplates = (): void => navigation.navigate('Templates');
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
 
   function clearCalculation(): void {
@@ -49,7 +55,7 @@ export function CalculatorActions({ items, hasClearButton }: Props): ReactElemen
     {
       label: 'Templates',
       icon: 'layout-template',
-      onPress: () => navigation.navigate('Templates'),
+      onPress: openTemplates,
     },
   ];
   if (!hasClearButton)
@@ -62,12 +68,20 @@ export function CalculatorActions({ items, hasClearButton }: Props): ReactElemen
 
   return (
     <View style={styles.actions}>
-      {/* Redo is left of Undo, so that Undo does not move when Redo appears. */}
-      {canRedo && !(isNarrow && hasClearButton) && (
+      {hasClearButton && (
+        <TextButton label="Clear" isGuarded onPress={clearCalculation} style={styles.text} />
+      )}
+      {isEmpty && !isNarrow && (
+        <TextButton label="Templates" isGuarded onPress={openTemplates} style={styles.text} />
+      )}
+      {isEmpty && isNarrow && (
+        <IconButton label="Templates" icon="layout-template" isGuarded onPress={openTemplates} />
+      )}
+      {canRedo && !isNarrow && !isEmpty && (
         <IconButton label="Redo" icon="redo-2" onPress={redoEdit} />
       )}
+      {/* Undo is anchored beside the menu, so that it does not move under repeated taps. */}
       <UndoButton />
-      {hasClearButton && <TextButton label="Clear" isGuarded onPress={clearCalculation} />}
       <MenuButton label="More" title="Calculator" items={menuItems} />
       {isHistoryOpen && <UndoHistorySheet onClose={() => setIsHistoryOpen(false)} />}
     </View>
@@ -76,4 +90,5 @@ export function CalculatorActions({ items, hasClearButton }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
+  text: { marginRight: SPACING.xs },
 });

@@ -7,9 +7,8 @@ import { appendSide, getPipeName, getSourceName } from '../../lib/report/names';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { createStyleHook } from '../ui/createStyleHook';
 import { playSelectionHaptic } from '../ui/haptics';
-import { Icon } from '../ui/Icon';
+import { Icon, type IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { MaterialRing } from '../ui/MaterialRing';
 import { Overlay } from '../ui/Overlay';
 import { Sheet } from '../ui/Sheet';
 import { Caption } from '../ui/Text';
@@ -29,7 +28,8 @@ interface Props {
 }
 
 interface PipeOption {
-  pipe: PipeDocument | null;
+  id: string | null;
+  icon: IconName;
   title: string;
   subtitle: string;
 }
@@ -46,12 +46,13 @@ function listOptions({ document, pipes, nullOption }: Props): PipeOption[] {
   for (const [index, { id, name }] of listPipesInOrder(document).entries()) {
     namesById.set(id, appendSide(getPipeName(name, index), hotIds.has(id) ? 'hot' : null));
   }
-  const options = pipes.map((pipe) => ({
-    pipe,
+  const options = pipes.map((pipe): PipeOption => ({
+    id: pipe.id,
+    icon: hotIds.has(pipe.id) ? 'flame' : 'corner-down-right',
     title: namesById.get(pipe.id) ?? '',
     subtitle: `From ${namesById.get(pipe.parentId)}`,
   }));
-  return nullOption ? [{ pipe: null, ...nullOption }, ...options] : options;
+  return nullOption ? [{ id: null, icon: 'droplets', ...nullOption }, ...options] : options;
 }
 
 function PipeOptions(props: Props): ReactElement {
@@ -83,32 +84,23 @@ function PipeOptions(props: Props): ReactElement {
       )}
       {matches.length === 0 && <Caption>No pipe has that name.</Caption>}
       <View role="radiogroup" aria-label={title} style={styles.list}>
-        {matches.slice(0, MAX_SHOWN_COUNT).map(({ pipe, ...content }) => {
-          const id = pipe?.id ?? null;
-          return (
-            <ListRow
-              key={id}
-              {...content}
-              role="radio"
-              aria-checked={id === selectedId}
-              leading={
-                pipe ? (
-                  <MaterialRing materialId={pipe.materialId} size={24} />
-                ) : (
-                  <Icon name="droplets" size={24} />
-                )
-              }
-              trailing={id === selectedId && <Icon name="check" />}
-              isGuarded
-              style={[styles.row, id === selectedId && styles.selected]}
-              onPress={() => {
-                playSelectionHaptic();
-                onClose();
-                onSelect(id);
-              }}
-            />
-          );
-        })}
+        {matches.slice(0, MAX_SHOWN_COUNT).map(({ id, icon, ...content }) => (
+          <ListRow
+            key={id}
+            {...content}
+            role="radio"
+            aria-checked={id === selectedId}
+            leading={<Icon name={icon} color={icon === 'flame' ? 'accent' : 'primary'} />}
+            trailing={id === selectedId && <Icon name="check" />}
+            isGuarded
+            style={[styles.row, id === selectedId && styles.selected]}
+            onPress={() => {
+              playSelectionHaptic();
+              onClose();
+              onSelect(id);
+            }}
+          />
+        ))}
       </View>
     </Sheet>
   );

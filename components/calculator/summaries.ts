@@ -13,11 +13,7 @@ import { findFixturePressure } from '../../lib/catalog/fixturePressures';
 import { findPipeSize } from '../../lib/catalog/pipeSizes';
 import { getRequiredPressurePsi } from '../../lib/demand/requirements';
 import { DEMAND_METHOD_LABELS } from '../../lib/demand/types';
-import {
-  describeFixtures,
-  describeLevelChange,
-  type SizedPipe,
-} from '../../lib/report/descriptions';
+import { describeFixtures, type SizedPipe } from '../../lib/report/descriptions';
 import { getDeviceName, getSourceName } from '../../lib/report/names';
 import { describeRange } from '../../lib/report/text';
 import { createAmount, type Amount } from '../../lib/units/amount';
@@ -76,8 +72,10 @@ export function readSizedPipe(
 }
 
 export function describeRise(document: SystemDocument, pipe: PipeDocument): Phrase | null {
-  const heightFt = readField(document, pipe, 'rise') ?? 0;
-  return describeLevelChange(pipe.isDrop ? -heightFt : heightFt);
+  const rise = readAmount(document, pipe, 'rise', 'length');
+  if (!rise || rise.value === 0) return null;
+  const direction = pipe.isDrop || rise.value < 0 ? 'down' : 'up';
+  return phrase`${direction} ${{ ...rise, value: Math.abs(rise.value) }}`;
 }
 
 export function describeFittings(document: SystemDocument, pipe: PipeDocument): Phrase | null {

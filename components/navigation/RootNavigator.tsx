@@ -2,20 +2,24 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
-import { EQUIPMENT_TITLES } from '../../lib/report/equipmentReport';
 import { FONTS, TYPOGRAPHY } from '../../lib/theme/metrics';
 import { useTheme } from '../../providers/ThemeProvider';
-import { FittingsScreen } from '../calculator/FittingsScreen';
-import { FixturesScreen } from '../calculator/FixturesScreen';
-import { SupplyScreen } from '../calculator/SupplyScreen';
-import { PumpScreen } from '../equipment/PumpScreen';
-import { TankScreen } from '../equipment/TankScreen';
-import { ValveScreen } from '../equipment/ValveScreen';
+import { FittingsScreen } from '../calculator/fittings/FittingsScreen';
+import { OutletScreen } from '../calculator/outlet/OutletScreen';
+import { PipeScreen } from '../calculator/pipe/PipeScreen';
+import { SupplyScreen } from '../calculator/supply/SupplyScreen';
+
+import { UndoButton } from '../calculator/UndoButton';
+import { DeviceScreen, EquipmentScreen } from '../equipment/DeviceScreen';
+import { DevicesScreen } from '../equipment/DevicesScreen';
 import { DetailScreen } from '../history/DetailScreen';
+import { ProjectScreen } from '../history/ProjectScreen';
 import { ResultScreen } from '../result/ResultScreen';
 import { FormulasScreen } from '../settings/formulas/FormulasScreen';
 import { PreparerScreen } from '../settings/PreparerScreen';
 import { PrivacyScreen } from '../settings/PrivacyScreen';
+import { LengthsScreen } from '../templates/LengthsScreen';
+import { TemplatesScreen } from '../templates/TemplatesScreen';
 import type { StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -60,37 +64,23 @@ export function RootNavigator(): ReactElement {
           component={TabNavigator}
           options={{ headerShown: false, title: 'Truebore' }}
         />
-        <Stack.Screen
-          name="Fixtures"
-          component={FixturesScreen}
-          options={{ title: 'From fixtures' }}
-        />
-        <Stack.Screen
-          name="Fittings"
-          component={FittingsScreen}
-          options={{ title: 'Fittings and rise' }}
-        />
-        <Stack.Screen
-          name="Supply"
-          component={SupplyScreen}
-          options={{ title: 'Supply pressure' }}
-        />
-        <Stack.Screen name="Result" component={ResultScreen} />
-        <Stack.Screen
-          name="Pump"
-          component={PumpScreen}
-          options={{ title: 'Booster or well pump' }}
-        />
-        <Stack.Screen
-          name="Valve"
-          component={ValveScreen}
-          options={{ title: EQUIPMENT_TITLES.valve }}
-        />
-        <Stack.Screen
-          name="Tank"
-          component={TankScreen}
-          options={{ title: EQUIPMENT_TITLES.tank }}
-        />
+        <Stack.Group screenOptions={{ headerRight: () => <UndoButton /> }}>
+          <Stack.Screen name="Pipe" component={PipeScreen} />
+          <Stack.Screen
+            name="Outlet"
+            component={OutletScreen}
+            options={{ title: 'From fixtures' }}
+          />
+          <Stack.Screen name="Fittings" component={FittingsScreen} />
+          <Stack.Screen name="Supply" component={SupplyScreen} />
+        </Stack.Group>
+        <Stack.Group screenOptions={{ headerRight: () => <UndoButton /> }}>
+          <Stack.Screen name="Result" component={ResultScreen} />
+          <Stack.Screen name="Devices" component={DevicesScreen} options={{ title: 'Equipment' }} />
+          <Stack.Screen name="Device" component={DeviceScreen} />
+          <Stack.Screen name="Equipment" component={EquipmentScreen} />
+        </Stack.Group>
+        <Stack.Screen name="Project" component={ProjectScreen} options={{ title: 'Project' }} />
         <Stack.Screen
           name="Detail"
           component={DetailScreen}
@@ -111,6 +101,12 @@ export function RootNavigator(): ReactElement {
           component={PrivacyScreen}
           options={{ title: 'Privacy policy' }}
         />
+        <Stack.Screen
+          name="Templates"
+          component={TemplatesScreen}
+          options={{ title: 'New system' }}
+        />
+        <Stack.Screen name="Lengths" component={LengthsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

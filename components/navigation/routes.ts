@@ -1,6 +1,8 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
+import type { EquipmentKind } from '../../lib/report/model';
+
 export type TabParams = {
   Calculator: undefined;
   History: undefined;
@@ -10,14 +12,19 @@ export type TabParams = {
 /** Screens that edit or show the calculator's form take no parameters: they read it directly. */
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Fixtures: undefined;
-  Fittings: undefined;
+  Pipe: { pipeId: string };
+  /** Without `outletId`: the outlet at the pipe's end, created on the first edit. */
+  Outlet: { pipeId: string; outletId?: string };
+  Fittings: { pipeId: string };
   Supply: undefined;
+  Templates: undefined;
+  Lengths: undefined;
   Result: undefined;
-  Pump: undefined;
-  Valve: undefined;
-  Tank: undefined;
+  Devices: { pipeId: string };
+  Device: { deviceId: string };
+  Equipment: { kind: EquipmentKind };
   Detail: { id: string };
+  Project: { id: string };
   Preparer: undefined;
   Formulas: undefined;
   Privacy: undefined;

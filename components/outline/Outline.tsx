@@ -98,7 +98,7 @@ export function Outline(): ReactElement {
   return (
     <Screen
       title="Calculator"
-      titleAccessory={<CalculatorActions items={menuItems} hasClearButton={false} />}
+      titleAccessory={<CalculatorActions items={menuItems} />}
       footer={<StatusFooter button={<CalculateButton />} />}
       isScrollable={false}
     >

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../lib/theme/metrics';
 import type { Measure } from '../../lib/units/amount';
 import { attachUnits } from '../../lib/units/formatNumber';
+import { StatusLine } from '../calculator/LiveFooter';
 import { createStyleHook } from '../ui/createStyleHook';
-import { layout } from '../ui/layout';
 import { MeasureText } from '../ui/MeasureText';
-import { getStatusColor, StatusIcon, type StatusTone } from '../ui/StatusBadge';
+import { StatusIcon, type StatusTone } from '../ui/StatusBadge';
 import { Caption, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { getLaneX, Rail, type RailShape } from './Rail';
@@ -20,13 +20,14 @@ export interface RowNote {
 interface Props {
   shape: RailShape;
   title: string;
-  /** Shown after the title, smaller: "hot", "× 6". */
+  /** Shown after the title, smaller: "hot", "6 copies". */
   tags?: readonly string[];
   /** The row's position in the tree, which the rail shows only to the eye. */
   spokenPosition?: string;
   detail: string;
   figure: Measure | null;
   status: RowNote | null;
+  isPressureLow?: boolean;
   foldNote?: RowNote;
   isFirst?: boolean;
   isLast?: boolean;
@@ -35,13 +36,14 @@ interface Props {
 }
 
 function Note({ tone, text }: RowNote): ReactElement {
-  return (
-    <Text variant="captionStrong" color={getStatusColor(tone)}>
-      {attachUnits(text)}
-    </Text>
+  return tone === 'neutral' ? (
+    <Caption>{text}</Caption>
+  ) : (
+    <StatusLine tone={tone} text={attachUnits(text)} />
   );
 }
 
+/** The visible text in its order, so that voice control matches it, then what only the rail shows. */
 function createLabel({
   title,
   tags = [],
@@ -52,23 +54,27 @@ function createLabel({
   foldNote,
 }: Props): string {
   const figureText = figure && `${figure.value} ${figure.unit}`;
-  const parts = [
-    title,
-    ...tags,
-    figureText,
-    status?.text,
-    spokenPosition,
-    ...detail.split(' · '),
-    foldNote?.text,
-  ];
-  return parts.filter(Boolean).join(', ');
+  const lines = figure ? [figureText, detail, status?.text] : [status?.text, detail];
+  const parts = [title, ...tags, ...lines, foldNote?.text, spokenPosition];
+  return parts.filter(Boolean).join(', ').replaceAll(' · ', ', ');
 }
 
 /** One row of the outline: the source, or a pipe. */
 export function OutlineRow(props: Props): ReactElement {
-  const { shape, title, tags = [], detail, figure, status, foldNote, isFirst, isLast } = props;
+  const {
+    shape,
+    title,
+    tags = [],
+    detail,
+    figure,
+    status,
+    foldNote,
+    isPressureLow,
+    isFirst,
+    isLast,
+  } = props;
   const styles = useStyles();
-  const hasProblem = status?.tone === 'danger' || status?.tone === 'warning';
+  const isMet = status?.tone === 'success';
   const isFolded = shape.foldState === 'folded';
 
   return (
@@ -90,22 +96,20 @@ export function OutlineRow(props: Props): ReactElement {
                 <Caption key={tag} style={styles.tag}>{`  ${tag}`}</Caption>
               ))}
             </Text>
-            <View style={styles.figure}>
-              {status && <StatusIcon tone={status.tone} />}
-              {figure && (
+            {figure && (
+              <View style={styles.figure}>
+                {isMet && <StatusIcon tone="success" />}
                 <MeasureText
                   measure={{ ...figure, secondary: null }}
-                  variant={status ? 'bodyStrong' : 'body'}
-                  color={
-                    hasProblem ? getStatusColor(status.tone) : status ? 'text' : 'textSecondary'
-                  }
+                  variant={isMet || isPressureLow ? 'bodyStrong' : 'body'}
+                  color={isPressureLow ? 'danger' : isMet ? 'text' : 'textSecondary'}
                 />
-              )}
-              {!figure && hasProblem && <Note {...status} />}
-            </View>
+              </View>
+            )}
+            {!figure && status && <Note {...status} />}
           </View>
-          <Caption style={layout.shrink}>{attachUnits(detail)}</Caption>
-          {figure && hasProblem && <Note {...status} />}
+          <Caption>{attachUnits(detail)}</Caption>
+          {figure && status && !isMet && <Note {...status} />}
           {foldNote && <Note {...foldNote} />}
         </View>
       </Touchable>

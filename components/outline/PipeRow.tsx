@@ -79,6 +79,7 @@ export const PipeRow = memo(function PipeRow(props: Props): ReactElement | null 
       detail={node.isLaneClamped ? `${description} · ${feed}` : description}
       figure={figure && createMeasure(figure, format)}
       status={status && createNote(status)}
+      isPressureLow={status?.isPressureLow}
       foldNote={
         node.isFolded
           ? createNote(

@@ -23,8 +23,8 @@ export interface RailShape {
 }
 
 const FIRST_LANE_X = 28;
-const LANE_WIDTH = 20;
-const ICON_DISC_SIZE = 30;
+const LANE_WIDTH = 22;
+const ICON_DISC_SIZE = 28;
 const FOLD_DISC_SIZE = 20;
 const FOLD_BADGE_SIZE = 16;
 const RING_SIZE = 16;
@@ -89,7 +89,7 @@ function Marker({ shape }: { shape: RailShape }): ReactElement {
           : { backgroundColor: color },
       ]}
     >
-      {icon && <Icon name={icon} color="surface" size={17} />}
+      {icon && <Icon name={icon} color="surface" size={16} />}
       {foldState !== 'none' && !icon && <Icon name={foldIcon} color="surface" size={14} />}
       {foldState !== 'none' && icon && (
         <View

@@ -1,4 +1,9 @@
-import type { DeviceDocument, PipeDocument, SystemDocument } from '../../lib/calculation/document';
+import {
+  AUTO_SIZE_ID,
+  type DeviceDocument,
+  type PipeDocument,
+  type SystemDocument,
+} from '../../lib/calculation/document';
 import type { Evaluation, PipeFlow } from '../../lib/calculation/evaluateDocument';
 import { hasOutletLoad } from '../../lib/calculation/fieldValues';
 import {
@@ -7,13 +12,12 @@ import {
   listPipesInOrder,
   sortByPosition,
 } from '../../lib/calculation/tree';
-import { getDeviceName, getPipeName } from '../../lib/report/names';
-import { describePipe } from '../../lib/report/descriptions';
 import { formatMaterialName } from '../../lib/catalog/pipeNames';
+import { describeSize } from '../../lib/report/descriptions';
+import { getDeviceName, getPipeName } from '../../lib/report/names';
 import { createAmount, type Amount } from '../../lib/units/amount';
 import { formatCount } from '../../lib/units/formatNumber';
-import type { Phrase } from '../../lib/units/phrase';
-import { AUTO_SIZE_ID } from '../../lib/calculation/document';
+import { phrase, type Phrase } from '../../lib/units/phrase';
 import { describePipeErrors, getPipeStatus, type PipeStatus } from '../calculator/pipeStatus';
 import { describeRise, joinParts, readAmount, readSizedPipe } from '../calculator/summaries';
 
@@ -30,7 +34,7 @@ export interface OutlinePipe {
   /** In flow order. */
   devices: DeviceDocument[];
   flow: PipeFlow | undefined;
-  /** The flowing pressure at the pipe's end or, where that is unknown, its velocity. */
+  /** The flowing pressure at the pipe's end or, where that is unknown, its velocity. Null on an error. */
   figure: Amount | null;
   status: PipeStatus | null;
 }
@@ -77,7 +81,7 @@ export function listOutlinePipes({
       hasOutlet: outletPipeIds.has(id),
       devices,
       flow,
-      figure: createFigure(result?.pipes[index]?.flowingPsi, flow),
+      figure: errorsById.has(id) ? null : createFigure(result?.pipes[index]?.flowingPsi, flow),
       status: result
         ? getPipeStatus(findingsById.get(id) ?? [], connectionsById.get(id) ?? [])
         : describePipeErrors(errorsById.get(id) ?? []),
@@ -91,11 +95,12 @@ export function describeOutlinePipe(
   { pipe, name, flow, devices }: OutlinePipe,
 ): Phrase {
   const size = readSizedPipe(document, pipe, flow);
+  const material = formatMaterialName(pipe.materialId);
   const hasSize = size.diameterIn !== null || pipe.sizeId === AUTO_SIZE_ID;
   const deviceNames = devices.map((device) => getDeviceName(device, document.system.sourceKind));
   return (
     joinParts([
-      hasSize ? describePipe(size) : formatMaterialName(pipe.materialId),
+      hasSize ? phrase`${describeSize(size)} ${material}` : material,
       readAmount(document, pipe, 'length', 'length'),
       describeRise(document, pipe),
       flow && createAmount('demand', flow.flowGpm),

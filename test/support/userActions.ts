@@ -155,3 +155,10 @@ export async function pressUndo(message: Name): Promise<void> {
   const toast = findAncestor(screen.getByText(message), (props) => props.role === 'status');
   await pressElement(within(toast).getByRole('button', { name: 'Undo' }));
 }
+
+/** Flips the platform switch whose accessible name is `name`. */
+export async function toggleSwitch(name: string): Promise<void> {
+  const element = screen.getByRole('switch', { name });
+  fireEvent(element, 'valueChange', !(element.props.value ?? element.props.on));
+  await advanceTime();
+}

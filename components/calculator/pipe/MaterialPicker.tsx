@@ -4,7 +4,7 @@ import type { PipeDocument, SystemDocument } from '../../../lib/calculation/docu
 import { selectMaterial } from '../../../lib/calculation/edits/pipeEdits';
 import { readField } from '../../../lib/calculation/fieldValues';
 import { MATERIAL_IDS, MATERIALS, type MaterialId } from '../../../lib/catalog/materials';
-import { formatMaterialProperties } from '../../../lib/catalog/pipeNames';
+import { formatMaterialProperties, formatRoughnessMm } from '../../../lib/catalog/pipeNames';
 import type { NumberLocale } from '../../../lib/units/numberLocale';
 import { useDocumentActions } from '../../../providers/DocumentProvider';
 import { useShowToast } from '../../../providers/ToastProvider';
@@ -29,7 +29,13 @@ function describeOverrides(
   return `Overridden: ${formatMaterialProperties({ c, roughnessMm }, locale)}`;
 }
 
-export function MaterialPicker({ pipeId }: { pipeId: string }): ReactElement | null {
+interface Props {
+  pipeId: string;
+  /** Shortens the caption, for a row that is shared with another control. */
+  isCompact?: boolean;
+}
+
+export function MaterialPicker({ pipeId, isCompact }: Props): ReactElement | null {
   const format = useCalculationFormat();
   const showToast = useShowToast();
   const { editDocument } = useDocumentActions();
@@ -42,6 +48,7 @@ export function MaterialPicker({ pipeId }: { pipeId: string }): ReactElement | n
 
   const material = MATERIALS[materialId];
   const subtitle = overrideText ?? formatMaterialProperties(material, format);
+  const shortSubtitle = `C ${material.c} · ${formatRoughnessMm(material.roughnessMm, format)} mm`;
 
   function changeMaterial(id: MaterialId): void {
     const isChanged = editDocument(`Use ${MATERIALS[id].label}`, (document) =>
@@ -61,7 +68,7 @@ export function MaterialPicker({ pipeId }: { pipeId: string }): ReactElement | n
       >
         <RowContent
           title={material.label}
-          subtitle={subtitle}
+          subtitle={isCompact && !overrideText ? shortSubtitle : subtitle}
           subtitleColor={overrideText ? 'accent' : undefined}
           leading={<MaterialRing materialId={materialId} size={40} />}
           trailing={<Icon name="chevrons-up-down" color="textSecondary" />}

@@ -37,7 +37,7 @@ export function PipeFooter({
   const pressure =
     pipeResult &&
     createMeasure(
-      createAmount('pressureBrief', pipeResult.flowingPsi ?? pipeResult.frictionPsi),
+      createAmount('pressure', pipeResult.flowingPsi ?? pipeResult.frictionPsi),
       format,
     );
   const unit =

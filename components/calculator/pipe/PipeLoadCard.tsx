@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -7,7 +8,7 @@ import type { SystemDocument } from '../../../lib/calculation/document';
 import { clearFields } from '../../../lib/calculation/edits/fieldEdits';
 import { getFieldKey } from '../../../lib/calculation/fields';
 import { hasOutletLoad } from '../../../lib/calculation/fieldValues';
-import { findOutlet, listPipeOutlets } from '../../../lib/calculation/tree';
+import { findOutlet, findPipe, listPipeOutlets } from '../../../lib/calculation/tree';
 import { describeDemand } from '../../../lib/report/descriptions';
 import { readName } from '../../../lib/report/names';
 import { SPACING } from '../../../lib/theme/metrics';
@@ -41,7 +42,9 @@ function OutletRow({ pipeId, outletId }: { pipeId: string; outletId: string }): 
     const side = outlet.hotPipeId
       ? 'cold and hot'
       : outlet.supplyKind && `${outlet.supplyKind} only`;
-    return joinParts([readName(outlet.name), side, describeRequiredPressure(document, outlet)]);
+    const name = readName(outlet.name);
+    const ownName = name !== readName(findPipe(document, pipeId)?.name) && name;
+    return joinParts([ownName, side, describeRequiredPressure(document, outlet)]);
   });
   const hasError = useHasError(
     outlet?.pipeId ?? pipeId,
@@ -94,6 +97,14 @@ export function PipeLoadCard({ pipeId }: { pipeId: string }): ReactElement {
   // The field stays once it is shown, so that it does not vanish when its text is deleted.
   if (!isTyped && (hasTypedFlow || isFlowRequested)) setIsTyped(true);
 
+  // Counting fixtures on the Outlet screen clears the typed flow.
+  const hasOutlets = outletIds.length > 0;
+  useFocusEffect(
+    useCallback(() => {
+      if (hasOutlets) setIsTyped(false);
+    }, [hasOutlets]),
+  );
+
   function selectFlowSource(isTypedSelected: boolean): void {
     if (!isTypedSelected)
       editDocument('Use the fixtures’ flow', (document) => clearFields(document, pipeId, ['flow']));
@@ -118,7 +129,7 @@ export function PipeLoadCard({ pipeId }: { pipeId: string }): ReactElement {
         )}
       </View>
       {!isLoop && outletIds.map((id) => <OutletRow key={id} pipeId={pipeId} outletId={id} />)}
-      {!isLoop && !isTyped && outletIds.length === 0 && (
+      {!isLoop && !isTyped && !hasOutlets && (
         <ListRow
           title="Add fixtures"
           subtitle="At the end of this pipe"

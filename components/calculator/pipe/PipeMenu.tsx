@@ -37,6 +37,7 @@ export function PipeMenu({
   const name = findPipeName(document, pipeId);
   const fedCount = listBranch(document, pipeId).length - 1;
   const fedPipes = formatCount(fedCount, 'pipe');
+  const branchText = `With ${fedPipes} after it`;
   const [earlierLabel, laterLabel] = getMoveLabels(document, pipeId);
 
   function applyEdit(verb: string, message: string, edit: Edit): void {
@@ -58,7 +59,7 @@ export function PipeMenu({
   const items: MenuItem[] = [
     {
       label: 'Duplicate',
-      subtitle: fedCount > 0 ? `With the ${fedPipes} that it feeds` : undefined,
+      subtitle: fedCount > 0 ? branchText : undefined,
       icon: 'copy',
       onPress: () =>
         applyEdit('Duplicate', `Duplicated ${name}`, (current) => duplicateBranch(current, pipeId)),
@@ -77,7 +78,7 @@ export function PipeMenu({
   if (fedCount > 0)
     items.push({
       label: 'Delete the whole branch',
-      subtitle: `With the ${fedPipes} that it feeds`,
+      subtitle: branchText,
       icon: 'trash-2',
       isDestructive: true,
       onPress: () =>

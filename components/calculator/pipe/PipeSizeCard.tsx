@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AUTO_SIZE_ID } from '../../../lib/calculation/document';
 import { selectSize } from '../../../lib/calculation/edits/pipeEdits';
 import { updatePipe } from '../../../lib/calculation/edits/update';
-import { RADII, SPACING } from '../../../lib/theme/metrics';
+import { SPACING } from '../../../lib/theme/metrics';
 import { useDocumentActions } from '../../../providers/DocumentProvider';
 import { DocumentField } from '../../fields/DocumentField';
 import { Card } from '../../ui/Card';
 import { FieldPair } from '../../ui/FieldPair';
 import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { Label, Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { usePipeFlowValue, usePipeValue } from '../usePipeValue';
 import { DiameterField } from './DiameterField';
@@ -63,7 +63,7 @@ export function PipeSizeCard({ pipeId }: { pipeId: string }): ReactElement {
     <Card isCompact>
       <View style={layout.row}>
         <View style={layout.fill}>
-          <MaterialPicker pipeId={pipeId} />
+          <MaterialPicker pipeId={pipeId} isCompact />
         </View>
         <KeepSizeToggle pipeId={pipeId} />
       </View>
@@ -80,10 +80,10 @@ export function PipeSizeCard({ pipeId }: { pipeId: string }): ReactElement {
       <TradeSizeHint pipeId={pipeId} />
       <FieldPair>
         <View style={layout.tightStack}>
-          <Text variant="label" color="textSecondary" aria-hidden>
-            Direction
-          </Text>
-          <DirectionControl pipeId={pipeId} />
+          <Label aria-hidden>Direction</Label>
+          <View style={styles.direction}>
+            <DirectionControl pipeId={pipeId} />
+          </View>
         </View>
         <RiseField pipeId={pipeId} />
       </FieldPair>
@@ -93,5 +93,7 @@ export function PipeSizeCard({ pipeId }: { pipeId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toggle: { alignItems: 'center', paddingLeft: SPACING.xs, borderRadius: RADII.control },
+  toggle: { alignItems: 'center', minWidth: 64, paddingLeft: SPACING.xs },
+  // Centers the control on the taller field beside it.
+  direction: { paddingVertical: 3 },
 });

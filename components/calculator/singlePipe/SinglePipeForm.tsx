@@ -28,7 +28,7 @@ export function SinglePipeForm({ pipeId }: { pipeId: string }): ReactElement {
   return (
     <Screen
       title="Calculator"
-      titleAccessory={<CalculatorActions items={[detailsItem]} hasClearButton />}
+      titleAccessory={<CalculatorActions items={[detailsItem]} />}
       footer={<VelocityFooter />}
     >
       <FlowCard pipeId={pipeId} />
