@@ -12,7 +12,7 @@ import { listFixtureLines } from './fixtureSchedule';
 import type { ReportRow, ReportSection, ReportSource } from './model';
 import { DEMAND_METHOD_NAMES, getSourceName, METHOD_NAMES } from './names';
 import { listFlowNotes } from './pipeSchedule';
-import { listPipeFlowRows } from './resultRows';
+import { listCoefficientRows, listPipeFlowRows } from './resultRows';
 import { createOptionalRow, createRow, listPresent } from './rows';
 import { getIndexedPipe, indexSystem, type IndexedPipe, type SystemIndex } from './systemIndex';
 import { joinPhrases } from './text';
@@ -190,6 +190,7 @@ function createPipeSection(index: SystemIndex, pipe: IndexedPipe, fields: Fields
     result.method !== index.input.method && { label: 'Method', value: METHOD_NAMES[result.method] },
     result.isHot && createRow('Water temperature', 'temperature', result.tempF),
     ...listPipeFlowRows(pipe),
+    ...(result.method === 'dw' ? listCoefficientRows(result) : []),
     createRow('Friction loss', 'pressure', result.frictionPsi),
     createOptionalRow('Pressure at its end', 'pressure', result.flowingPsi),
     index.isStaticPressureKnown &&

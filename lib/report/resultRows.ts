@@ -42,7 +42,6 @@ export function listPipeFlowRows(pipe: IndexedPipe): ReportRow[] {
       'headPer100Ft',
       lossPsi / PSI_PER_FOOT_OF_HEAD,
     ),
-    ...listCoefficientRows(pipe.result),
   ];
 }
 
@@ -67,7 +66,12 @@ export function listResultRows(index: SystemIndex): ReportRow[] {
   const frictionRow = createFrictionRow(index, critical.pathFrictionPsi);
   const headLossRow = createHeadLossRow(critical.pathFrictionPsi);
   if (index.isSinglePipe)
-    return [frictionRow, headLossRow, ...listPipeFlowRows(getIndexedPipe(index, critical.id))];
+    return [
+      frictionRow,
+      headLossRow,
+      ...listPipeFlowRows(getIndexedPipe(index, critical.id)),
+      ...listCoefficientRows(critical),
+    ];
   const lossRows =
     index.result.connections.length > 1
       ? [{ ...frictionRow, label: 'Friction on the critical path' }]

@@ -39,7 +39,7 @@ export function describeSizingCause(
     case 'rating':
       return `No size of ${typeName} that works for ${reference} is rated for its pressure.`;
     case 'variable-flow':
-      return 'The flow changes with the size, and no size was found that passes at its own flow.';
+      return 'The flow changes with the size, and no larger size was found that passes at its own flow.';
     case 'other-check': {
       const title = finding && describeFinding(finding, index)?.title;
       return title

@@ -72,9 +72,11 @@ function describeUnrequiredValve(input: ValveInput, staticPsi: number): ValveAns
     phrase`In the line, it still costs ${createSetting(input.falloffPsi)} of fall-off.`;
   return {
     primaryRow: { label: LABEL, value: 'No valve needed' },
-    summary: phrase`Not needed at ${createSetting(staticPsi)}`,
+    summary: staticPsi > 0 ? phrase`Not needed at ${createSetting(staticPsi)}` : 'Not needed',
     explanation: joinSentences([
-      phrase`Static pressure after it peaks at ${createPressure(staticPsi)}, within the ${MAX_STATIC} limit.`,
+      staticPsi > 0
+        ? phrase`Static pressure after it peaks at ${createPressure(staticPsi)}, within the ${MAX_STATIC} limit.`
+        : 'No pressure reaches it without a pump.',
       cost,
     ]),
   };

@@ -88,6 +88,24 @@ it('never shows a velocity above the limit as the limit itself', () => {
   );
 });
 
+it('does not call a pipe undersized when its size sets the flow', () => {
+  const pipe = {
+    materialId: 'pvc',
+    sizeId: '1',
+    flowGpm: null,
+    lengthFt: 200,
+    riseFt: -50,
+  } as const;
+  const notice = findNotice('high-velocity', [pipe], {
+    sourceKind: 'open',
+    flowGoal: 'open-outlet',
+  });
+  expect([formatText(notice?.body), notice?.action]).toEqual([
+    expect.stringMatching(/throttle the flow\.$/),
+    null,
+  ]);
+});
+
 it('gives temperatures and limits in SI', () => {
   const body = formatText(findNotice('erosion', [{}], { tempF: 158 })?.body, SI_FORMAT);
   expect(body).toContain('At 70 °C, water above 0.91 m/s');

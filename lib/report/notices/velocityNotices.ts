@@ -20,11 +20,16 @@ export const VELOCITY_WRITERS = {
   'high-velocity': (finding, index) => {
     const pipe = getIndexedPipe(index, finding.pipeId);
     const [velocity, limit] = compareVelocity(finding);
+    const title = phrase`Velocity is above ${limit}`;
+    if (pipe.result.flowSource === 'solved') {
+      const advice = 'A larger pipe may only carry more water as fast, so throttle the flow.';
+      return { title, body: phrase`${describeVelocity(finding, index)} ${advice}`, action: null };
+    }
     const subject = index.isSinglePipe
       ? ' this pipe'
       : phrase`, ${pipe.reference} (${describePipe(getSolvedSize(pipe))})`;
     return {
-      title: phrase`Velocity is above ${limit}`,
+      title,
       body: phrase`At ${velocity}${subject} is undersized.`,
       action: createEnlargeAction(finding, index),
     };
