@@ -99,6 +99,8 @@ const LEVELS_BY_CAUSE = {
   'pump-past-points': 'warn',
   /** value: flow, limit: the meter's maximum flow (gpm). */
   'meter-over-maximum': 'fail',
+  /** Not a device: an outlet and its hot pipe, which has no heater upstream and is checked as cold. */
+  'unheated-hot-side': 'warn',
 
   // Check `friction`.
   /** Last pipe of the path; value: friction from the source, limit: 80 (psi). */
@@ -113,7 +115,7 @@ const LEVELS_BY_CAUSE = {
   'no-supply': 'not-checked',
   /** No ids. */
   'no-highest-supply': 'not-checked',
-  /** Pipe, and outlet unless the pipe is a leaf without one. */
+  /** Pipe, and outlet unless it is a leaf without one. Also for typed units of unknown fixtures. */
   'no-required-pressure': 'not-checked',
   /** Pump at a fixed speed, with no tank and no curve point at zero flow. */
   'no-shutoff-head': 'not-checked',

@@ -3,6 +3,7 @@ import { createCheck, createFinding, type Check, type Finding } from '../finding
 import { findRequiredSettingPsi } from '../network/deviceResults';
 import { MIN_SETTING_PSI } from '../network/deviceSettings';
 import {
+  getConnectionLocation,
   getInlet,
   getNodeLocation,
   isKnown,
@@ -12,6 +13,7 @@ import {
   type ValveNode,
 } from '../network/nodes';
 import type { DeviceResult, TankResult, ValveResult } from '../result';
+import { isHotTemperature } from '../velocityLimit';
 import { listPumpFindings } from './pumpFindings';
 
 export interface SolvedDevice {
@@ -66,6 +68,15 @@ function listDeviceFindings(network: Network, { node, result }: SolvedDevice): F
     : [];
 }
 
+function listUnheatedFindings({ connections }: Network): Finding[] {
+  return connections
+    .filter(
+      ({ outlet, side, pipe }) =>
+        side === 'hot' && outlet?.hotPipeId && !pipe.isHot && !isHotTemperature(pipe.tempF),
+    )
+    .map((connection) => createFinding('unheated-hot-side', getConnectionLocation(connection)));
+}
+
 function hasEquipmentRule({ result }: SolvedDevice): boolean {
   return result.kind === 'loss' ? result.maxFlowGpm !== null : result.kind !== 'heater';
 }
@@ -76,8 +87,9 @@ export function checkEquipment(
   devices: readonly SolvedDevice[],
   outletCheck: Check | null,
 ): Check | null {
-  if (!devices.some(hasEquipmentRule)) return null;
-  const findings = devices.flatMap((device) => listDeviceFindings(network, device));
+  const findings = listUnheatedFindings(network);
+  if (findings.length === 0 && !devices.some(hasEquipmentRule)) return null;
+  findings.push(...devices.flatMap((device) => listDeviceFindings(network, device)));
   const gap = outletCheck?.findings.find(({ level }) => level === 'not-checked');
   const dependsOnOutlets = network.valves.length > 0 || network.pumps.some(({ tank }) => !tank);
   if (gap && dependsOnOutlets && !findings.some(({ cause }) => cause === gap.cause)) {

@@ -24,6 +24,27 @@ describe('outlet pressure', () => {
     });
   });
 
+  it.each([
+    ['ipc', false, 30, 'not-checked'],
+    ['ipc', false, 15, 'fail'],
+    ['upc', false, 30, 'pass'],
+    ['upc', true, 30, 'not-checked'],
+  ] as const)(
+    'with typed units under %s, flushometers %s and %d psi is %s',
+    (demandMethod, hasTypedFlushometers, lowestPsi, expectedLevel) => {
+      const outlets = [
+        createOutlet({
+          fixtureCounts: { 'lavatory-private': 1 },
+          typedFixtureUnits: 100,
+          hasTypedFlushometers,
+        }),
+      ];
+      expect(
+        getCheck(solveRun([{}], { demandMethod, lowestPsi, outlets }), 'outlet-pressure')?.level,
+      ).toBe(expectedLevel);
+    },
+  );
+
   it('is not met while a leaf pipe has no outlet', () => {
     const result = solveSystem(
       createSystem({

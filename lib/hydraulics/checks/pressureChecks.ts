@@ -13,18 +13,34 @@ import {
 import { isStaticLimited } from '../network/pressures';
 import { findFlowingGap, listStaticGaps } from './missingInputs';
 
-function findOutletFinding({ seriesFlow }: Network, connection: Connection): Finding | null {
+/**
+ * Typed fixture units stand for fixtures whose pressure is unknown, so without a typed pressure the
+ * outlet can fail but not pass. The UPC's 15 psi covers them, except for flushometer valves.
+ */
+function hasUnknownFixtures({ input }: Network, { outlet, side }: Connection): boolean {
+  if (!outlet || outlet.requiredPsi !== null || outlet.typedFixtureUnits === 0) return false;
+  if (input.flowGoal === 'open-outlet') return false;
+  return input.demandMethod === 'ipc' || (outlet.hasTypedFlushometers && side !== 'hot');
+}
+
+function findOutletFinding(network: Network, connection: Connection): Finding | null {
+  const { seriesFlow } = network;
   const { pipe, requiredPsi } = connection;
   const { flowingPsi } = getLastNode(pipe);
   if (seriesFlow?.flowGpm === 0) {
     const location = getConnectionLocation(connection);
     return createFinding('no-delivery', location, flowingPsi, seriesFlow.targetPsi);
   }
-  if (requiredPsi === null) {
-    return createFinding('no-required-pressure', getConnectionLocation(connection));
+  if (requiredPsi !== null && isKnown(flowingPsi) && exceedsLimit(requiredPsi, flowingPsi)) {
+    return createFinding(
+      'outlet-short',
+      getConnectionLocation(connection),
+      flowingPsi,
+      requiredPsi,
+    );
   }
-  return isKnown(flowingPsi) && exceedsLimit(requiredPsi, flowingPsi)
-    ? createFinding('outlet-short', getConnectionLocation(connection), flowingPsi, requiredPsi)
+  return requiredPsi === null || hasUnknownFixtures(network, connection)
+    ? createFinding('no-required-pressure', getConnectionLocation(connection))
     : null;
 }
 

@@ -62,3 +62,12 @@ describe('a loop', () => {
     expect(solveLoop(devices, { flowGpm: 4 }).status.causes).toEqual(['operating-velocity']);
   });
 });
+
+it('gives no operating point where a second, unset pump follows a curve that is overrun', () => {
+  const devices = [
+    createPump({ curve: createCurve([0, 60], [9, 8]) }),
+    createPump({ id: 'unset' }),
+  ];
+  const result = solveRun([{}], { lowestPsi: 25, requiredPsi: 8, devices });
+  expect(result.status).toMatchObject({ causes: ['pump-above-curve'], value: 10, limit: 9 });
+});

@@ -123,7 +123,8 @@ function recordCutOutPeaks(network: Network, tank: TankNode, flowGpm: number): v
 /** Fills `pump.solutions`, once the flows, sizes and settings are final. */
 export function solveOperatingPoints(network: Network, pump: PumpNode): void {
   const { tank, curve, solutions } = pump;
-  if (!curve) return;
+  const hasUnknownBoost = network.pumps.some((other) => !other.curve && !isKnown(other.boostPsi));
+  if (!curve || hasUnknownBoost) return;
   if (tank) {
     const atCutOut = solveTankFlow(network, tank, tank.cutOutPsi);
     const atCutIn = solveTankFlow(network, tank, tank.cutInPsi);
