@@ -6,7 +6,7 @@ import { exceedsLimit } from '../units/compare';
 import { phrase, type Phrase } from '../units/phrase';
 import { sumBy } from '../units/sumBy';
 import { PSI_PER_FOOT_OF_HEAD } from '../units/units';
-import { findConnection, getConnectionReference } from './connections';
+import { findCheckedMarginPsi, findConnection, getConnectionReference } from './connections';
 import { describeRise } from './descriptions';
 import type { Budget, BudgetChange, BudgetChangeKind, ReportRow, ReportSource } from './model';
 import { createOptionalRow, createRow, listPresent } from './rows';
@@ -109,7 +109,8 @@ export function getRequiredLabel(index: SystemIndex, { outletId }: ConnectionRes
 }
 
 function listClosingRows(index: SystemIndex, connection: ConnectionResult): ReportRow[] {
-  const { requiredPsi, marginPsi, flowingPsi, staticPsi } = connection;
+  const { requiredPsi, flowingPsi, staticPsi } = connection;
+  const marginPsi = findCheckedMarginPsi(index, connection);
   const isAtDesignFlow = index.input.flowGoal === 'design';
   return listPresent([
     index.input.flowGoal !== 'open-outlet' &&

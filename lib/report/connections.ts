@@ -35,10 +35,11 @@ function getConnectionNames(
   const { isHot } = getIndexedPipe(index, pipeId).result;
   const namingPipe = getIndexedPipe(index, outlet?.pipeId ?? pipeId);
   const typedName = readName(outlet?.name) ?? readName(namingPipe.input.name);
-  const hasTwoSides = Boolean(outlet?.hotPipeId);
+  const hotPipeId = outlet?.hotPipeId ?? null;
+  const isHotSide = isHot || (hotPipeId === pipeId && outlet?.pipeId !== pipeId);
   return {
     name: typedName ?? namingPipe.name,
-    sideLabel: isHot ? 'hot' : hasTwoSides ? 'cold' : null,
+    sideLabel: isHotSide ? 'hot' : hotPipeId === null ? null : 'cold',
     isHot,
     isNamed: typedName !== null,
   };
@@ -59,6 +60,18 @@ export function getConnectionReference(index: SystemIndex, connection: Connectio
   return `the end of ${getIndexedPipe(index, connection.pipeId).reference}`;
 }
 
+/** Null where the requirement is only partly known, so that the margin can fail but not pass. */
+export function findCheckedMarginPsi(
+  index: SystemIndex,
+  { pipeId, outletId, marginPsi }: ConnectionResult,
+): number | null {
+  if (marginPsi === null || isMarginNegative(marginPsi)) return marginPsi;
+  const isIncomplete = index.findingsByPipeId
+    .get(pipeId)
+    ?.some((finding) => finding.cause === 'no-required-pressure' && finding.outletId === outletId);
+  return isIncomplete ? null : marginPsi;
+}
+
 function getMarginTone(marginPsi: number | null): StatusTone {
   if (marginPsi === null) return 'neutral';
   return isMarginNegative(marginPsi) ? 'danger' : 'success';
@@ -68,7 +81,8 @@ export function buildConnectionReport(
   index: SystemIndex,
   connection: ConnectionResult,
 ): ConnectionReport {
-  const { pipeId, outletId, count, flowingPsi, requiredPsi, staticPsi, marginPsi } = connection;
+  const { pipeId, outletId, count, flowingPsi, requiredPsi, staticPsi } = connection;
+  const marginPsi = findCheckedMarginPsi(index, connection);
   const { name, sideLabel, isHot } = getConnectionNames(index, connection);
   return {
     id: getConnectionId(connection),

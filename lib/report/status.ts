@@ -62,6 +62,7 @@ const CAUSE_LABELS: Partial<Record<FindingCause, string>> = {
   'pump-below-curve': 'Pump off its curve',
   'pump-past-points': 'Past the pump’s points',
   'meter-over-maximum': 'Meter too small',
+  'unheated-hot-side': 'Hot side has no heater',
   'excessive-loss': 'Very high loss',
   'other-method-short': 'Short by the other method',
 };

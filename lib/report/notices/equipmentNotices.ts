@@ -6,9 +6,14 @@ import { createAmount, type Amount } from '../../units/amount';
 import { phrase, type Phrase } from '../../units/phrase';
 import { describeNominalSize } from '../descriptions';
 import type { ReportAction } from '../model';
-import { findIndexedDevice, type SystemIndex } from '../systemIndex';
+import { findIndexedDevice, listPathSteps, type SystemIndex } from '../systemIndex';
 import { capitalizeText, createComparison, createSetting, joinSentences } from '../text';
-import { createDeviceAction, getFindingReference, type NoticeWriters } from './noticeText';
+import {
+  createDeviceAction,
+  createPipeAction,
+  getFindingReference,
+  type NoticeWriters,
+} from './noticeText';
 
 function findDeviceAction({ deviceId }: Finding, index: SystemIndex): ReportAction | null {
   const device = findIndexedDevice(index, deviceId);
@@ -146,6 +151,17 @@ export const EQUIPMENT_WRITERS = {
           : 'No listed size carries it: ask the water utility.',
       ]),
       action: findDeviceAction(finding, index),
+    };
+  },
+
+  'unheated-hot-side': (finding, index) => {
+    const coldPipeId = index.outlets.get(finding.outletId ?? '')?.pipeId ?? null;
+    const coldPipes = new Set(listPathSteps(index, coldPipeId).map(({ pipe }) => pipe));
+    const hotStep = listPathSteps(index, finding.pipeId).find(({ pipe }) => !coldPipes.has(pipe));
+    return {
+      title: 'The hot side has no water heater',
+      body: `The pipe to ${getFindingReference(finding, index)} is checked as cold water, without the limits for hot.`,
+      action: hotStep ? createPipeAction(hotStep.pipe, 'Add a water heater') : null,
     };
   },
 
