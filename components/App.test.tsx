@@ -112,7 +112,7 @@ it('calculates when storage cannot be read at launch', async () => {
   const keyValueStore = createMemoryStore();
   keyValueStore.failsRead = () => true;
   await renderApp({}, { keyValueStore });
-  expect(screen.getByText(/Could not read your settings/)).toBeOnTheScreen();
+  expect(screen.getByText(/Could not read some saved data/)).toBeOnTheScreen();
 
   await fillFields({ Flow: '10', 'Internal diameter': '0.75', Length: '100' });
   await pressButton('Calculate');

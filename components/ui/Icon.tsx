@@ -10,6 +10,7 @@ import FolderX from 'lucide-react-native/icons/folder-x';
 import Send from 'lucide-react-native/icons/send';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -148,6 +149,7 @@ const ICONS = {
   box: Box,
   sheet: Sheet,
   'circle-gauge': CircleGauge,
+  'map-pin': MapPin,
   x: X,
 };
 

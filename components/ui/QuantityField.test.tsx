@@ -8,10 +8,6 @@ import { renderUi } from '../../test/support/renderUi';
 import { getField, pressButton, selectUnit } from '../../test/support/userActions';
 import { QuantityField } from './QuantityField';
 
-const { Commands: iOSPickerCommands } = jest.requireActual(
-  '@react-native-picker/picker/js/RNCPickerNativeComponent',
-);
-
 const onChangeUnit = jest.fn();
 
 function FlowField() {
@@ -80,10 +76,13 @@ describe('fraction keys', () => {
 
 if (Platform.OS === 'ios') {
   describe('the unit wheel', () => {
-    /** Sends the event of RNCPickerComponentView's `didSelectRow`. */
+    function getWheel() {
+      return screen.getAllByLabelText('Flow unit').filter(({ props }) => props.items)[0];
+    }
+
+    /** Sends the event that the native picker emits when it stops on a row. */
     async function turnWheel(unit: Unit): Promise<void> {
-      const [wheel] = screen.getAllByLabelText('Flow unit').filter(({ props }) => props.items);
-      fireEvent(wheel, 'change', {
+      fireEvent(getWheel(), 'change', {
         nativeEvent: { newValue: unit, newIndex: UNIT_GROUPS.flow.indexOf(unit) },
       });
       await advanceTime();
@@ -91,12 +90,15 @@ if (Platform.OS === 'ios') {
 
     beforeEach(() => pressButton('Flow unit'));
 
-    it('is not commanded back to the previous unit', async () => {
-      // PickerIOS reverts the wheel with this command on Fabric, and with setNativeProps otherwise.
-      const setNativeIndex = jest.spyOn(iOSPickerCommands, 'setNativeSelectedIndex');
-      Object.assign(globalThis, { nativeFabricUIManager: {} });
+    it('is not reverted to the previous unit', async () => {
+      // PickerIOS sends this native command when `selectedValue` lags its event by a render.
+      const { Commands } = jest.requireActual(
+        '@react-native-picker/picker/dist/commonjs/RNCPickerNativeComponent',
+      );
+      const setNativeIndex = jest
+        .spyOn(Commands, 'setNativeSelectedIndex')
+        .mockReturnValue(undefined);
       await turnWheel('lps');
-      Object.assign(globalThis, { nativeFabricUIManager: undefined });
 
       expect(setNativeIndex).not.toHaveBeenCalled();
     });

@@ -27,7 +27,7 @@ interface Props<Value> {
   isOnBackground?: boolean;
 }
 
-const MAX_SEGMENT_COUNT = 4;
+const MAX_SEGMENT_COUNT = 5;
 
 /** With more than `MAX_SEGMENT_COUNT` options it renders a `ChipStrip`, which scrolls. */
 export function SegmentedControl<Value>({
