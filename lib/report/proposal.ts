@@ -16,7 +16,13 @@ import { listNotices } from './notices/notices';
 import { createPrimaryRow } from './primary';
 import { describeRemedy, describeSizingCause } from './sizingFailure';
 import { describeStatus } from './status';
-import { getIndexedPipe, indexSystem, type IndexedPipe, type SystemIndex } from './systemIndex';
+import {
+  getIndexedPipe,
+  indexSystem,
+  isSelfSizingPump,
+  type IndexedPipe,
+  type SystemIndex,
+} from './systemIndex';
 import { capitalizeText, createComparison, createSetting, joinNames, joinSentences } from './text';
 
 export interface ProposalSide {
@@ -154,10 +160,7 @@ function describeProposed(
 }
 
 function describeUnchanged({ result, input }: SystemIndex): Phrase {
-  const isPumpSizingItself = input.devices.some(
-    (device) => device.kind === 'pump' && device.boostPsi === null && device.curve === null,
-  );
-  if (isPumpSizingItself)
+  if (input.devices.some(isSelfSizingPump))
     return 'Nothing to change. These sizes are within the velocity limits, and the pump is sized to cover their loss.';
   return result.status.isPressureMet
     ? 'Nothing to change. These sizes meet the limits, and no smaller ones were found that do.'

@@ -152,6 +152,10 @@ export function isEquipment({ kind }: DeviceInput): boolean {
   return kind === 'pump' || kind === 'valve' || kind === 'tank';
 }
 
+export function isSelfSizingPump(device: DeviceInput): boolean {
+  return device.kind === 'pump' && device.boostPsi === null && device.curve === null;
+}
+
 /** The flowing pressure at the source. Null where it is not given, and in a loop. */
 export function getSourcePsi({ source }: SystemInput): number | null {
   return { main: source.lowestPsi, open: 0, loop: null }[source.kind];
