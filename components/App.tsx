@@ -17,8 +17,7 @@ import { useTheme } from '../providers/ThemeProvider';
 import { useShowToast } from '../providers/ToastProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
-import { OverlayHost } from './ui/Overlay';
-import { PressGuardProvider } from './ui/PressGuard';
+import { UiHost } from './UiHost';
 import { UpgradeOverlay } from './upgrade/UpgradeSheet';
 
 const FONT_ASSETS = { IBMPlexSans_400Regular, IBMPlexSans_500Medium, IBMPlexSans_600SemiBold };
@@ -40,12 +39,10 @@ function AppContent({ hasReadFailure }: Pick<LaunchState, 'hasReadFailure'>): Re
       <StatusBar style={barContentStyle} />
       <NavigationBar style={barContentStyle} />
       <ErrorBoundary>
-        <PressGuardProvider>
-          <OverlayHost>
-            <RootNavigator />
-            <UpgradeOverlay />
-          </OverlayHost>
-        </PressGuardProvider>
+        <UiHost>
+          <RootNavigator />
+          <UpgradeOverlay />
+        </UiHost>
       </ErrorBoundary>
     </>
   );

@@ -6,7 +6,7 @@ const BROWSER_STYLES = [
   '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }',
   // Yoga's defaults, which CSS does not share for these elements.
   'svg { flex-shrink: 0; }',
-  'input, textarea { min-width: 0; outline: none; }',
+  'input, textarea { min-width: 0; outline: none; scroll-margin-bottom: 64px; }',
   // The unit dropdown fills the frame behind its cover, as Android's does.
   'select { width: 100%; height: 100%; border: 0 !important; background: transparent !important; }',
   // react-native-web colors the thumb of a checked switch teal unless it gets a web-only prop.
@@ -41,6 +41,22 @@ function keepFocusOnToolbarPress(): void {
   );
 }
 
+/** react-native-web takes any scroll for a drag, and so blurs an input that was scrolled into view. */
+function keepFocusOnScroll(): void {
+  const { blur } = HTMLInputElement.prototype;
+  HTMLInputElement.prototype.blur = function blurUnlessScrolling(): void {
+    if (window.event?.type !== 'scroll') blur.call(this);
+  };
+}
+
+/** On a phone, KeyboardAwareScrollView scrolls the focused input clear of the fraction keys. */
+function revealFocusedInputs(): void {
+  document.addEventListener('focusin', ({ target }) => {
+    if (target instanceof HTMLInputElement && target.inputMode === 'decimal')
+      target.scrollIntoView({ block: 'nearest' });
+  });
+}
+
 /** Makes the browser behave as a phone does, where the app depends on it. */
 export function prepareBrowser(): void {
   // react-native-web has no setColorScheme. The preview has no native controls for it to recolor.
@@ -54,4 +70,5 @@ export function prepareBrowser(): void {
   document.head.append(style);
   makeScrollViewsFocusable();
   keepFocusOnToolbarPress();
+  keepFocusOnScroll();
 }

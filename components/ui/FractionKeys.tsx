@@ -26,8 +26,8 @@ const KEYS = [
   { text: '/', face: '/', label: 'Fraction slash' },
   { text: '-', face: '-', label: 'Hyphen' },
   { text: ' ', face: 'space', label: 'Space' },
-  { text: "'", face: '′ ft', label: 'Foot mark' },
-  { text: '"', face: '″ in', label: 'Inch mark' },
+  { text: "'", face: '′ ft', label: 'Foot mark, ft' },
+  { text: '"', face: '″ in', label: 'Inch mark, in' },
 ];
 
 export const FRACTION_KEYS_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.xs;

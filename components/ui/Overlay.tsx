@@ -1,4 +1,6 @@
 import {
+  createContext,
+  useContext,
   useId,
   useLayoutEffect,
   useState,
@@ -10,13 +12,13 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createRequiredContext } from '../../providers/requiredContext';
 import { layout } from './layout';
 
 type Layers = Record<string, ReactNode>;
 
-const [SetLayersContext, useSetLayers] =
-  createRequiredContext<Dispatch<SetStateAction<Layers>>>('OverlayHost');
+const SetLayersContext = createContext<Dispatch<SetStateAction<Layers>>>(() => {
+  throw new Error('Overlay must be rendered inside OverlayHost');
+});
 
 /**
  * Draws overlays above the navigator, as plain views. A native modal cannot be presented on iOS
@@ -51,7 +53,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
  */
 export function Overlay({ children }: PropsWithChildren): null {
   const id = useId();
-  const setLayers = useSetLayers();
+  const setLayers = useContext(SetLayersContext);
   useLayoutEffect(
     () => setLayers((layers) => ({ ...layers, [id]: children })),
     [id, children, setLayers],

@@ -51,7 +51,7 @@ describe('fraction keys', () => {
 
   it('append to the text', async () => {
     fireEvent.changeText(getField('Flow'), '12');
-    await pressButton('Foot mark');
+    await pressButton(/^Foot mark/);
     await pressButton('Space');
 
     expect(getField('Flow').props.value).toBe("12' ");

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import {
+  createContext,
   useContext,
   useState,
   type PropsWithChildren,
@@ -23,9 +24,11 @@ import { createStyleHook } from './createStyleHook';
 import { FRACTION_KEYS_HEIGHT, FractionKeyHost, FractionKeys } from './FractionKeys';
 import { layout } from './layout';
 import { Text } from './Text';
-import { ToastList } from './ToastList';
 
 export type ScreenScrollView = KeyboardAwareScrollViewRef;
+
+/** The toast list, which every screen draws above its own footer. */
+export const ScreenToastContext = createContext<ReactNode>(null);
 
 interface Props extends PropsWithChildren {
   /** A tab's large title. Stack screens take theirs from the navigator. */
@@ -66,6 +69,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const toastList = useContext(ScreenToastContext);
   const [footerHeight, setFooterHeight] = useState(0);
   // The tab bar already clears the home indicator.
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
@@ -104,7 +108,7 @@ export function Screen({
             offset={{ opened: tabBarHeight ?? insets.bottom }}
             style={[styles.floating, { bottom: contentInset }]}
           >
-            <ToastList />
+            {toastList}
             <FractionKeys />
           </KeyboardStickyView>
         </View>

@@ -4,8 +4,7 @@ import { render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { OverlayHost } from '../../components/ui/Overlay';
-import { PressGuardProvider } from '../../components/ui/PressGuard';
+import { UiHost } from '../../components/UiHost';
 import { Screen } from '../../components/ui/Screen';
 import { createFakeFiles } from '../../dev/fakes/fakeFiles';
 import { createScenarioServices } from '../../dev/scenarioServices';
@@ -24,15 +23,13 @@ export async function renderUi(element: ReactElement): Promise<void> {
   render(
     <GestureHandlerRootView>
       <AppProviders services={services} launchState={await loadLaunchState(store)}>
-        <PressGuardProvider>
-          <OverlayHost>
-            <NavigationContainer>
-              <Stack.Navigator>
-                <Stack.Screen name="Test">{() => <Screen>{element}</Screen>}</Stack.Screen>
-              </Stack.Navigator>
-            </NavigationContainer>
-          </OverlayHost>
-        </PressGuardProvider>
+        <UiHost>
+          <NavigationContainer>
+            <Stack.Navigator>
+              <Stack.Screen name="Test">{() => <Screen>{element}</Screen>}</Stack.Screen>
+            </Stack.Navigator>
+          </NavigationContainer>
+        </UiHost>
       </AppProviders>
     </GestureHandlerRootView>,
   );

@@ -53,5 +53,5 @@ export const SETTINGS_STATES = {
   'upgrade-purchased': createFreeState('', buyPro, 'yours to keep'),
 
   'app-error': createFreeState('one-pipe,crash', [calculate], 'Something went wrong'),
-  'field-fraction-keys': createState('', [fill('Length', '12'), press('Foot mark')], 'space'),
+  'field-fraction-keys': createState('', [fill('Length', '12'), press(/^Foot mark/)], 'space'),
 };

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { useShowConfirmation, useShowToast } from '../../providers/ToastProvider';
-import { advanceTime } from '../../test/support/renderApp';
-import { renderUi } from '../../test/support/renderUi';
-import { doublePressButton, pressButton } from '../../test/support/userActions';
-import { Button } from './Button';
+import { useShowConfirmation, useShowToast } from '../providers/ToastProvider';
+import { advanceTime } from '../test/support/renderApp';
+import { renderUi } from '../test/support/renderUi';
+import { doublePressButton, pressButton } from '../test/support/userActions';
+import { Button } from './ui/Button';
 
 function ToastButtons({ onUndo }: { onUndo: () => void }) {
   const showToast = useShowToast();

@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { RADII, SPACING } from '../../lib/theme/metrics';
-import { useToasts } from '../../providers/ToastProvider';
-import type { Toast, ToastSlot } from '../../providers/toastSlots';
-import { IconButton, TextButton } from './Button';
-import { createStyleHook } from './createStyleHook';
-import { layout } from './layout';
-import { Text } from './Text';
+import { RADII, SPACING } from '../lib/theme/metrics';
+import { useToasts } from '../providers/ToastProvider';
+import type { Toast, ToastSlot } from '../providers/toastSlots';
+import { IconButton, TextButton } from './ui/Button';
+import { createStyleHook } from './ui/createStyleHook';
+import { layout } from './ui/layout';
+import { Text } from './ui/Text';
 
 function ToastView({ message, undo, dismiss, isPersistent }: Toast): ReactElement {
   const styles = useStyles();
