@@ -1,13 +1,14 @@
 import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { buildReport } from '../../lib/report/buildReport';
-import { listInputSections } from '../../lib/report/inputs';
+import { buildSubjectReport, OUTDATED_NOTICE } from '../../lib/export/subject';
 import {
   HIGH_VELOCITY_NOTICE_ID,
   type Notice,
   type Report,
   type ReportSource,
 } from '../../lib/report/model';
+import { SPACING } from '../../lib/theme/metrics';
 import { formatPhrase } from '../../lib/units/phrase';
 import { useDisplayFormat } from '../../providers/useDisplayFormat';
 import { EquipmentList } from '../equipment/EquipmentList';
@@ -15,10 +16,10 @@ import { SavedEquipment } from '../equipment/SavedEquipment';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FlowRangeCard } from './FlowRangeCard';
+import { InputCards } from './InputCards';
 import { Notices } from './Notices';
 import type { ReportProps, ResultControls } from './reportProps';
-import { SectionCard } from './SectionCard';
-import { assignSizeAdvice } from './sizing/sizeAdvice';
+import { assignSizeAdvice, hasUnstatedCause } from './sizing/sizeAdvice';
 import { SizeTable } from './sizing/SizeTable';
 import { SizingCard } from './sizing/SizingCard';
 import { SummaryCard } from './SummaryCard';
@@ -48,8 +49,9 @@ function PrimaryResult({ source, format, report, controls }: SectionProps): Reac
         {controls && summaryLabel !== null && (
           <Button
             label={formatPhrase(summaryLabel, format)}
-            variant="onSummary"
+            variant={sizing && sizing.outcome.kind !== 'proposed' ? 'onSummaryMuted' : 'onSummary'}
             isGuarded
+            style={styles.sizeButton}
             onPress={() => controls.runAction({ kind: 'size-system' })}
           />
         )}
@@ -58,13 +60,8 @@ function PrimaryResult({ source, format, report, controls }: SectionProps): Reac
         {...actionProps}
         notices={notices.filter((notice) => notice.tone !== 'note' && !isAboveSummary(notice))}
       />
-      {controls && sizing?.outcome.kind === 'impossible' && (
-        <SizingCard
-          title="What to change"
-          report={sizing.report}
-          format={format}
-          onAction={controls.runAction}
-        />
+      {controls && sizing && hasUnstatedCause(sizing.outcome) && (
+        <SizingCard report={sizing.report} format={format} onAction={controls.runAction} />
       )}
     </>
   );
@@ -87,12 +84,7 @@ function OnePipeCards({ source, format, report, controls }: SectionProps): React
         />
       )}
       {controls && sizing?.outcome.kind === 'proposed' && report.status.tone === 'success' && (
-        <SizingCard
-          title="A smaller size works"
-          report={sizing.report}
-          format={format}
-          onAction={controls.runAction}
-        />
+        <SizingCard report={sizing.report} format={format} onAction={controls.runAction} />
       )}
     </>
   );
@@ -134,9 +126,7 @@ function ResultDetails(props: SectionProps): ReactElement {
         />
       )}
       <CodeCards {...reportProps} onCompareCodes={controls?.openCodeComparison} />
-      {listInputSections(source).map((section, index) => (
-        <SectionCard key={index} section={section} format={format} />
-      ))}
+      <InputCards {...reportProps} />
     </>
   );
 }
@@ -144,6 +134,14 @@ function ResultDetails(props: SectionProps): ReactElement {
 interface Props extends ReportSource {
   /** Absent on Detail, which shows a saved record and offers no edits. */
   controls?: ResultControls;
+  /** A saved record that the current solver disagrees with. Its status is never green. */
+  isOutdated?: boolean;
+}
+
+/** Detail renders its own notice for an outdated record, with the action to recalculate. */
+function buildScreenReport(source: ReportSource, isOutdated: boolean): Report {
+  const report = buildSubjectReport({ ...source, isOutdated });
+  return { ...report, notices: report.notices.filter((notice) => notice !== OUTDATED_NOTICE) };
 }
 
 /** The cards of Result and Detail. The details render second, so that the screen opens at once. */
@@ -151,10 +149,11 @@ export const ResultContent = memo(function ResultContent({
   document,
   result,
   controls,
+  isOutdated = false,
 }: Props): ReactElement {
   const format = useDisplayFormat(document.units);
   const source = useMemo(() => ({ document, result }), [document, result]);
-  const report = useMemo(() => buildReport(source), [source]);
+  const report = useMemo(() => buildScreenReport(source, isOutdated), [source, isOutdated]);
   const isFirstRender = useDeferredValue(false, true);
   const props = { source, format, report, controls };
   return (
@@ -164,3 +163,5 @@ export const ResultContent = memo(function ResultContent({
     </>
   );
 });
+
+const styles = StyleSheet.create({ sizeButton: { paddingHorizontal: SPACING.xs } });

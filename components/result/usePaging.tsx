@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { TextButton } from '../ui/Button';
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 30;
 
 interface Paging<Item> {
   visibleItems: Item[];

@@ -14,7 +14,7 @@ export interface ExportSubject extends ReportSource {
   isOutdated?: boolean;
 }
 
-const OUTDATED_NOTICE: Notice = {
+export const OUTDATED_NOTICE: Notice = {
   id: 'outdated',
   tone: 'warning',
   title: 'These are the figures as saved',
@@ -37,7 +37,9 @@ function addPipeNames(equipment: EquipmentReport[], { result }: ReportSource): E
 }
 
 /** The screen's report. That of an outdated record leads with a warning and has nothing green. */
-export function buildSubjectReport(subject: ExportSubject): Report {
+export function buildSubjectReport(
+  subject: ReportSource & Pick<ExportSubject, 'isOutdated'>,
+): Report {
   const screenReport = buildReport(subject);
   const report = { ...screenReport, equipment: addPipeNames(screenReport.equipment, subject) };
   if (!subject.isOutdated) return report;

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { listMethodInputs } from '../../../lib/calculation/methodInputs';
 import type { DemandMethod } from '../../../lib/demand/types';
@@ -52,7 +52,7 @@ export function CodeSheet({ source, format, onSelect, onClose }: Props): ReactEl
                 variant="secondary"
                 isGuarded
                 onPress={() => onSelect(demandMethod)}
-                style={{ flexGrow: 1 }}
+                style={styles.button}
               />
             ))}
           </View>
@@ -90,3 +90,5 @@ export function CodeSheet({ source, format, onSelect, onClose }: Props): ReactEl
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

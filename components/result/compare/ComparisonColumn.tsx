@@ -1,18 +1,19 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatRow } from '../../../lib/report/formatRow';
 import type { ReportRow, StatusReport } from '../../../lib/report/model';
 import { RADII, SPACING } from '../../../lib/theme/metrics';
 import type { DisplayFormat } from '../../../lib/units/amount';
-import { formatPhrase } from '../../../lib/units/phrase';
 import { createStyleHook } from '../../ui/createStyleHook';
 import { MeasureText } from '../../ui/MeasureText';
 import { getRowAccessibilityProps } from '../../ui/RowList';
-import { StatusBadge } from '../../ui/StatusBadge';
 import { Caption, Text } from '../../ui/Text';
+import { StatusLine } from '../StatusLine';
 
-interface Props extends PropsWithChildren {
+const MIN_WIDTH = 86;
+
+interface Props {
   column: {
     title: string;
     isCurrent: boolean;
@@ -25,12 +26,21 @@ interface Props extends PropsWithChildren {
   isCompact?: boolean;
 }
 
-export function ComparisonColumn({ column, format, isCompact, children }: Props): ReactElement {
+export function ComparisonColumn({ column, format, isCompact }: Props): ReactElement {
   const styles = useStyles();
   const { title, isCurrent, primaryRow, status, rows } = column;
+  // Columns wrap when large text would break their words.
+  const minWidth = MIN_WIDTH * useWindowDimensions().fontScale;
   const primaryVariant = isCompact ? 'keyFigure' : 'input';
   return (
-    <View style={[styles.column, isCompact && styles.compact, isCurrent && styles.current]}>
+    <View
+      style={[
+        styles.column,
+        isCompact && styles.compact,
+        isCurrent && styles.current,
+        { minWidth },
+      ]}
+    >
       <View>
         <Text variant="labelStrong" role="heading">
           {title}
@@ -53,17 +63,15 @@ export function ComparisonColumn({ column, format, isCompact, children }: Props)
       })}
       {status && (
         <View style={styles.status}>
-          <StatusBadge tone={status.tone} label={formatPhrase(status.label, format)} />
-          {status.caveat !== null && <Caption>{status.caveat}</Caption>}
+          <StatusLine status={status} format={format} />
         </View>
       )}
-      {children}
     </View>
   );
 }
 
 export const comparisonStyles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: SPACING.sm },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });
 
 const useStyles = createStyleHook((colors) => ({
@@ -78,5 +86,5 @@ const useStyles = createStyleHook((colors) => ({
   },
   compact: { gap: SPACING.sm, padding: SPACING.sm },
   current: { borderColor: colors.primary },
-  status: { alignItems: 'flex-start', gap: SPACING.xs },
+  status: { marginTop: 'auto' },
 }));

@@ -11,15 +11,14 @@ import { useTheme } from '../../../providers/ThemeProvider';
 import { Button } from '../../ui/Button';
 import { createStyleHook } from '../../ui/createStyleHook';
 import { Icon } from '../../ui/Icon';
-import { layout } from '../../ui/layout';
 import { RowContent } from '../../ui/ListRow';
 import { MeasureText } from '../../ui/MeasureText';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Sheet } from '../../ui/Sheet';
-import { StatusIcon } from '../../ui/StatusBadge';
 import { Caption, Text } from '../../ui/Text';
 import { Notices } from '../Notices';
 import type { RunAction } from '../reportProps';
+import { StatusLine } from '../StatusLine';
 import { usePaging } from '../usePaging';
 import { ActionButtons } from './SizingCard';
 import type { Sizing } from './useSizing';
@@ -28,7 +27,7 @@ const INITIAL_CHANGE_COUNT = 20;
 
 const TITLES = {
   proposed: 'Proposed sizes',
-  unchanged: 'Nothing to change',
+  unchanged: 'Sizes checked',
   impossible: 'No sizes pass',
 };
 
@@ -43,7 +42,9 @@ function SideTile({ title, side, format }: SideProps): ReactElement {
   const { colors } = useTheme();
   const row = formatRow(side.row, format);
   const { tone } = side.status;
-  const statusLabel = formatPhrase(side.status.label, format);
+  const statusLabel = [formatPhrase(side.status.label, format), side.status.caveat]
+    .filter(Boolean)
+    .join('. ');
   const color = tone === 'neutral' ? 'text' : tone;
   return (
     <View
@@ -58,12 +59,7 @@ function SideTile({ title, side, format }: SideProps): ReactElement {
       <Caption>{title}</Caption>
       <MeasureText measure={row} variant="input" color={color} />
       <Caption>{row.label}</Caption>
-      <View style={styles.status}>
-        <StatusIcon tone={tone} size={14} />
-        <Text variant="captionStrong" color={color} style={layout.fill}>
-          {statusLabel}
-        </Text>
-      </View>
+      <StatusLine status={side.status} format={format} />
     </View>
   );
 }
@@ -175,9 +171,8 @@ export function ProposalSheet({
 
 const useStyles = createStyleHook((colors) => ({
   sides: { flexDirection: 'row', gap: SPACING.xs },
-  tile: { flex: 1, padding: SPACING.md, borderRadius: RADII.control },
+  tile: { flex: 1, gap: 2, padding: SPACING.md, borderRadius: RADII.control },
   arrow: { justifyContent: 'center' },
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.xs },
   change: {
     paddingVertical: SPACING.sm + 2,
     borderBottomWidth: 1,

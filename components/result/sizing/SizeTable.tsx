@@ -2,7 +2,9 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatPipeTypeName } from '../../../lib/catalog/pipeNames';
+import { getPrimaryFigure } from '../../../lib/hydraulics/resultQueries';
 import { listSizeOptions } from '../../../lib/hydraulics/sizing/sizeOptions';
+import { describePrimaryFigure } from '../../../lib/report/primary';
 import { describeSizeOption } from '../../../lib/report/sizeOptions';
 import { SPACING } from '../../../lib/theme/metrics';
 import { createMeasure, formatMeasure, type DisplayFormat } from '../../../lib/units/amount';
@@ -80,9 +82,10 @@ export function SizeTable({ source, format, pipeId, onSelect }: Props): ReactEle
   );
   const pipe = result.input.pipes.find(({ id }) => id === pipeId);
   if (!pipe || options.length === 0) return null;
+  const figureLabel = describePrimaryFigure(getPrimaryFigure(result)).label.toLowerCase();
 
   return (
-    <ListCard title="Other sizes" caption={formatPipeTypeName(pipe)}>
+    <ListCard title="Other sizes" caption={`${formatPipeTypeName(pipe)} · ${figureLabel}`}>
       {options.map((option) => (
         <SizeRow
           key={option.sizeId}

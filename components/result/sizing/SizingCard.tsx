@@ -29,15 +29,14 @@ export function ActionButtons({ actions, format, onAction }: ButtonsProps): Reac
 }
 
 interface Props extends Omit<ButtonsProps, 'actions'> {
-  title: string;
   report: ProposalReport;
 }
 
 /** A sizing outcome in one paragraph, with its proposal or its remedies. */
-export function SizingCard({ title, report, ...props }: Props): ReactElement {
+export function SizingCard({ report, ...props }: Props): ReactElement {
   const { text, buttonLabel, after, actions } = report;
   return (
-    <Card title={title}>
+    <Card title="What to change">
       <Text variant="detail">{attachUnits(formatPhrase(text, props.format))}</Text>
       <ActionButtons
         {...props}

@@ -1,3 +1,4 @@
+import type { SizingOutcome } from '../../../lib/hydraulics/sizing/outcome';
 import { HIGH_VELOCITY_NOTICE_ID, type Notice, type Report } from '../../../lib/report/model';
 import type { Phrase } from '../../../lib/units/phrase';
 import type { Sizing } from './useSizing';
@@ -7,6 +8,18 @@ export interface SizeAdvice {
   summaryLabel: Phrase | null;
   /** `report.notices`, in which at most one has a size action: the proposal's. */
   notices: Notice[];
+}
+
+/** Used where the report has no label, which for a proposal is only while it is being calculated. */
+const SYSTEM_LABELS = {
+  proposed: 'Size this system',
+  unchanged: 'Size this system · no changes',
+  impossible: 'Size this system · none pass',
+};
+
+/** True where no sizes pass, unless the shortfall's notice already states the cause. */
+export function hasUnstatedCause(outcome: SizingOutcome): boolean {
+  return outcome.kind === 'impossible' && outcome.cause.kind !== 'no-friction-allowance';
 }
 
 /**
@@ -24,6 +37,7 @@ export function assignSizeAdvice(report: Report, sizing: Sizing, pipeCount: numb
     return notice.action?.kind === 'size-system' ? { ...notice, action: null } : notice;
   });
 
-  if (isSystem) return { notices, summaryLabel: label ?? 'Size this system' };
+  if (isSystem)
+    return { notices, summaryLabel: label ?? SYSTEM_LABELS[sizing?.outcome.kind ?? 'proposed'] };
   return { notices, summaryLabel: isOnBanner || report.status.tone === 'success' ? null : label };
 }

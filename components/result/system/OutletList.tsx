@@ -200,5 +200,5 @@ const useStyles = createStyleHook((colors) => ({
   },
   fill: { height: 8, borderRadius: RADII.pill },
   tick: { position: 'absolute', width: 2, height: 16, backgroundColor: colors.text },
-  sheetList: { marginHorizontal: -SPACING.lg },
+  sheetList: { marginHorizontal: -SPACING.xl },
 }));

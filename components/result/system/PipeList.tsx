@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { buildPipeSection } from '../../../lib/report/inputs';
@@ -10,7 +10,7 @@ import { SPACING } from '../../../lib/theme/metrics';
 import { createMeasure, formatMeasure } from '../../../lib/units/amount';
 import { formatPhrase } from '../../../lib/units/phrase';
 import { Button } from '../../ui/Button';
-import { ListCard } from '../../ui/Card';
+import { Divider, ListCard } from '../../ui/Card';
 import { MaterialRing } from '../../ui/MaterialRing';
 import { MeasureText } from '../../ui/MeasureText';
 import { StatusIcon } from '../../ui/StatusBadge';
@@ -32,12 +32,14 @@ function PipeDetails({ controls, pipeId, ...props }: Props & { pipeId: string })
   const { source, format } = props;
   return (
     <>
+      <Divider />
       <VelocityGauge report={buildVelocityReport(source, pipeId)} format={format} />
       {controls && (
         <View style={styles.fullWidth}>
           <SizeTable {...props} pipeId={pipeId} onSelect={controls.selectSize} />
         </View>
       )}
+      <Divider />
       <ReportRows rows={buildPipeSection(source, pipeId).rows} format={format} />
       {controls && (
         <Button
@@ -51,7 +53,10 @@ function PipeDetails({ controls, pipeId, ...props }: Props & { pipeId: string })
   );
 }
 
-function PipeRow({ pipe, ...props }: Props & { pipe: PipeReport }): ReactElement {
+const PipeRow = memo(function PipeRow({
+  pipe,
+  ...props
+}: Props & { pipe: PipeReport }): ReactElement {
   const { source, format } = props;
   const materialId = source.result.input.pipes.find(({ id }) => id === pipe.id)?.materialId;
   const description = formatPhrase(pipe.description, format);
@@ -87,7 +92,7 @@ function PipeRow({ pipe, ...props }: Props & { pipe: PipeReport }): ReactElement
       <PipeDetails {...props} pipeId={pipe.id} />
     </Disclosure>
   );
-}
+});
 
 /** The pipes of a system. A row expands to its velocity, other sizes, inputs and outputs. */
 export function PipeList(props: Props): ReactElement {
