@@ -119,7 +119,7 @@ export function DetailView({ calculation, project }: Props): ReactElement {
       {isOutdated && (
         <RecalculationNotice outcome={outcome} format={format} onRecalculate={openRecalculation} />
       )}
-      <ResultContent document={document} result={result} />
+      <ResultContent document={document} result={result} isOutdated={isOutdated} />
       <CsvButton subject={subject} />
       {openSheet === 'edit' && (
         <DetailsSheet

@@ -20,7 +20,7 @@ interface Props {
 }
 
 /** Under a longer list the backup reminder would not be seen, so it goes above it. */
-const MAX_ROW_COUNT_ABOVE_REMINDER = 10;
+const MAX_ROW_COUNT_ABOVE_REMINDER = 6;
 
 export function HistoryList({ snapshot, selection, onBackUp }: Props): ReactElement {
   const format = useDisplayFormat();

@@ -24,7 +24,7 @@ function UnreadableNotice({ unreadable }: Pick<HistoryContent, 'unreadable'>): R
   const hasReadFailure = unreadable.some(({ cause }) => cause === 'read-failed');
   const advice = unreadable.some(({ cause }) => cause === 'newer')
     ? 'Update Truebore to open work from a newer version.'
-    : 'Unreadable records use no free save.';
+    : 'An update may be able to open what is stored.';
   const deleteAction = { label: 'Delete', onPress: () => setIsConfirming(true) };
 
   async function discardItems(): Promise<void> {

@@ -8,7 +8,7 @@ import { getEntryTitle } from '../../lib/history/search';
 import { describePrimaryFigure } from '../../lib/report/primary';
 import { describeSummary } from '../../lib/report/summaries';
 import { SPACING } from '../../lib/theme/metrics';
-import { createMeasure, formatAmount } from '../../lib/units/amount';
+import { createAmount, createMeasure, formatAmount } from '../../lib/units/amount';
 import { attachUnits } from '../../lib/units/formatNumber';
 import { formatPhrase } from '../../lib/units/phrase';
 import { useHistory } from '../../providers/HistoryProvider';
@@ -48,13 +48,21 @@ export const HistoryRow = memo(function HistoryRow({
 
   const { id, summary } = entry;
   const title = getEntryTitle(entry, format);
-  const description = formatPhrase(describeSummary(summary), format);
+  // The default title already names the pipe and its length.
+  const description = formatPhrase(
+    entry.name === null ? createAmount('flow', summary.flowGpm) : describeSummary(summary),
+    format,
+  );
   const subtitle = projectTitle === null ? description : `${projectTitle} · ${description}`;
   const figure = describePrimaryFigure(summary.figure);
   const caption = formatPhrase(figure.caption, format);
   const { tone, label: statusLabel } = describeSavedStatus(summary);
   const statusText = formatPhrase(statusLabel, format);
-  const label = `${title}, ${subtitle}, ${formatAmount(figure.amount, format)} ${caption}, ${statusText}`;
+  const measure = createMeasure(figure.amount, format);
+  const figureText = [formatAmount(figure.amount, format), measure.secondary, caption]
+    .filter(Boolean)
+    .join(' ');
+  const label = [title, subtitle, statusText, figureText].join(', ');
   const statusColor = tone === 'neutral' ? 'textSecondary' : tone;
 
   const content = (
@@ -77,11 +85,7 @@ export const HistoryRow = memo(function HistoryRow({
         </View>
       </View>
       <View style={styles.figure}>
-        <MeasureText
-          measure={createMeasure(figure.amount, format)}
-          variant="heading"
-          align="right"
-        />
+        <MeasureText measure={measure} variant="heading" align="right" />
         <Caption style={styles.caption}>{caption}</Caption>
       </View>
     </View>

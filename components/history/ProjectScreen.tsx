@@ -1,23 +1,23 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { findProject, findProjectTitle } from '../../lib/history/historyIndex';
 import type { HistorySnapshot } from '../../lib/history/historyStore';
-import { getProjectTitle, listProjectSubtitles, type Project } from '../../lib/history/project';
+import { getProjectTitle, type Project } from '../../lib/history/project';
 import { updateProject } from '../../lib/history/projects';
 import { SPACING } from '../../lib/theme/metrics';
 import { formatCount } from '../../lib/units/formatNumber';
 import { useHistory } from '../../providers/HistoryProvider';
 import { useCloseScreen, type StackParams } from '../navigation/routes';
-import { Button, IconButton } from '../ui/Button';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { layout } from '../ui/layout';
-import { MenuButton, type MenuItem } from '../ui/Menu';
+import type { MenuItem } from '../ui/Menu';
 import { Screen } from '../ui/Screen';
-import { Caption, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 import { DeleteProjectSheet } from './DeleteProjectSheet';
 import { MoveFooter } from './MoveFooter';
+import { ProjectCard } from './ProjectCard';
 import { ProjectFooter } from './ProjectFooter';
 import { ProjectSheet } from './ProjectSheet';
 import { RecordList } from './RecordList';
@@ -87,26 +87,6 @@ function ProjectView({ project, snapshot }: Props): ReactElement {
     },
   ];
 
-  const header = (
-    <Card isCompact>
-      <View style={styles.titleRow}>
-        <View style={layout.fill}>
-          <Text variant="keyFigure" role="heading">
-            {title}
-          </Text>
-          <Caption>{isComplete ? formatCount(entries.length, 'calculation') : 'Loading…'}</Caption>
-        </View>
-        <IconButton label="Edit project" icon="pencil" onPress={() => setOpenSheet('edit')} />
-        <MenuButton label="Project actions" title="Project" items={menuItems} />
-      </View>
-      {listProjectSubtitles(project).map((text, index) => (
-        <Text key={index} selectable>
-          {text}
-        </Text>
-      ))}
-    </Card>
-  );
-
   const emptyCard = (
     <Card title="Nothing in this project yet">
       <Text color="textSecondary">Choose it under Project when you save a result.</Text>
@@ -134,7 +114,14 @@ function ProjectView({ project, snapshot }: Props): ReactElement {
       <RecordList
         entries={entries}
         selection={moveSelection}
-        header={header}
+        header={
+          <ProjectCard
+            project={project}
+            caption={isComplete ? formatCount(entries.length, 'calculation') : 'Loading…'}
+            menuItems={menuItems}
+            onEdit={() => setOpenSheet('edit')}
+          />
+        }
         footer={isComplete && entries.length === 0 && emptyCard}
       />
       {openSheet === 'edit' && (
@@ -171,6 +158,5 @@ export function ProjectScreen({
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.sm },
   prompt: { paddingHorizontal: SPACING.xs },
 });

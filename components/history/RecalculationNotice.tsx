@@ -14,12 +14,12 @@ interface Props {
 export function RecalculationNotice({ outcome, format, onRecalculate }: Props): ReactElement {
   const currentText =
     outcome === null
-      ? 'It now needs a change to the inputs.'
-      : `It now gives ${formatPhrase(outcome, format)}.`;
+      ? 'Truebore now needs a change to the inputs.'
+      : `Truebore now gives ${formatPhrase(outcome, format)}.`;
   return (
     <NoticeCard
       tone="warning"
-      title="Truebore calculates this differently now"
+      title="Today’s result is different"
       body={`${currentText} The figures below are as saved.`}
       action={{ label: 'Recalculate', onPress: onRecalculate }}
     />

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatDateTime } from '../../lib/report/dates';
+import { formatDate } from '../../lib/report/dates';
 import { formatCount } from '../../lib/units/formatNumber';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
@@ -78,7 +78,7 @@ function buildPreview(changes: RestoreChanges, restore: Restore): SheetContent {
     children: (
       <>
         <Text color="textSecondary">
-          This file was made on {formatDateTime(new Date(createdAt))}. It will add:
+          This file was made on {formatDate(new Date(createdAt))}. It will add:
         </Text>
         <ChangeList changes={changes} />
         <Text variant="detail" color="textSecondary">
@@ -152,17 +152,12 @@ function buildContent(state: RestoreState, restore: Restore): SheetContent {
   }
 }
 
-/** It stays open during the writes, so that no record is edited between the plan and its use. */
 export function RestoreSheet({ restore }: { restore: Restore }): ReactElement | null {
   const { state, closeSheet } = restore;
   if (!state) return null;
   return (
     <Overlay>
-      <Sheet
-        title="Restore from file"
-        onClose={() => state.stage !== 'restoring' && closeSheet()}
-        {...buildContent(state, restore)}
-      />
+      <Sheet title="Restore from file" onClose={closeSheet} {...buildContent(state, restore)} />
     </Overlay>
   );
 }

@@ -5,7 +5,7 @@ import { RADII, SPACING } from '../../lib/theme/metrics';
 import { IconButton } from '../ui/Button';
 import { createStyleHook } from '../ui/createStyleHook';
 import { Icon } from '../ui/Icon';
-import { layout } from '../ui/layout';
+import { layout, useIsNarrow } from '../ui/layout';
 import { Input } from '../ui/TextField';
 
 export function SearchField({
@@ -16,12 +16,13 @@ export function SearchField({
   onChange: (query: string) => void;
 }): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View style={[layout.row, styles.frame]}>
       <Icon name="search" color="textSecondary" />
       <Input
         label="Search history"
-        placeholder="Search names, projects and notes"
+        placeholder={isNarrow ? 'Search history' : 'Search names, projects and notes'}
         returnKeyType="search"
         autoCorrect={false}
         autoCapitalize="none"

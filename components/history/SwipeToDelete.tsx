@@ -1,10 +1,10 @@
 import {
+  useCallback,
   useEffect,
   useImperativeHandle,
   useRef,
   type ReactElement,
   type Ref,
-  type RefObject,
 } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -48,22 +48,21 @@ function DeleteAction({ translation, translationRef, onPress }: ActionProps): Re
 
 /** Keeps at most one row of a list open. */
 export interface OpenRowTracker {
-  /** Closes the row that was open, unless it is `row`. */
-  setOpenRow: (row: RefObject<SwipeableMethods | null>) => void;
+  /** Closes the row that was open, unless `closeRow` belongs to it. */
+  setOpenRow: (closeRow: () => void) => void;
   closeOpenRow: () => void;
 }
 
 export function createOpenRowTracker(): OpenRowTracker {
-  let openRow: RefObject<SwipeableMethods | null> | null = null;
-  function closeOpenRow(): void {
-    openRow?.current?.close();
-    openRow = null;
-  }
+  let closeCurrentRow: (() => void) | null = null;
   return {
-    closeOpenRow,
-    setOpenRow(row) {
-      if (row !== openRow) closeOpenRow();
-      openRow = row;
+    setOpenRow(closeRow) {
+      if (closeRow !== closeCurrentRow) closeCurrentRow?.();
+      closeCurrentRow = closeRow;
+    },
+    closeOpenRow() {
+      closeCurrentRow?.();
+      closeCurrentRow = null;
     },
   };
 }
@@ -90,21 +89,23 @@ export function SwipeToDelete({
   const state = useRef<'closed' | 'swiped' | 'deleting'>('closed');
   const rowWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
 
-  useEffect(() => {
-    if (state.current !== 'closed') {
-      // `reset` removes the offset at once. Only `close` disables the tap gesture of an open row.
-      swipeable.current?.reset();
-      swipeable.current?.close();
-    }
+  // `onSwipeableClose` comes only when the spring settles, over a second after the row looks closed.
+  const closeRow = useCallback(() => {
     state.current = 'closed';
-  }, [itemId]);
+    swipeable.current?.close();
+  }, []);
+
+  useEffect(() => {
+    if (state.current === 'closed') return;
+    // `reset` removes the offset at once. Only `close` disables the tap gesture of an open row.
+    swipeable.current?.reset();
+    closeRow();
+  }, [itemId, closeRow]);
 
   async function deleteItem(): Promise<void> {
     if (state.current === 'deleting') return;
     state.current = 'deleting';
-    if (await onDelete()) return;
-    state.current = 'closed';
-    swipeable.current?.close();
+    if (!(await onDelete())) closeRow();
   }
 
   return (
@@ -116,7 +117,7 @@ export function SwipeToDelete({
       )}
       onSwipeableOpenStartDrag={() => {
         state.current = 'swiped';
-        openRowTracker.setOpenRow(swipeable);
+        openRowTracker.setOpenRow(closeRow);
       }}
       onSwipeableClose={() => (state.current = 'closed')}
       onSwipeableWillOpen={() => {

@@ -6,8 +6,10 @@ import { planRestore, type RestorePlan, type RestoreProblem } from '../../lib/hi
 import { useHistory } from '../../providers/HistoryProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { useSettingsStore } from '../../providers/SettingsProvider';
+import { useShowToast } from '../../providers/ToastProvider';
 import { playErrorHaptic, playSuccessHaptic } from '../ui/haptics';
 import { useExclusiveTask } from '../ui/useExclusiveTask';
+import { throttleProgress } from './throttleProgress';
 import { useUpdateBackupStatus } from './useBackupStatus';
 
 export interface RestoreChanges {
@@ -34,22 +36,27 @@ export function useRestore(): Restore {
   const { store } = useHistory();
   const settingsStore = useSettingsStore();
   const updateBackupStatus = useUpdateBackupStatus();
+  const showToast = useShowToast();
   const { runTask } = useExclusiveTask();
   const [state, setState] = useState<RestoreState | null>(null);
   const isClosed = useRef(false);
 
   function showState(nextState: RestoreState): void {
     if (!isClosed.current) setState(nextState);
+    // Closing the sheet does not stop the writes, so their outcome is still reported.
+    else if (nextState.stage === 'restored') showToast('Restored');
+    else if (nextState.stage === 'failed') showToast('Could not restore everything. Try again.');
   }
 
   async function chooseFile(): Promise<void> {
     isClosed.current = false;
     const file = await pickFile();
     if (!file) return;
-    showState({ stage: 'checking', progress: 0 });
-    const outcome = await planRestore(keyValueStore, file, (progress) =>
+    const reportProgress = throttleProgress((progress) =>
       showState({ stage: 'checking', progress }),
     );
+    reportProgress(0);
+    const outcome = await planRestore(keyValueStore, file, reportProgress);
     if ('problem' in outcome) return showState({ stage: 'refused', problem: outcome });
 
     const { plan } = outcome;
@@ -63,7 +70,9 @@ export function useRestore(): Restore {
 
   async function applyChanges(changes: RestoreChanges): Promise<void> {
     const { plan, preparer } = changes;
-    const reportProgress = (progress: number): void => showState({ stage: 'restoring', progress });
+    const reportProgress = throttleProgress((progress) =>
+      showState({ stage: 'restoring', progress }),
+    );
     reportProgress(0);
     const writtenCount = await store.writeItems(plan.items, reportProgress);
     const isPreparerStored =

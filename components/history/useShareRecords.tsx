@@ -13,6 +13,7 @@ import { Overlay } from '../ui/Overlay';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Sheet } from '../ui/Sheet';
 import { useExclusiveTask } from '../ui/useExclusiveTask';
+import { throttleProgress } from './throttleProgress';
 import { useUpdateBackupStatus } from './useBackupStatus';
 
 interface ShareRecords {
@@ -40,9 +41,10 @@ export function useShareRecords(): ShareRecords {
     header: Header,
   ): Promise<BackupOutcome | null> {
     isCanceled.current = false;
-    const outcome = await createBackup(keyValueStore, keys, header, (fraction) => {
+    const reportProgress = throttleProgress((fraction) => {
       if (keys.length > BATCH_SIZE && !isCanceled.current) setProgress(fraction);
     });
+    const outcome = await createBackup(keyValueStore, keys, header, reportProgress);
     setProgress(null);
     return isCanceled.current ? null : outcome;
   }

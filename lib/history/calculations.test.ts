@@ -1,4 +1,12 @@
-import * as SAMPLES from '../../dev/samples/documents';
+import {
+  APARTMENTS,
+  EXTREME,
+  GRAVITY_LINE,
+  HOUSE,
+  LOOP,
+  PUMP_CURVE,
+  WELL,
+} from '../../dev/samples/documents';
 import { calculateSample } from '../../dev/samples/sampleDocument';
 import { createHistoryKeyValueStore, createTestRecord } from '../../test/support/historyBuilders';
 import { createRecord } from '../calculation/record';
@@ -15,12 +23,12 @@ function createHistory(recordCount: number) {
 
 afterEach(() => jest.useRealTimers());
 
-it.each(['HOUSE', 'APARTMENTS', 'WELL', 'PUMP_CURVE', 'GRAVITY_LINE', 'LOOP', 'EXTREME'] as const)(
+it.each(Object.entries({ HOUSE, APARTMENTS, WELL, PUMP_CURVE, GRAVITY_LINE, LOOP, EXTREME }))(
   'reads back a record of the sample %s',
-  async (sampleName) => {
+  async (_sampleName, document) => {
     const { history, addCalculation } = createHistory(0);
     const details = { name: '🚿 "A" \\ <b>صاعد</b>', notes: 'One\nTwo', projectId: null };
-    const record = createRecord(calculateSample(SAMPLES[sampleName]), details, new Date());
+    const record = createRecord(calculateSample(document), details, new Date());
     await addCalculation(record, null);
     // JSON has no negative zero.
     expect(await readCalculation(history, record.id)).toEqual(JSON.parse(JSON.stringify(record)));

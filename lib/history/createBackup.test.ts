@@ -3,6 +3,7 @@ import {
   createBackupText,
   createFixtureStore,
   createHistoryKeyValueStore,
+  createTestProject,
   createTestRecord,
   restoreText,
 } from '../../test/support/historyBuilders';
@@ -23,8 +24,11 @@ it('includes an unreadable record as it is', async () => {
   expect(JSON.parse(text).unreadable).toEqual([item]);
 });
 
-it('stays restorable when a stored record is out of range', async () => {
-  const source = createHistoryKeyValueStore(createTestRecord({ name: 'x'.repeat(61) }));
+it.each([
+  ['record', createTestRecord],
+  ['project', createTestProject],
+])('stays restorable when a stored %s is out of range', async (_title, createValue) => {
+  const source = createHistoryKeyValueStore(createValue({ name: 'x'.repeat(61) }));
   const target = createMemoryStore();
   await restoreText(target, await createBackupText(source));
   expect(target.items).toEqual(source.items);

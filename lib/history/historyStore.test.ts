@@ -114,6 +114,14 @@ describe('a stalled write', () => {
   });
 });
 
+it('stops writing once a whole batch has failed', async () => {
+  const store = createMemoryStore();
+  store.failsWrite = jest.fn(() => true);
+  const items = Array.from({ length: 60 }, () => encodeCalculation(createTestRecord()));
+  expect(await new HistoryStore(store).writeItems(items)).toBe(0);
+  expect(store.failsWrite).toHaveBeenCalledTimes(25);
+});
+
 describe('load', () => {
   it('fails when every read is rejected, and succeeds on retry', async () => {
     const store = createHistoryKeyValueStore(FIRST, SECOND);

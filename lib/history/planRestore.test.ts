@@ -84,8 +84,11 @@ describe('merge', () => {
 
   it('ignores key order and updatedAt', async () => {
     const reordered = Object.fromEntries(Object.entries(FIRST).reverse()) as typeof FIRST;
-    const target = createHistoryKeyValueStore({ ...reordered, updatedAt: PROJECT.updatedAt });
-    const text = await createBackupText(createHistoryKeyValueStore(FIRST));
+    const target = createHistoryKeyValueStore(
+      { ...reordered, updatedAt: PROJECT.updatedAt },
+      { ...PROJECT, updatedAt: FIRST.updatedAt },
+    );
+    const text = await createBackupText(createHistoryKeyValueStore(FIRST, PROJECT));
     expect((await restoreText(target, text)).plan.items).toEqual([]);
   });
 
@@ -166,6 +169,11 @@ describe('refusal', () => {
     ['a newer project', 'newer', (file) => (file.projects[0].schemaVersion = 2)],
     ['no list of records', 'damaged', (file) => delete file.calculations],
     ['a record without a result', 'damaged', (file) => delete file.calculations[1].result],
+    [
+      'a local time',
+      'damaged',
+      (file) => (file.projects[0].updatedAt = '2027-01-04T09:00:00+05:30'),
+    ],
     ['the entitlement key', 'damaged', (file) => (file.unreadable[0].key = 'truebore/entitlement')],
     ['a long project name', 'out-of-range', (file) => (file.projects[0].name = 'x'.repeat(61))],
     [
@@ -204,6 +212,11 @@ describe('refusal', () => {
   ])('checks a size of %d bytes before reading', async (sizeBytes, problem) => {
     const file = { sizeBytes, readText: () => Promise.reject(new Error('Simulated failure')) };
     expect(await planRestore(createMemoryStore(), file, () => {})).toEqual({ problem });
+  });
+
+  it('names the record at fault', async () => {
+    const text = await editSourceFile((file) => (file.calculations[1].notes = 'x'.repeat(501)));
+    expect(await planTextRestore(createMemoryStore(), text)).toHaveProperty('name', 'A');
   });
 
   it('plans nothing when the stored keys cannot be listed', async () => {

@@ -26,11 +26,20 @@ export interface IncomingItem extends StoredText {
 /** The longest time for which validation blocks rendering and input. */
 const SLICE_MS = 40;
 
+/** History sorts timestamps as strings, which requires the exact form of `toISOString`. */
+function hasUtcTimestamps({
+  createdAt,
+  updatedAt,
+}: Record<'createdAt' | 'updatedAt', string>): boolean {
+  return [createdAt, updatedAt].every((timestamp) => new Date(timestamp).toJSON() === timestamp);
+}
+
 function validateProject(json: unknown): IncomingItem | ContentProblem {
   const outcome = decodeJson(PROJECT_FORMAT, json);
   if (outcome.status !== 'read')
     return { problem: outcome.status === 'newer' ? 'newer' : 'damaged' };
   const { id, updatedAt } = outcome.value;
+  if (!hasUtcTimestamps(outcome.value)) return { problem: 'damaged' };
   if (!isProjectValid(outcome.value)) return { problem: 'out-of-range' };
   return { kind: 'project', key: getProjectKey(id), text: JSON.stringify(json), updatedAt };
 }
@@ -40,6 +49,7 @@ function validateCalculation(json: unknown): IncomingItem | ContentProblem {
   if (outcome.status !== 'read')
     return { problem: outcome.status === 'newer' ? 'newer' : 'damaged' };
   const { id, name, updatedAt } = outcome.value;
+  if (!hasUtcTimestamps(outcome.value)) return { problem: 'damaged' };
   const problem = findRecordProblem(outcome.value);
   if (problem) return { problem, name };
   return { kind: 'calculation', key: getCalculationKey(id), text: JSON.stringify(json), updatedAt };

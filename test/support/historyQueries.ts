@@ -8,7 +8,7 @@ export function listRowTitles(): string[] {
   const getCellIndex = (row: typeof screen.root): number =>
     findAncestor(row, (props) => 'index' in props).props.index;
   return screen
-    .queryAllByRole('button', { name: / GPM, [\d.,]+ psi/ })
+    .queryAllByRole('button', { name: / GPM, .*, [\d.,−]+ (psi|GPM) / })
     .sort((first, second) => getCellIndex(first) - getCellIndex(second))
     .map((row) => row.props.accessibilityLabel.split(', ')[0]);
 }

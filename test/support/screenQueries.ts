@@ -17,19 +17,6 @@ export function findAncestor(
   return ancestor;
 }
 
-const ROW_SUBTITLE = /, [^,]* GPM[^,]*/;
-
-/** The accessible names of the History rows, without their subtitles, in screen order. */
-export function listRowNames(): string[] {
-  // FlashList recycles cells, so their order in the tree is not their order on screen.
-  const getCellIndex = (row: TestElement): number =>
-    findAncestor(row, (props) => 'index' in props).props.index;
-  return screen
-    .queryAllByLabelText(/, [\d.,]+ psi/)
-    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
-    .map((row) => row.props.accessibilityLabel.replace(ROW_SUBTITLE, ''));
-}
-
 /** The upgrade sheet, or null while it is closed. */
 export function queryUpgradeSheet() {
   return screen.queryByLabelText('Truebore Pro');

@@ -1,16 +1,5 @@
-import { createMemoryStore, type MemoryStore } from '../../dev/fakes/memoryStore';
-import { CALCULATION_FORMAT, type SavedCalculation } from '../../lib/calculation/record';
+import type { MemoryStore } from '../../dev/fakes/memoryStore';
 import { getCalculationKey } from '../../lib/history/historyKeys';
-import { encodeValue } from '../../lib/storage/format';
-
-export function createStoreWith(...calculations: SavedCalculation[]): MemoryStore {
-  return createMemoryStore(
-    calculations.map((calculation) => [
-      getCalculationKey(calculation.id),
-      encodeValue(CALCULATION_FORMAT, calculation),
-    ]),
-  );
-}
 
 export function countRecords(store: MemoryStore): number {
   return [...store.items.keys()].filter((key) => key.startsWith(getCalculationKey(''))).length;

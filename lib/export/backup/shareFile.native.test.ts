@@ -18,7 +18,8 @@ jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
 const { open: openMock } = TurboModuleRegistry.getEnforcing<any>('RNShare');
 const FILE = { fileName: 'Truebore backup.json', mimeType: 'application/json', text: '{"a":"ñ"}' };
 
-const getSharedUrl = (): string => openMock.mock.lastCall[0].url;
+/** On iOS, react-native-share moves `url` into `urls`. */
+const getSharedUrl = (): string => openMock.mock.lastCall[0].urls[0];
 
 beforeEach(() => openMock.mockReset().mockResolvedValue({ success: true, message: 'OK' }));
 

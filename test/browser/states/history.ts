@@ -64,7 +64,7 @@ export const HISTORY_STATES = {
 
   'detail-view': createState('history', openDetail, 'Load into calculator'),
   'detail-system': createState('projects', [history, press(/^Whole house/)], 'Permit set'),
-  'detail-outdated': createState('outdated-record', [history, press(/^Older job/)], 'differently now'),
+  'detail-outdated': createState('outdated-record', [history, press(/^Older job/)], 'result is different'),
   'detail-edit': createState('history', [...openDetail, press('Edit')], 'Edit name and notes'),
   'detail-delete': createState('history', [...openDetail, press('Delete')], 'Delete this calculation?'),
   'detail-long-text': createState('history', [...openDetail, press('Edit'), fill('Name', LONG_NAME), fill('Notes', LONG_NOTES), save], 'as built'),
