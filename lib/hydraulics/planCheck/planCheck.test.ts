@@ -1,6 +1,7 @@
 import {
   createExampleHouse,
   createFactory,
+  createOutlet,
   createPump,
   createValve,
   solveRun,
@@ -65,6 +66,17 @@ it('has no rate and no table when the rise uses the pressure', () => {
 it.each<[string, Parameters<typeof solveRun>]>([
   ['without a supply', [[{}], { requiredPsi: 20 }]],
   ['without a required pressure', [[{}], { lowestPsi: 40 }]],
+  [
+    'where the required pressure is only a lower bound',
+    [
+      [{}],
+      {
+        demandMethod: 'upc',
+        lowestPsi: 40,
+        outlets: [createOutlet({ typedFixtureUnits: 10, hasTypedFlushometers: true })],
+      },
+    ],
+  ],
   ['in a loop', [[{}], { sourceKind: 'loop' }]],
   ['for a found flow', [[{ flowGpm: null }], { lowestPsi: 40, flowGoal: 'open-outlet' }]],
 ])('is null %s', (_title, run) => {

@@ -52,7 +52,8 @@ function calculatePathFigures(
   budget: Budget | undefined,
 ): PathFigures[] {
   const { requiredPsi, marginPsi } = connection;
-  if (!budget || requiredPsi === null || marginPsi === null) return [];
+  if (!budget || node.hasUnknownRequirement || requiredPsi === null || marginPsi === null)
+    return [];
   const { startPsi, boostPsi, deviceLossPsi, elevationLossPsi, frictionLengthFt } = budget;
   const availablePsi = startPsi + boostPsi - deviceLossPsi - elevationLossPsi - requiredPsi;
   const hasAllowance = availablePsi > 0 && frictionLengthFt > 0;

@@ -58,7 +58,8 @@ function collectBoostedNodes(nodes: readonly PipeNode[]): Set<PipeNode> {
 function collectUnboundedNodes(nodes: readonly PipeNode[]): Set<PipeNode> {
   const withUnknownMargin = collectUpstream(
     nodes,
-    ({ children, connections }) =>
+    ({ children, connections, hasUnknownRequirement }) =>
+      hasUnknownRequirement ||
       connections.some(({ marginPsi }) => marginPsi === null) ||
       (children.length === 0 && connections.length === 0),
   );

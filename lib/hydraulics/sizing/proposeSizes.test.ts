@@ -5,6 +5,7 @@ import { getProposal, listProposedSizeIds } from '../../../test/support/sizingQu
 import {
   createExampleHouse,
   createLoss,
+  createOutlet,
   createPipe,
   createPump,
   createTank,
@@ -163,6 +164,13 @@ describe('without a pressure to size for', () => {
   ])('reduces no pipe with %s', (_title, options) => {
     const result = solveRun([{ sizeId: '2' }, { materialId: 'pex' }], options);
     expect(listProposedSizeIds(result)).toEqual(['2', '1']);
+  });
+
+  it('reduces no pipe to typed flushometer units, whose pressure was not entered', () => {
+    const outlets = [createOutlet({ typedFixtureUnits: 100, hasTypedFlushometers: true })];
+    const options = { demandMethod: 'upc', lowestPsi: 60, outlets } as const;
+    const result = solveRun([{ sizeId: '4', flowGpm: null }], options);
+    expect(proposeSizes(result)).toEqual({ kind: 'unchanged' });
   });
 
   it('leaves a typed diameter that passes unchanged', () => {

@@ -1,5 +1,6 @@
 import type { DeviceInput, LossInput, PipeInput } from '../input';
 import type { ConnectionResult, DeviceResult, PipeResult, SystemResult } from '../result';
+import { listFindings } from '../resultQueries';
 
 export interface SolvedDevice {
   input: DeviceInput;
@@ -18,10 +19,18 @@ export interface PipeNode {
   /** In flow order: the inlet's, then the end's. */
   devices: SolvedDevice[];
   connections: ConnectionResult[];
+  /** A connection's required pressure is missing, or is only a lower bound. */
+  hasUnknownRequirement: boolean;
 }
 
 /** One node for each pipe, parents first. */
-export function listPipeNodes({ input, pipes, devices, connections }: SystemResult): PipeNode[] {
+export function listPipeNodes(system: SystemResult): PipeNode[] {
+  const { input, pipes, devices, connections } = system;
+  const unknownRequirementIds = new Set(
+    listFindings(system)
+      .filter(({ cause }) => cause === 'no-required-pressure')
+      .map(({ pipeId }) => pipeId),
+  );
   const nodesById = new Map<string | null, PipeNode>();
   input.pipes.forEach((pipe, index) => {
     const result = pipes[index];
@@ -36,6 +45,7 @@ export function listPipeNodes({ input, pipes, devices, connections }: SystemResu
       copyCount: pipe.repeatCount * (parent?.copyCount ?? 1),
       devices: [],
       connections: [],
+      hasUnknownRequirement: unknownRequirementIds.has(pipe.id),
     };
     parent?.children.push(node);
     nodesById.set(pipe.id, node);
