@@ -43,18 +43,14 @@ function keepFocusOnToolbarPress(): void {
 
 /** react-native-web takes any scroll for a drag, and so blurs an input that was scrolled into view. */
 function keepFocusOnScroll(): void {
+  // It reports the end of a scroll 100 ms after the last scroll event.
+  const SCROLL_END_MS = 250;
+  let lastScrollMs = -Infinity;
+  document.addEventListener('scroll', () => (lastScrollMs = performance.now()), true);
   const { blur } = HTMLInputElement.prototype;
   HTMLInputElement.prototype.blur = function blurUnlessScrolling(): void {
-    if (window.event?.type !== 'scroll') blur.call(this);
+    if (performance.now() - lastScrollMs > SCROLL_END_MS) blur.call(this);
   };
-}
-
-/** On a phone, KeyboardAwareScrollView scrolls the focused input clear of the fraction keys. */
-function revealFocusedInputs(): void {
-  document.addEventListener('focusin', ({ target }) => {
-    if (target instanceof HTMLInputElement && target.inputMode === 'decimal')
-      target.scrollIntoView({ block: 'nearest' });
-  });
 }
 
 /** Makes the browser behave as a phone does, where the app depends on it. */
@@ -70,5 +66,6 @@ export function prepareBrowser(): void {
   document.head.append(style);
   makeScrollViewsFocusable();
   keepFocusOnToolbarPress();
+  revealFocusedInputs();
   keepFocusOnScroll();
 }

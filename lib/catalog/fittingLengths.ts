@@ -187,3 +187,18 @@ export const FITTING_LENGTHS_FT: Record<JointTypeId, Partial<Record<FittingId, L
     },
   },
 };
+
+/**
+ * The F1960 table lists only 90° elbows and tees. Other expansion fittings take the plastic insert's
+ * length, since Crane's is several times too low for any PEX fitting.
+ */
+export function findTableLengthFt(
+  jointTypeId: JointTypeId,
+  fittingId: FittingId,
+  sizeIn: number,
+): number | undefined {
+  const lengthFt = FITTING_LENGTHS_FT[jointTypeId][fittingId]?.[sizeIn];
+  return lengthFt === undefined && jointTypeId === 'plastic-expansion'
+    ? findTableLengthFt('plastic-insert', fittingId, sizeIn)
+    : lengthFt;
+}

@@ -99,10 +99,16 @@ export function getFixture(fixtureId: string): Fixture {
   return fixture;
 }
 
+const PARTS_BY_ID = new Map(
+  FIXTURES.map((fixture) => [
+    fixture.id,
+    fixture.partIds.length > 0 ? fixture.partIds.map(getFixture) : [fixture],
+  ]),
+);
+
 /** The fixtures of a bathroom group, or the fixture itself. */
-export function listFixtureParts(fixtureId: string): Fixture[] {
-  const fixture = getFixture(fixtureId);
-  return fixture.partIds.length > 0 ? fixture.partIds.map(getFixture) : [fixture];
+export function listFixtureParts(fixtureId: string): readonly Fixture[] {
+  return PARTS_BY_ID.get(fixtureId) ?? [getFixture(fixtureId)];
 }
 
 /** Whether the fixture draws water from a pipe that supplies `supplyKind`. */

@@ -1,4 +1,4 @@
-import { FITTING_LENGTHS_FT } from '../catalog/fittingLengths';
+import { findTableLengthFt } from '../catalog/fittingLengths';
 import { FITTINGS, type FittingId, type FittingValues } from '../catalog/fittings';
 import { findFittingTableSizeIn } from '../catalog/pipeSizes';
 import type { PipeInput } from './input';
@@ -27,10 +27,9 @@ export function calculateFittingLengthFt(
   { sizeId, diameterIn }: ResolvedSize,
 ): number {
   const craneLengthFt = (FITTINGS[fittingId].lengthDiameterRatio * diameterIn) / 12;
-  const lengthsBySize = jointTypeId && FITTING_LENGTHS_FT[jointTypeId][fittingId];
-  if (!lengthsBySize) return craneLengthFt;
+  if (jointTypeId === null) return craneLengthFt;
   const sizeIn = findFittingTableSizeIn({ materialId, pipeTypeId, sizeId, diameterIn });
-  return Math.max(craneLengthFt, lengthsBySize[sizeIn] ?? 0);
+  return Math.max(craneLengthFt, findTableLengthFt(jointTypeId, fittingId, sizeIn) ?? 0);
 }
 
 /** The counted fittings or, without any, the system's allowance; plus the pipe's extra length. */

@@ -49,7 +49,7 @@ function isMeter({ kind, lossKind }: PlacedDevice): boolean {
   return kind === 'loss' && lossKind === 'meter';
 }
 
-function findDefaultLocation(input: PlacementInput, kind: DeviceKind): DeviceLocation {
+export function findDefaultLocation(input: PlacementInput, kind: DeviceKind): DeviceLocation {
   const trunk = listTrunkLocations(input);
   const [source] = trunk;
   if (!source) throw new RangeError('input.pipes is empty');

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
 export async function openApp(page: Page, scenario = '') {
+  // An edit to the source during a test would otherwise reload the page.
+  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
   await page.goto(scenario ? `/?scenario=${scenario}` : '/');
   await page.getByRole('button', { name: 'Calculate' }).waitFor({ timeout: 150_000 });
 }

@@ -40,7 +40,6 @@ async function saveResult(page: Page, name: string) {
 async function addEquipment(page: Page, title: string, buttonName: string) {
   await pressButton(page, title);
   await pressButton(page, buttonName);
-  await pressButton(page, 'Done');
 }
 
 /** Types each of the space-separated `numbers` in the focused field, and presses Next. */
@@ -160,7 +159,7 @@ test.describe('on a German phone', () => {
 
   test('a first metric result takes two numbers, a chip and Calculate', async ({ page }) => {
     await openApp(page, 'si');
-    await enterPipe(page, { flow: '18', size: '22', length: '10,0' });
+    await enterPipe(page, { flow: '18', size: '22 mm', length: '10,0' });
     await pressButton(page, 'Calculate');
 
     await expect(
@@ -184,6 +183,11 @@ test('a downloaded backup restores on an empty phone', async ({ page }) => {
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^(Restore|Add)/ })
+    .click();
+  await page.getByText('These are now on this phone').waitFor();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Close/ })
     .click();
   await openTab(page, 'History');
 

@@ -1,14 +1,7 @@
-import type { DeviceDocument, PipeDocument, SystemDocument } from '../document';
+import { findDefaultLocation, findNextDeviceId } from '../../hydraulics/placement';
+import type { DeviceDocument, SystemDocument } from '../document';
 import { listFieldKeys, type Fields } from '../fields';
-import {
-  findDevice,
-  findPipe,
-  getFirstPipe,
-  listChildren,
-  listPipeDevices,
-  listPipeOutlets,
-  listPipesInOrder,
-} from '../tree';
+import { findDevice, findPipe, listPipeDevices, listPipesInOrder } from '../tree';
 import { swapItems, updateDevice } from './update';
 
 export type DevicePlacement = Pick<DeviceDocument, 'pipeId' | 'position'>;
@@ -16,66 +9,35 @@ export type NewDevice = Omit<DeviceDocument, keyof DevicePlacement | 'fields'> &
   fields?: Fields;
 };
 
-/** The usual order of the devices at one position. An open source has no pressure before its pump. */
-const DEVICE_ORDERS: Record<'main' | 'open' | 'loop', DeviceDocument['kind'][]> = {
-  main: ['loss', 'pump', 'tank', 'valve', 'heater'],
-  open: ['pump', 'tank', 'loss', 'valve', 'heater'],
-  loop: ['pump', 'tank', 'loss', 'valve', 'heater'],
-};
-
-/** The pipes from the source to the first branch or outlet. */
-function listTrunk(document: SystemDocument): PipeDocument[] {
-  const pipes = listPipesInOrder(document);
-  const endIndex = pipes.findIndex(
-    ({ id }) =>
-      listChildren(document, id).length !== 1 ||
-      listPipeOutlets(document, id).some((outlet) => !outlet.isReference),
-  );
-  return pipes.slice(0, endIndex + 1);
-}
-
 export function findDefaultPlacement(
   document: SystemDocument,
   kind: DeviceDocument['kind'],
 ): DevicePlacement {
-  const trunk = listTrunk(document);
-  const source: DevicePlacement = { pipeId: getFirstPipe(document).id, position: 'inlet' };
-  const trunkEnd: DevicePlacement = { pipeId: trunk.at(-1)?.id ?? source.pipeId, position: 'end' };
-  const findLast = (isMatch: (device: DeviceDocument) => boolean): DevicePlacement => {
-    const devices = trunk.flatMap(({ id }) => listPipeDevices(document, id));
-    const { pipeId, position } = devices.filter(isMatch).at(-1) ?? source;
-    return { pipeId, position };
-  };
-  const isOpen = document.system.sourceKind === 'open';
-
-  switch (kind) {
-    case 'loss':
-      return isOpen ? findLast((device) => device.kind === 'tank') : source;
-    case 'heater':
-      return source;
-    case 'pump':
-      return isOpen ? source : findLast((device) => device.lossKind === 'meter');
-    case 'tank':
-      return isOpen ? trunkEnd : findLast((device) => device.kind === 'pump');
-    case 'valve':
-      return findLast(
-        (device) => device.lossKind === 'meter' || device.kind === 'pump' || device.kind === 'tank',
-      );
-  }
+  const outlets = document.outlets.map(({ pipeId, hotPipeId = null, isReference = false }) => ({
+    pipeId,
+    hotPipeId,
+    isReference,
+  }));
+  const source = { kind: document.system.sourceKind };
+  const pipes = listPipesInOrder(document);
+  return findDefaultLocation({ source, pipes, devices: document.devices, outlets }, kind);
 }
 
-/** Inserts `device` before the first device at its position that usually comes after it. */
-function insertDevice(document: SystemDocument, device: DeviceDocument): SystemDocument {
-  const order = DEVICE_ORDERS[document.system.sourceKind];
+/** A null `beforeDeviceId` puts `device` last at its position. */
+export function insertDevice(
+  document: SystemDocument,
+  device: DeviceDocument,
+  beforeDeviceId: string | null,
+): SystemDocument {
   const devices = document.devices.filter(({ id }) => id !== device.id);
-  const nextIndex = devices.findIndex(
-    ({ pipeId, position, kind }) =>
-      pipeId === device.pipeId &&
-      position === device.position &&
-      order.indexOf(kind) > order.indexOf(device.kind),
-  );
-  devices.splice(nextIndex === -1 ? devices.length : nextIndex, 0, device);
+  const index = devices.findIndex(({ id }) => id === beforeDeviceId);
+  devices.splice(index === -1 ? devices.length : index, 0, device);
   return { ...document, devices };
+}
+
+function insertInUsualOrder(document: SystemDocument, device: DeviceDocument): SystemDocument {
+  const system = { source: { kind: document.system.sourceKind }, devices: document.devices };
+  return insertDevice(document, device, findNextDeviceId(system, device.kind, device));
 }
 
 export function addDevice(
@@ -84,7 +46,7 @@ export function addDevice(
   placement = findDefaultPlacement(document, device.kind),
 ): SystemDocument {
   if (findDevice(document, device.id) || !findPipe(document, placement.pipeId)) return document;
-  return insertDevice(document, { fields: {}, ...device, ...placement });
+  return insertInUsualOrder(document, { fields: {}, ...device, ...placement });
 }
 
 export function removeDevice(document: SystemDocument, id: string): SystemDocument {
@@ -100,7 +62,7 @@ export function placeDevice(
   const device = findDevice(document, id);
   const isThere = device?.pipeId === pipeId && device.position === position;
   if (!device || isThere || !findPipe(document, pipeId)) return document;
-  return insertDevice(document, { ...device, pipeId, position });
+  return insertInUsualOrder(document, { ...device, pipeId, position });
 }
 
 /** Exchanges a device with its neighbor at the same position, upstream (-1) or downstream (1). */

@@ -2,7 +2,7 @@ import type { DevicePlacement, RemedyEdit, SizingProposal } from '../../hydrauli
 import { createId } from '../createDocument';
 import { SWITCH_SETTINGS, SYSTEM_ID, type DeviceDocument, type SystemDocument } from '../document';
 import { findPipeType } from '../../catalog/pipeSizes';
-import { removeDevice } from './deviceEdits';
+import { insertDevice, removeDevice } from './deviceEdits';
 import { clearFields, setFieldValue } from './fieldEdits';
 import { selectMaterial, selectPipeType, selectSize } from './pipeEdits';
 import { updateDevice, updatePipe } from './update';
@@ -16,16 +16,16 @@ function applySizes(document: SystemDocument, sizeIds: Record<string, string>): 
   );
 }
 
-function insertDevice(
+function addPlacedDevice(
   document: SystemDocument,
   kind: DeviceDocument['kind'],
   { pipeId, position, beforeDeviceId }: DevicePlacement,
 ): SystemDocument {
-  const devices = [...document.devices];
-  const index = devices.findIndex(({ id }) => id === beforeDeviceId);
-  const device = { id: createId(), pipeId, position, kind, fields: {} };
-  devices.splice(index === -1 ? devices.length : index, 0, device);
-  return { ...document, devices };
+  return insertDevice(
+    document,
+    { id: createId(), pipeId, position, kind, fields: {} },
+    beforeDeviceId,
+  );
 }
 
 /** Apply it to the document that it was proposed for. */
@@ -34,7 +34,7 @@ export function applySizeProposal(
   { sizeIds, valves }: Pick<SizingProposal, 'sizeIds' | 'valves'>,
 ): SystemDocument {
   return valves.reduce(
-    (edited, placement) => insertDevice(edited, 'valve', placement),
+    (edited, placement) => addPlacedDevice(edited, 'valve', placement),
     applySizes(document, sizeIds),
   );
 }
@@ -62,7 +62,7 @@ export function applyRemedy(document: SystemDocument, remedy: RemedyEdit): Syste
     case 'raise-supply':
       return setFieldValue(document, SYSTEM_ID, 'lowestPressure', remedy.lowestPsi);
     case 'add-pump':
-      return insertDevice(document, 'pump', remedy.placement);
+      return addPlacedDevice(document, 'pump', remedy.placement);
     case 'resize-pump':
       return updateDevice(clearFields(document, remedy.deviceId, ['boost']), remedy.deviceId, {
         hasCurve: false,

@@ -87,7 +87,7 @@ export const PIPE_TOPICS: readonly FormulaTopic[] = [
     remarks: [
       'Taking the larger is Truebore’s choice: the copper table omits most small valves, and Crane is far too low for PEX inserts. Metric pipe reads the table at the nearest inch bore.',
       'A percentage allowance applies to every pipe that has no count of its own.',
-      'The table for expansion (F1960) fittings has only 90° elbows and tees, and push-fit fittings have none. For others, enter the maker’s figure as extra equivalent length.',
+      'The table for expansion (F1960) fittings has only 90° elbows and tees, so the others count as plastic inserts. For push-fit fittings, enter the maker’s figure as extra equivalent length.',
     ],
   },
 ];
