@@ -10,6 +10,7 @@ import {
   LOOP,
   ONE_PIPE,
   PUMP_CURVE,
+  REFERENCE_LIST,
   SHORT_RUN,
   WELL,
 } from './samples/documents';
@@ -54,6 +55,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   apartments: { draft: APARTMENTS },
   'large-system': { draft: createLargeSystem(500) },
   extreme: { draft: EXTREME },
+  'reference-list': { draft: REFERENCE_LIST },
 
   history: { recordCount: 5 },
   'full-history': { recordCount: 10 },

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../lib/theme/metrics';
+import { attachUnits } from '../../lib/units/formatNumber';
 import { layout } from '../ui/layout';
 import { getStatusColor, StatusIcon, type StatusTone } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
@@ -39,7 +40,7 @@ export function StatusLine({ tone, text, isLarge }: StatusLineProps): ReactEleme
         color={getStatusColor(tone)}
         style={layout.shrink}
       >
-        {text}
+        {attachUnits(text)}
       </Text>
     </View>
   );

@@ -6,7 +6,6 @@ import { describeConnection, listConnectionReports } from '../../lib/report/conn
 import type { StatusReport } from '../../lib/report/model';
 import { describePrimaryFigure } from '../../lib/report/primary';
 import { describeStatus } from '../../lib/report/status';
-import { formatCount } from '../../lib/units/formatNumber';
 import { formatPhrase, phrase, type Phrase } from '../../lib/units/phrase';
 import { Caption } from '../ui/Text';
 import { LiveFooter, StatusLine } from './LiveFooter';
@@ -16,10 +15,7 @@ import { useFocusedEvaluation } from './useFocusedEvaluation';
 function describeEvaluation({ errors, result }: Evaluation): StatusReport & { caption: Phrase } {
   if (!result) {
     const invalidCount = errors.filter(({ isMissing }) => !isMissing).length;
-    const label =
-      invalidCount > 0
-        ? `${formatCount(invalidCount, 'entry', 'entries')} to fix`
-        : `${formatCount(errors.length, 'value')} missing`;
+    const label = invalidCount > 0 ? `${invalidCount} to fix` : `${errors.length} to fill in`;
     return { caption: 'No result yet', tone: 'neutral', label, caveat: null };
   }
   const { amount, caption } = describePrimaryFigure(getPrimaryFigure(result));

@@ -165,16 +165,21 @@ export function describeSupply(document: SystemDocument, pipeId: string): Phrase
 
 /** For the outline's first row. */
 export function describeSource(document: SystemDocument): Phrase | null {
-  const { sourceKind, demandMethod, flowGoal } = document.system;
+  const { sourceKind, demandMethod, flowGoal, fields } = document.system;
   if (sourceKind === 'loop') return 'Method, temperature and limits';
   const hasFixtures = document.outlets.some(
-    ({ fields, isReference }) =>
-      !isReference && Object.keys(fields).some((name) => /^fixture:|Load$/.test(name)),
+    (outlet) =>
+      !outlet.isReference &&
+      Object.keys(outlet.fields).some((name) => /^fixture:|Load$/.test(name)),
   );
   return joinParts([
     sourceKind === 'open'
       ? 'From the water’s surface'
       : (describeSupplyPressure(document) ?? 'Add the supply pressure'),
+    sourceKind === 'main' &&
+      fields.lowestPressure &&
+      !fields.highestPressure &&
+      'highest not given',
     flowGoal ? 'Finding the flow' : hasFixtures && `${DEMAND_METHOD_LABELS[demandMethod]} demand`,
   ]);
 }

@@ -78,7 +78,7 @@ it('leads from Calculate to the Lengths screen while several are missing', async
 
   await pressButton('Calculate');
   await advanceTime(1000);
-  expect(screen.getAllByLabelText('Length')).toHaveLength(3);
+  expect(screen.getAllByLabelText('Length')).toHaveLength(2);
   expect(getFocusedLabel()).toBe('Length');
 });
 

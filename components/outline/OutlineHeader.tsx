@@ -16,6 +16,7 @@ import { ListCard } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { IconTile, ListRow } from '../ui/ListRow';
+import { formatDetail } from './formatDetail';
 import { OutlineRow } from './OutlineRow';
 import type { RailShape } from './Rail';
 
@@ -71,7 +72,7 @@ export function OutlineHeader({ evaluation: { document, errors }, format }: Prop
         shape={{ ...SOURCE_SHAPE, icon: SOURCE_ICONS[system.sourceKind] }}
         title={getSourceName(system.sourceKind)}
         spokenPosition="settings of the whole system"
-        detail={formatPhrase(describeSource(document) ?? '', format)}
+        detail={formatDetail(describeSource(document) ?? '', format)}
         figure={
           supplyPsi === null
             ? null

@@ -36,11 +36,7 @@ interface Props {
 }
 
 function Note({ tone, text }: RowNote): ReactElement {
-  return tone === 'neutral' ? (
-    <Caption>{text}</Caption>
-  ) : (
-    <StatusLine tone={tone} text={attachUnits(text)} />
-  );
+  return tone === 'neutral' ? <Caption>{text}</Caption> : <StatusLine tone={tone} text={text} />;
 }
 
 /** The visible text in its order, so that voice control matches it, then what only the rail shows. */

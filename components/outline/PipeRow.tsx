@@ -3,12 +3,12 @@ import { memo, type ReactElement } from 'react';
 import type { SystemDocument } from '../../lib/calculation/document';
 import { readField } from '../../lib/calculation/fieldValues';
 import { appendSide, getSourceName } from '../../lib/report/names';
-import type { OutlineNode } from '../../lib/report/outlineLayout';
-import { capitalizeText } from '../../lib/report/text';
+import { MAX_LANE, type OutlineNode } from '../../lib/report/outlineLayout';
 import { createMeasure, type DisplayFormat } from '../../lib/units/amount';
 import { formatPhrase } from '../../lib/units/phrase';
 import type { PipeStatus } from '../calculator/pipeStatus';
 import { getDeviceIcon } from '../equipment/deviceIcons';
+import { formatDetail } from './formatDetail';
 import { describeFoldedPipes, describeOutlinePipe, type OutlinePipe } from './outlineItems';
 import { OutlineRow, type RowNote } from './OutlineRow';
 import type { RailShape } from './Rail';
@@ -68,15 +68,17 @@ export const PipeRow = memo(function PipeRow(props: Props): ReactElement | null 
     ...(copyCount > 1 ? [`${copyCount} copies`] : []),
   ];
   const feed = `from ${pipesById.get(node.parentId)?.name ?? getSourceName(document.system.sourceKind)}`;
-  const description = capitalizeText(formatPhrase(describeOutlinePipe(document, item), format));
+  // Pipes of several depths share the last lane, where the rail cannot show which feeds which.
+  const isFeedShown = node.lane === MAX_LANE && !node.isBranch;
+  const description = formatDetail(describeOutlinePipe(document, item), format);
 
   return (
     <OutlineRow
       shape={createShape(node, item, context)}
       title={name}
       tags={tags}
-      spokenPosition={node.isLaneClamped ? undefined : feed}
-      detail={node.isLaneClamped ? `${description} · ${feed}` : description}
+      spokenPosition={isFeedShown ? undefined : feed}
+      detail={isFeedShown ? `${description} · ${feed}` : description}
       figure={figure && createMeasure(figure, format)}
       status={status && createNote(status)}
       isPressureLow={status?.isPressureLow}

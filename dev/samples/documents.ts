@@ -61,6 +61,15 @@ export const LOOP = createSampleDocument({
   pipes: [{ sizeId: '1', values: { flow: 8, length: 275 } }],
 });
 
+/** A format 1 run, whose first pipe keeps its fixture list beside the flow that the list gave. */
+export const REFERENCE_LIST = createSampleDocument({
+  pipes: [
+    { sizeId: '1', values: { flow: 9.4, length: 60 } },
+    { sizeId: '3/4', values: { flow: 5, length: 30 } },
+  ],
+  outlets: [{ pipeId: 'pipe-1', isReference: true, values: { 'fixture:bathtub-private': 3 } }],
+});
+
 /** The largest figures that the limits allow. */
 export const EXTREME = createSampleDocument({
   pipes: [

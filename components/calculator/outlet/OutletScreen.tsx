@@ -36,7 +36,9 @@ function OutletForm(props: OutletProps): ReactElement {
   const { pipeId, outletId, prepare, prepareLoad } = props;
   const { editDocument } = useDocumentActions();
   const hasOutlet = useDocument((document) => findOutlet(document, outletId) !== undefined);
-  const isSinglePipe = useDocument(({ pipes }) => pipes.length === 1);
+  const isNameable = useDocument(
+    ({ pipes, outlets }) => pipes.length > 1 || outlets.some(({ name }) => name),
+  );
 
   return (
     <Screen footer={<DemandFooter {...props} />}>
@@ -57,7 +59,7 @@ function OutletForm(props: OutletProps): ReactElement {
       <ConnectionCard {...props} />
       <Card>
         <RequiredPressureField pipeId={pipeId} outletId={outletId} />
-        {!isSinglePipe && (
+        {isNameable && (
           <NameField
             ownerId={outletId}
             prepare={prepare}

@@ -4,9 +4,10 @@ import { activateOutlet, removeOutlet } from '../../../lib/calculation/edits/out
 import { findOutlet, listChildren } from '../../../lib/calculation/tree';
 import { formatFixtureName, getFixture } from '../../../lib/catalog/fixtures';
 import { createAmount, createMeasure, type Amount } from '../../../lib/units/amount';
-import { useDocument, useDocumentActions } from '../../../providers/DocumentProvider';
+import { useDocumentActions, useEvaluation } from '../../../providers/DocumentProvider';
 import { Button, TextButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { FieldErrorText } from '../../ui/FieldErrorText';
 import { NoticeCard } from '../../ui/NoticeCard';
 import { RowList } from '../../ui/RowList';
 import { Screen } from '../../ui/Screen';
@@ -21,7 +22,7 @@ const FEEDING_PIPE_BODY = `${END_PIPE_BODY} They will then add to what this pipe
 export function ReferenceList({ outletId }: { outletId: string }): ReactElement | null {
   const format = useCalculationFormat();
   const { editDocument } = useDocumentActions();
-  const document = useDocument((current) => current);
+  const { document, errors } = useEvaluation();
   const outlet = findOutlet(document, outletId);
   if (!outlet) return null;
 
@@ -58,6 +59,9 @@ export function ReferenceList({ outletId }: { outletId: string }): ReactElement 
       />
       <Card title="Fixtures">
         <RowList rows={rows} />
+        {errors.some(({ ownerId }) => ownerId === outletId) && (
+          <FieldErrorText message="An entry of this list cannot be read. Use the fixtures to correct it, or remove the list." />
+        )}
       </Card>
       <TextButton
         label="Remove this list"

@@ -43,7 +43,7 @@ export function PipeFooter({
   const unit =
     pressure && (pipeResult.flowingPsi === null ? `${pressure.unit} loss` : pressure.unit);
   const statusText = status && formatPhrase(status.label, format);
-  const waitingText = !result && !status ? 'Other entries are missing' : null;
+  const waitingText = !result && !status ? 'Waiting for other entries' : null;
   const label = [flowText, pressure && `${pressure.value} ${unit}`, statusText, waitingText];
 
   return (

@@ -7,6 +7,7 @@ import {
   useDocumentActions,
   useEvaluation,
 } from '../../../providers/DocumentProvider';
+import { useEndOutlet } from '../../../providers/useEndOutlet';
 import { useAppNavigation, type StackParams } from '../../navigation/routes';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -55,14 +56,13 @@ function PipeHeader({ pipeId }: { pipeId: string }): ReactElement | null {
 function PipeForm({ pipeId }: { pipeId: string }): ReactElement {
   const { addAfter, addBeside } = useAddPipe('replace');
   const isLoop = useDocument(({ system }) => system.sourceKind === 'loop');
-  const hasCopies = useDocument(({ pipes }) =>
-    pipes.some(({ id, fields }) => id === pipeId && fields.repeatCount),
-  );
+  const { outletId } = useEndOutlet(pipeId);
   const doneButton = (
     <DoneButton
-      isOnScreen={({ screen }, error) =>
-        error.pipeId === pipeId &&
-        (screen === 'Pipe' || screen === 'Calculator' || error.name === 'requiredPressure')
+      isOnScreen={({ screen }, { ownerId, name }) =>
+        ownerId === pipeId
+          ? screen !== 'Fittings' || name === 'rise' || name === 'rating'
+          : ownerId === outletId && name === 'requiredPressure'
       }
     />
   );
@@ -93,7 +93,7 @@ function PipeForm({ pipeId }: { pipeId: string }): ReactElement {
           <RequiredPressureField pipeId={pipeId} />
         </Card>
       )}
-      {(!isLoop || hasCopies) && <PipeRoleCard pipeId={pipeId} />}
+      <PipeRoleCard pipeId={pipeId} />
       <RatingCard pipeId={pipeId} />
     </Screen>
   );

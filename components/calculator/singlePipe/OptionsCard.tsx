@@ -91,7 +91,7 @@ export function OptionsCard({ pipeId }: { pipeId: string }): ReactElement {
         )}
         <ListRow
           title="Add another pipe"
-          subtitle="For a run that changes size, or branches"
+          subtitle="For a change of size, or a branch"
           trailing={<Icon name="plus" />}
           onPress={() => addAfter(pipeId)}
         />

@@ -12,7 +12,7 @@ import { Caption } from '../../ui/Text';
 import { ControlError } from '../ControlError';
 
 const SOURCE_OPTIONS = [
-  { value: 'main', label: 'Water main' },
+  { value: 'main', label: 'Main' },
   { value: 'open', label: 'Well or tank' },
   { value: 'loop', label: 'Closed loop' },
 ] as const;

@@ -27,6 +27,7 @@ export const CALCULATOR_STATES = {
   'outlet-counted': createState('', [openFixtures, fill('Bathroom group, flush tank', '2'), press('Add one Kitchen sink')], '8.6 fixture units'),
   'outlet-unlisted': createState('', [openFixtures, select('IAPMO'), press('Add one Lavatory'), select('Public'), press('Add one Bar sink, public')], 'IAPMO covers only'),
   'outlet-linked': createState('house', [openMasterBath, press(/cold and hot/i)], 'Hot water from'),
+  'outlet-reference': createState('reference-list', [press(/^Pipe 1/), press(/^3 bathtubs/)], 'add no flow'),
   'outline-two-pipes': createState('short-run', [], 'Pipe 2'),
   'outline-house': createState('house', [], 'Master bath'),
   'outline-missing-length': createState('one-pipe', [press(/^Add another pipe/), press('Add beside'), press('Done')], 'Enter lengths'),
@@ -36,6 +37,7 @@ export const CALCULATOR_STATES = {
   'outline-menu': createState('house', [openMenu], 'Undo history'),
   'pipe-fixtures': createState('house', [openMasterBath], 'Fed by'),
   'pipe-new': createState('one-pipe', [press(/^Add another pipe/)], 'Auto picks'),
+  'pipe-well': createState('pump-curve', [press(/^Add another pipe/), press('Done'), press(/^Pipe 1/)], 'Drop pipe length'),
   'pipe-menu': createState('short-run', [press(/^Pipe 1/), openMenu], 'Delete the whole branch'),
   'pipe-moving': createState('house', [openMasterBath, press(/^Fed by/)], 'moves with it'),
 };
