@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createLargeSystem, HOUSE, ONE_PIPE } from '../../dev/samples/documents';
 import { createSampleDocument } from '../../dev/samples/sampleDocument';

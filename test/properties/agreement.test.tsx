@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSampleDocument } from '../../dev/samples/sampleDocument';
 import { StatusBadge } from '../../components/ui/StatusBadge';

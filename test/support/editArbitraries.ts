@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createId } from '../../lib/calculation/createDocument';
 import type { Edit } from '../../lib/calculation/document';
