@@ -40,7 +40,7 @@ export class FieldReader<Owner extends FieldOwner = FieldOwner> {
   }
 
   areValid(...names: ErrorName[]): boolean {
-    return !names.some((name) => this.invalidNames.includes(name));
+    return !this.invalidNames.some((name) => names.includes(name));
   }
 
   hasText(name: FieldName): boolean {
@@ -58,7 +58,7 @@ export class FieldReader<Owner extends FieldOwner = FieldOwner> {
 
   /** Null for an empty field. */
   readOptional(name: FieldName): number | null {
-    return this.hasText(name) ? this.readRequired(name) : null;
+    return hasText(this.owner, name) ? this.readRequired(name) : null;
   }
 
   /** The values above zero of a family of fields, by key. */

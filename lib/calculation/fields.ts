@@ -119,9 +119,11 @@ export function listFieldUnits({ group, unit }: FieldDefinition): readonly Unit[
 /** The keys of the fields of one family that hold text: fixture ids, for the family `fixture`. */
 export function listFieldKeys(fields: Fields, family: FieldFamily): string[] {
   const prefix = `${family}:`;
-  return Object.keys(fields)
-    .filter((name) => name.startsWith(prefix))
-    .map((name) => name.slice(prefix.length));
+  const keys: string[] = [];
+  for (const name in fields) {
+    if (name.startsWith(prefix)) keys.push(name.slice(prefix.length));
+  }
+  return keys;
 }
 
 /** Identifies a field, or another source of errors, within the document. */

@@ -8,7 +8,6 @@ import {
   type SupplyKind,
 } from '../catalog/fixtures';
 import { exceedsLimit } from '../units/compare';
-import { sumBy } from '../units/sumBy';
 import { calculateUpcDemandGpm, findIpcRow, MAX_FIXTURE_UNITS } from './demandCurves';
 import { findCountedUnits, getIapmoFlowGpm, listCountedFixtures, isListed } from './fixtureValues';
 import { calculateIapmoDemandGpm, calculateUseProbability, type IapmoFixture } from './iapmo';
@@ -18,6 +17,13 @@ interface LoadEntry {
   fixture: Fixture;
   supplyKind: SupplyKind;
   count: number;
+}
+
+interface PartSummary {
+  hasFlushometers: boolean;
+  /** The bounds of a curve's demand: the largest fixture's flow, and the sum of all flows. */
+  lowerGpm: number;
+  upperGpm: number;
 }
 
 const RESIDUE_SCALE = 1e9;
@@ -40,15 +46,16 @@ function listLoadEntries(load: PipeLoad, { method }: DemandOptions): LoadEntry[]
   return entries;
 }
 
-/** The count of each single fixture that draws water from the pipe, with bathroom groups expanded. */
-function countParts(entries: readonly LoadEntry[]): Map<Fixture, number> {
-  const counts = new Map<Fixture, number>();
+/** Visits each single fixture that draws water from the pipe, with bathroom groups expanded. */
+function visitParts(
+  entries: readonly LoadEntry[],
+  visit: (part: Fixture, count: number) => void,
+): void {
   for (const { fixture, supplyKind, count } of entries) {
     for (const part of listFixtureParts(fixture.id)) {
-      if (usesSupply(part, supplyKind)) counts.set(part, (counts.get(part) ?? 0) + count);
+      if (usesSupply(part, supplyKind)) visit(part, count);
     }
   }
-  return counts;
 }
 
 /** Removes the floating-point residue of a sum, so that 25 × 2.2 is exactly 55. */
@@ -77,21 +84,27 @@ function sumFixtureUnits(
   return removeResidue(sum) || sum;
 }
 
-/**
- * Keeps `curveGpm` between the largest fixture's flow and the sum of all flows. Typed fixture units and
- * fixtures of unknown flow remove the upper bound.
- */
+/** Typed fixture units and fixtures of unknown flow remove the upper bound. */
+function summarizeParts(load: PipeLoad, entries: readonly LoadEntry[]): PartSummary {
+  const hasTypedUnits = load.typedFixtureUnits > 0;
+  const summary = {
+    hasFlushometers: hasTypedUnits && load.hasTypedFlushometers,
+    lowerGpm: 0,
+    upperGpm: hasTypedUnits ? Infinity : 0,
+  };
+  visitParts(entries, ({ flowGpm, hasFlushometerValve }, count) => {
+    summary.hasFlushometers ||= hasFlushometerValve;
+    summary.lowerGpm = Math.max(summary.lowerGpm, flowGpm ?? 0);
+    summary.upperGpm += count * (flowGpm ?? Infinity);
+  });
+  return summary;
+}
+
 function applyBounds(
   curveGpm: number,
-  load: PipeLoad,
-  parts: [Fixture, number][],
+  { lowerGpm, upperGpm }: PartSummary,
 ): Pick<Demand, 'flowGpm' | 'bound'> {
-  const lowerGpm = Math.max(0, ...parts.map(([{ flowGpm }]) => flowGpm ?? 0));
   if (exceedsLimit(lowerGpm, curveGpm)) return { flowGpm: lowerGpm, bound: 'lower' };
-  const upperGpm =
-    load.typedFixtureUnits > 0
-      ? Infinity
-      : sumBy(parts, ([{ flowGpm }, count]) => count * (flowGpm ?? Infinity));
   if (exceedsLimit(curveGpm, upperGpm)) return { flowGpm: removeResidue(upperGpm), bound: 'upper' };
   return { flowGpm: curveGpm, bound: null };
 }
@@ -101,17 +114,15 @@ function calculateCurveDemand(
   entries: readonly LoadEntry[],
   options: DemandOptions,
 ): Demand {
-  const parts = [...countParts(entries)];
+  const summary = summarizeParts(load, entries);
+  const { hasFlushometers } = summary;
   const fixtureUnits = sumFixtureUnits(load, entries, options);
-  const hasFlushometers =
-    (load.hasTypedFlushometers && load.typedFixtureUnits > 0) ||
-    parts.some(([part]) => part.hasFlushometerValve);
   const curveLoad = { fixtureUnits, hasFlushometers };
-  const [tableRowUnits, curveGpm] =
-    options.method === 'ipc'
-      ? (findIpcRow(curveLoad) ?? [null, 0])
-      : [null, calculateUpcDemandGpm(curveLoad)];
-  return { ...curveLoad, tableRowUnits, ...applyBounds(curveGpm, load, parts) };
+  const isIpc = options.method === 'ipc';
+  const row = isIpc ? findIpcRow(curveLoad) : undefined;
+  const curveGpm = isIpc ? (row?.[1] ?? 0) : calculateUpcDemandGpm(curveLoad);
+  const { flowGpm, bound } = applyBounds(curveGpm, summary);
+  return { fixtureUnits, hasFlushometers, tableRowUnits: row?.[0] ?? null, flowGpm, bound };
 }
 
 /** One hose bibb, and every fixture that the study does not list, run continuously. */
@@ -120,9 +131,11 @@ function calculateIapmoDemand(
   entries: readonly LoadEntry[],
   { fixtureValues }: DemandOptions,
 ): Demand {
+  const counts = new Map<Fixture, number>();
+  visitParts(entries, (part, count) => counts.set(part, (counts.get(part) ?? 0) + count));
   const fixtures: IapmoFixture[] = [];
   let continuousGpm = 0;
-  for (const [{ id, iapmo }, count] of countParts(entries)) {
+  counts.forEach((count, { id, iapmo }) => {
     const flowGpm = getIapmoFlowGpm(id, fixtureValues) ?? 0;
     if (iapmo) {
       fixtures.push({
@@ -133,7 +146,7 @@ function calculateIapmoDemand(
     } else {
       continuousGpm += id === HOSE_BIBB_ID ? flowGpm : count * flowGpm;
     }
-  }
+  });
   const flowGpm = removeResidue(calculateIapmoDemandGpm(fixtures) + continuousGpm);
   return { flowGpm, fixtureUnits: null, hasFlushometers: false, tableRowUnits: null, bound: null };
 }
@@ -141,23 +154,23 @@ function calculateIapmoDemand(
 function findEntryProblem(
   load: PipeLoad,
   entries: readonly LoadEntry[],
-  options: DemandOptions,
+  { method, fixtureValues }: DemandOptions,
 ): DemandProblem | null {
-  const { method, fixtureValues } = options;
   const unlisted = entries.find(
     ({ fixture }) => !isListed(fixture, method) && fixtureValues[fixture.id] === undefined,
   );
   if (unlisted) return { cause: 'unlisted-fixture', fixtureId: unlisted.fixture.id };
-  if (method === 'iapmo')
-    return load.typedFixtureUnits > 0 ? { cause: 'typed-fixture-units' } : null;
-  return exceedsLimit(sumFixtureUnits(load, entries, options), MAX_FIXTURE_UNITS[method])
-    ? { cause: 'above-table' }
-    : null;
+  return method === 'iapmo' && load.typedFixtureUnits > 0 ? { cause: 'typed-fixture-units' } : null;
 }
 
 /** The reason that the method cannot convert `load` to a flow, or null. */
 export function findDemandProblem(load: PipeLoad, options: DemandOptions): DemandProblem | null {
-  return findEntryProblem(load, listLoadEntries(load, options), options);
+  const entries = listLoadEntries(load, options);
+  const problem = findEntryProblem(load, entries, options);
+  if (problem || options.method === 'iapmo') return problem;
+  return exceedsLimit(sumFixtureUnits(load, entries, options), MAX_FIXTURE_UNITS[options.method])
+    ? { cause: 'above-table' }
+    : null;
 }
 
 /**

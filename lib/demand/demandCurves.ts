@@ -35,9 +35,7 @@ function assertOnCurve(fixtureUnits: number, method: FixtureUnitMethod): void {
 export function findIpcRow({ fixtureUnits, hasFlushometers }: CurveLoad): TablePoint | undefined {
   assertOnCurve(fixtureUnits, 'ipc');
   if (fixtureUnits === 0) return undefined;
-  return getCurve('ipc', hasFlushometers).find(
-    ([rowUnits]) => !exceedsLimit(fixtureUnits, rowUnits),
-  );
+  return getCurve('ipc', hasFlushometers).find((row) => !exceedsLimit(fixtureUnits, row[0]));
 }
 
 /** Peak demand in the row that `findIpcRow` reads. */

@@ -13,7 +13,7 @@ import type { DemandMethod, DemandOptions } from './types';
 const SIDE_SHARE = 0.75;
 
 /** The fixtures that `method` counts: only the IPC has units for a bathroom group as a whole. */
-export function listCountedFixtures(fixtureId: string, method: DemandMethod): Fixture[] {
+export function listCountedFixtures(fixtureId: string, method: DemandMethod): readonly Fixture[] {
   return method === 'ipc' ? [getFixture(fixtureId)] : listFixtureParts(fixtureId);
 }
 

@@ -7,15 +7,20 @@ export const UPC_MIN_PRESSURE_PSI = 15;
 /** IPC 603.1 and UPC 610.8. */
 export const MIN_SERVICE_SIZE_IN = 0.75;
 
-function listServedFixtures(fixtureIds: readonly string[], side: SupplyKind): Fixture[] {
-  const fixtures: Fixture[] = [];
-  for (const fixtureId of fixtureIds) fixtures.push(...listFixtureParts(fixtureId));
-  return fixtures.filter((fixture) => usesSupply(fixture, side));
-}
-
-function findLargest(values: (number | null)[]): number | null {
-  const knownValues = values.filter((value) => value !== null);
-  return knownValues.length > 0 ? Math.max(...knownValues) : null;
+/** The largest known value among the fixtures on `side`, with bathroom groups expanded. */
+function findLargest(
+  fixtureIds: readonly string[],
+  side: SupplyKind,
+  getValue: (fixture: Fixture) => number | null,
+): number | null {
+  let largest: number | null = null;
+  for (const fixtureId of fixtureIds) {
+    for (const fixture of listFixtureParts(fixtureId)) {
+      const value = usesSupply(fixture, side) ? getValue(fixture) : null;
+      if (value !== null && (largest === null || value > largest)) largest = value;
+    }
+  }
+  return largest;
 }
 
 /**
@@ -27,8 +32,8 @@ export function getRequiredPressurePsi(
   side: SupplyKind,
   method: DemandMethod,
 ): number | null {
-  const pressuresPsi = listServedFixtures(fixtureIds, side).map(({ pressurePsi }) => pressurePsi);
-  return findLargest([...pressuresPsi, method === 'ipc' ? null : UPC_MIN_PRESSURE_PSI]);
+  const pressurePsi = findLargest(fixtureIds, side, (fixture) => fixture.pressurePsi);
+  return method === 'ipc' ? pressurePsi : Math.max(pressurePsi ?? 0, UPC_MIN_PRESSURE_PSI);
 }
 
 /**
@@ -41,10 +46,7 @@ export function getMinimumSizeIn(
   side: SupplyKind,
   method: DemandMethod,
 ): number | null {
-  return findLargest(
-    listServedFixtures(fixtureIds, side).map(({ ipcUnits, ipcMinimumSizeIn, upcMinimumSizeIn }) => {
-      if (method !== 'ipc') return upcMinimumSizeIn ?? ipcMinimumSizeIn;
-      return ipcUnits ? ipcMinimumSizeIn : (upcMinimumSizeIn ?? ipcMinimumSizeIn);
-    }),
+  return findLargest(fixtureIds, side, ({ ipcUnits, ipcMinimumSizeIn, upcMinimumSizeIn }) =>
+    method === 'ipc' && ipcUnits ? ipcMinimumSizeIn : (upcMinimumSizeIn ?? ipcMinimumSizeIn),
   );
 }

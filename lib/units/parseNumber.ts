@@ -18,6 +18,8 @@ export type ParsedNumber = { value: number; unit?: Unit } | { error: string };
 const MAX_TEXT_LENGTH = 32;
 const INCHES_PER_FOOT = 12;
 
+/** Digits that read the same under either decimal separator, and need no normalization. */
+const PLAIN_NUMBER = /^\d{1,15}(?:[.,]\d{1,2})?$/;
 const SIGN_AND_MAGNITUDE = /^([+-]?) ?(.*)$/;
 const DIGITS_AND_SUFFIX = /^([\d.,][\d.,/ -]*)(.*)$/;
 const FEET_AND_INCHES =
@@ -103,6 +105,9 @@ export function parseNumber(
   text: string,
   { decimalSeparator, units = [] }: ParseOptions,
 ): ParsedNumber {
+  // Nearly every field is a plain number, and each edit parses all the fields of up to 500 pipes.
+  if (PLAIN_NUMBER.test(text)) return { value: Number(text.replace(',', '.')) };
+
   const normalized = normalizeNumberText(text);
   if (normalized === '') return { error: 'Enter a number.' };
   if (normalized.length > MAX_TEXT_LENGTH)

@@ -11,32 +11,44 @@ import {
 } from '../network/nodes';
 import { updateNodes } from '../network/operatingFlows';
 import { updateFlowingPressure } from '../network/pressures';
-import { calculatePipeFriction } from '../pipeFriction';
-import { getOtherMethod } from '../pipeLoss';
+import { calculatePipeLoss, getOtherMethod } from '../pipeLoss';
 import { isWithinMethodRange } from './notes';
 
 /** How much more `pipe` loses by the other method. 0 where that method does not apply to it. */
-function calculateExtraFrictionPsi({ input }: Network, pipe: PipeNode): number {
+function calculateExtraFrictionPsi(pipe: PipeNode): number {
   if (pipe.chargedTank || findOverrideMethod(pipe.input) !== null) return 0;
   const method = getOtherMethod(pipe.method);
-  const { flowGpm, tempF, cValue, roughnessMm } = pipe;
-  const conditions = { flowGpm, tempF, method, cValue, roughnessMm };
-  const other = calculatePipeFriction(pipe.input, pipe, conditions, input.fittingAllowancePercent);
+  const { flowGpm, diameterIn, tempF, cValue, roughnessMm, friction } = pipe;
+  const lengthFt = pipe.input.lengthFt + friction.equivalentLengthFt;
+  const other = calculatePipeLoss({
+    flowGpm,
+    diameterIn,
+    lengthFt,
+    cValue,
+    roughnessMm,
+    method,
+    tempF,
+  });
   return isWithinMethodRange(pipe, method, other)
-    ? other.frictionPsi - pipe.friction.frictionPsi
+    ? other.pressureLossPsi - friction.frictionPsi
     : 0;
+}
+
+/** The sum of `valuesPsi` from the last tank to each pipe. Both are by `PipeNode.index`. */
+function sumAlongPaths({ pipes }: Network, valuesPsi: readonly number[]): number[] {
+  const sumsPsi: number[] = [];
+  for (const { index, parentPipe, chargedTank } of pipes) {
+    const upstreamPsi = parentPipe ? (sumsPsi[parentPipe.index] ?? 0) : 0;
+    sumsPsi.push(chargedTank ? 0 : (valuesPsi[index] ?? 0) + upstreamPsi);
+  }
+  return sumsPsi;
 }
 
 /** The connections whose friction since the last tank is over 20% higher by the other method. */
 function listSensitiveConnections(network: Network, extrasPsi: readonly number[]): Connection[] {
-  const pathExtrasPsi: number[] = [];
-  const pathFrictionsPsi: number[] = [];
-  for (const { index, parentPipe, chargedTank, friction } of network.pipes) {
-    const sumPath = (sumsPsi: number[], ownPsi: number): number =>
-      chargedTank ? 0 : ownPsi + (parentPipe ? (sumsPsi[parentPipe.index] ?? 0) : 0);
-    pathExtrasPsi.push(sumPath(pathExtrasPsi, extrasPsi[index] ?? 0));
-    pathFrictionsPsi.push(sumPath(pathFrictionsPsi, friction.frictionPsi));
-  }
+  const frictionsPsi = network.pipes.map(({ friction }) => friction.frictionPsi);
+  const pathExtrasPsi = sumAlongPaths(network, extrasPsi);
+  const pathFrictionsPsi = sumAlongPaths(network, frictionsPsi);
   return network.connections.filter(({ pipe: { index } }) =>
     exceedsLimit(pathExtrasPsi[index] ?? 0, MAX_METHOD_DIFFERENCE * (pathFrictionsPsi[index] ?? 0)),
   );
@@ -47,7 +59,7 @@ function listSensitiveConnections(network: Network, extrasPsi: readonly number[]
  * other method's friction where it is within that method's range.
  */
 export function checkMethod(network: Network): Check | null {
-  const extrasPsi = network.pipes.map((pipe) => calculateExtraFrictionPsi(network, pipe));
+  const extrasPsi = network.pipes.map(calculateExtraFrictionPsi);
   const connections = listSensitiveConnections(network, extrasPsi);
   if (connections.length === 0) return null;
 

@@ -39,7 +39,7 @@ export function findRangeNote(
 export function isWithinMethodRange(
   pipe: PipeNode,
   method: Method,
-  friction: PipeFriction,
+  friction: Pick<PipeFriction, 'velocityFps' | 'reynolds'>,
 ): boolean {
   if (method === 'hw' && isOutsideHazenWilliamsTemperature(pipe.tempF)) return false;
   const note = findRangeNote(pipe, method, friction);

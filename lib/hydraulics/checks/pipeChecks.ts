@@ -61,17 +61,19 @@ export function checkContinuity({ pipes, seriesFlow }: Network): Check | null {
 }
 
 export function checkMinimumSize({ pipes }: Network): Check | null {
-  const limitedPipes = pipes.filter((pipe) => getMinimumSizeIn(pipe) > 0);
-  if (limitedPipes.length === 0) return null;
-  const findings = limitedPipes.flatMap((pipe) => {
-    const sizeIn = getNominalSizeIn(pipe.input.pipeTypeId, pipe);
+  const findings: Finding[] = [];
+  let isApplicable = false;
+  for (const pipe of pipes) {
     const minimumSizeIn = getMinimumSizeIn(pipe);
-    if (!exceedsLimit(minimumSizeIn, sizeIn)) return [];
+    if (minimumSizeIn === 0) continue;
+    isApplicable = true;
+    const sizeIn = getNominalSizeIn(pipe.input.pipeTypeId, pipe);
+    if (!exceedsLimit(minimumSizeIn, sizeIn)) continue;
     const isServiceRule = pipe.input.isService && minimumSizeIn === MIN_SERVICE_SIZE_IN;
     const cause = isServiceRule ? 'service-too-small' : 'fixture-supply-too-small';
-    return createFinding(cause, getNodeLocation(pipe), sizeIn, minimumSizeIn);
-  });
-  return createCheck('minimum-size', findings);
+    findings.push(createFinding(cause, getNodeLocation(pipe), sizeIn, minimumSizeIn));
+  }
+  return isApplicable ? createCheck('minimum-size', findings) : null;
 }
 
 /** More friction than a building supply can give usually means a wrong unit or size. */

@@ -14,8 +14,6 @@ import {
   type TankNode,
 } from './nodes';
 
-const NO_DEVICES: readonly DeviceInput[] = [];
-
 function getSourcePressures({ kind, lowestPsi, highestPsi }: SourceInput): Network['source'] {
   if (kind !== 'main') return { flowingPsi: 0, staticPsi: 0, maxStaticPsi: 0 };
   const flowingPsi = lowestPsi ?? UNKNOWN_PSI;
@@ -122,15 +120,16 @@ function appendPipes(network: Network): void {
     if (parentPipe === undefined) {
       throw new RangeError(`pipe ${id} does not follow its parent ${parentId}`);
     }
-    const devices = devicesByPipeId.get(id) ?? NO_DEVICES;
+    const devices = devicesByPipeId.get(id);
     const inletWater = (parentPipe && endWaters[parentPipe.index]) ?? sourceWater;
-    const water = heatWater(inletWater, devices, 'inlet');
-    endWaters.push(heatWater(water, devices, 'end'));
+    const water = devices ? heatWater(inletWater, devices, 'inlet') : inletWater;
+    endWaters.push(devices ? heatWater(water, devices, 'end') : water);
 
     const pipe = createPipeNode(pipeInput, pipes.length, parentPipe, water, input);
     const parent = parentPipe && getLastNode(parentPipe);
-    appendNode(network, pipe, appendDevices(network, pipe, devices, 'inlet', parent) ?? parent);
-    pipe.lastDevice = appendDevices(network, pipe, devices, 'end', pipe);
+    const lastInletDevice = devices && appendDevices(network, pipe, devices, 'inlet', parent);
+    appendNode(network, pipe, lastInletDevice ?? parent);
+    if (devices) pipe.lastDevice = appendDevices(network, pipe, devices, 'end', pipe);
     parentPipe?.childPipes.push(pipe);
     pipes.push(pipe);
     pipesById.set(id, pipe);

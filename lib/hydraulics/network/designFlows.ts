@@ -1,5 +1,5 @@
 import { calculateDemand, findDemandProblem } from '../../demand/calculateDemand';
-import type { DemandOptions } from '../../demand/types';
+import type { Demand, DemandOptions, PipeLoad } from '../../demand/types';
 import { createProblem, type InputProblem } from '../problems';
 import { getPipeNode } from './connections';
 import type { Network } from './nodes';
@@ -33,6 +33,18 @@ function findOutletProblems({ input }: Network, options: DemandOptions): InputPr
   });
 }
 
+/** A building repeats its rooms, and an IAPMO convolution costs far more than comparing loads. */
+function createDemandCalculator(options: DemandOptions): (load: PipeLoad) => Demand {
+  if (options.method !== 'iapmo') return (load) => calculateDemand(load, options);
+  const demandsByLoad = new Map<string, Demand>();
+  return (load) => {
+    const key = JSON.stringify(load);
+    const demand = demandsByLoad.get(key) ?? calculateDemand(load, options);
+    demandsByLoad.set(key, demand);
+    return demand;
+  };
+}
+
 /** Sets `demand`. A load past the table is a problem unless a typed flow replaces it. */
 function assignDemands(network: Network): InputProblem[] {
   const options = {
@@ -40,16 +52,22 @@ function assignDemands(network: Network): InputProblem[] {
     fixtureValues: network.input.fixtureValues,
   };
   const loads = sumPipeLoads(network);
+  const calculateLoadDemand = createDemandCalculator(options);
   const problems: InputProblem[] = [];
   for (const pipe of network.pipes) {
     const load = loads[pipe.index];
     if (!load) continue;
+    const { parentPipe } = pipe;
+    if (parentPipe?.demand && loads[parentPipe.index] === load) {
+      pipe.demand = parentPipe.demand;
+      continue;
+    }
     const isTyped = pipe.input.flowGpm !== null;
     // A load that is part of its parent's has no problem if the parent's has none.
-    const isPartOfValidLoad = !isTyped && pipe.parentPipe?.demand;
+    const isPartOfValidLoad = !isTyped && parentPipe?.demand;
     const problem = isPartOfValidLoad ? null : findDemandProblem(load, options);
     if (!problem) {
-      const demand = calculateDemand(load, options);
+      const demand = calculateLoadDemand(load);
       pipe.demand = demand.flowGpm > 0 ? demand : null;
     } else if (problem.cause !== 'above-table') {
       return findOutletProblems(network, options);

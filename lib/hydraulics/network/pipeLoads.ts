@@ -78,7 +78,19 @@ function countDwellings(load: LoadTotal, pipe: PipeNode): void {
   load.dwellingCount = Math.max(load.coldDwellingCount, load.hotDwellingCount);
 }
 
-/** The fixtures that each pipe serves, by `PipeNode.index`. Undefined for a pipe with none. */
+/** Whether `parentPipe`, if it has no outlet, serves exactly the load of `pipe`. */
+function isLoadUnchanged(pipe: PipeNode, parentPipe: PipeNode): boolean {
+  return (
+    parentPipe.childPipes.length === 1 &&
+    pipe.input.repeatCount === 1 &&
+    !parentPipe.input.isDwelling
+  );
+}
+
+/**
+ * The fixtures that each pipe serves, by `PipeNode.index`. Undefined for a pipe with none. Pipes in
+ * series that serve the same fixtures share one object.
+ */
 export function sumPipeLoads(network: Network): (LoadTotal | undefined)[] {
   const loads = new Array<LoadTotal | undefined>(network.pipes.length).fill(undefined);
   const getLoad = (pipe: PipeNode): LoadTotal => (loads[pipe.index] ??= createEmptyLoad());
@@ -107,8 +119,12 @@ export function sumPipeLoads(network: Network): (LoadTotal | undefined)[] {
     const load = loads[pipe.index];
     if (!load) continue;
     countDwellings(load, pipe);
-    if (pipe.parentPipe && pipe.input.flowGpm === null) {
-      addChildLoad(getLoad(pipe.parentPipe), load, pipe.input.repeatCount);
+    const { parentPipe, input } = pipe;
+    if (!parentPipe || input.flowGpm !== null) continue;
+    if (!loads[parentPipe.index] && isLoadUnchanged(pipe, parentPipe)) {
+      loads[parentPipe.index] = load;
+    } else {
+      addChildLoad(getLoad(parentPipe), load, input.repeatCount);
     }
   }
   return loads;
