@@ -53,6 +53,14 @@ function keepFocusOnScroll(): void {
   };
 }
 
+/** On a phone, KeyboardAwareScrollView scrolls the focused input clear of the fraction keys. */
+function revealFocusedInputs(): void {
+  document.addEventListener('focusin', ({ target }) => {
+    if (target instanceof HTMLInputElement && target.inputMode === 'decimal')
+      target.scrollIntoView({ block: 'nearest' });
+  });
+}
+
 /** Makes the browser behave as a phone does, where the app depends on it. */
 export function prepareBrowser(): void {
   // react-native-web has no setColorScheme. The preview has no native controls for it to recolor.

@@ -23,3 +23,14 @@ it.each([
 
   expect(onSecondPress).toHaveBeenCalledTimes(expectedCallCount);
 });
+
+it('ignores a second tap whose handler is delayed by a slow render', async () => {
+  const onPress = jest.fn();
+  await renderUi(<Button label="Delete" isGuarded onPress={onPress} />);
+  for (const timestamp of [1000, 1150]) {
+    fireEvent.press(getButton('Delete'), { nativeEvent: { pageX: 100, pageY: 300, timestamp } });
+    await advanceTime(800);
+  }
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});

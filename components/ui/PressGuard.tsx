@@ -31,7 +31,8 @@ export function PressGuardProvider({ children }: PropsWithChildren): ReactElemen
     if (pageX === 0 && pageY === 0) return true;
 
     const previous = lastPress.current;
-    const timeMs = Date.now();
+    // The time of the touch, since a slow render after the first tap delays the second handler.
+    const timeMs = event?.nativeEvent.timestamp ?? event?.timeStamp ?? Date.now();
     const isDoubleTap =
       previous !== null &&
       Math.abs(timeMs - previous.timeMs) < DOUBLE_TAP_INTERVAL_MS &&

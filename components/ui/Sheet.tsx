@@ -37,6 +37,7 @@ import { IconButton } from './Button';
 import { createStyleHook } from './createStyleHook';
 import { FractionKeyHost, FractionKeys } from './FractionKeys';
 import { layout } from './layout';
+import { usePressGuard } from './PressGuard';
 import { Text } from './Text';
 
 interface Props extends PropsWithChildren {
@@ -79,6 +80,7 @@ export function SheetTitle(props: ComponentProps<typeof Text>): ReactElement {
 export function Sheet({ title, isHeaderHidden, onClose, footer, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const acceptPress = usePressGuard();
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
   const drag = Gesture.Pan()
@@ -106,7 +108,12 @@ export function Sheet({ title, isHeaderHidden, onClose, footer, children }: Prop
         exiting={FadeOut.duration(TRANSITION_MS)}
         style={styles.scrim}
       >
-        <Pressable accessible={false} focusable={false} onPress={onClose} style={layout.fill} />
+        <Pressable
+          accessible={false}
+          focusable={false}
+          onPress={(event) => acceptPress(event) && onClose()}
+          style={layout.fill}
+        />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
