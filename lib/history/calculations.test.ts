@@ -93,6 +93,16 @@ describe('the record limit', () => {
     expect(await addCalculation(createTestRecord(), 10)).toBe('saved');
   });
 
+  it('does not count a failed save while another is pending', async () => {
+    jest.useFakeTimers();
+    const { store, addCalculation } = createHistory(8);
+    store.stallsWrite = jest.fn().mockReturnValueOnce(true);
+    store.failsWrite = jest.fn().mockReturnValueOnce(true);
+    void addCalculation(createTestRecord(), 10);
+    expect(await addCalculation(createTestRecord(), 10)).toBe('failed');
+    expect(await addCalculation(createTestRecord(), 10)).toBe('saved');
+  });
+
   it('does not count an unreadable record', async () => {
     const { store, addCalculation } = createHistory(9);
     store.items.set(getCalculationKey('bad'), '{');
