@@ -42,13 +42,14 @@ async function addEquipment(page: Page, title: string, buttonName: string) {
   await pressButton(page, buttonName);
 }
 
-/** Types each of the space-separated `numbers` in the focused field, and presses Next. */
+/** Types the space-separated `numbers` from the focused field on, with Next between them. */
 async function typeWithNext(page: Page, numbers: string) {
-  for (const text of numbers.split(' ')) {
-    const field = await page.locator('input:focus').elementHandle();
-    await page.keyboard.type(text);
+  const [firstText, ...texts] = numbers.split(' ');
+  await page.keyboard.type(firstText);
+  for (const text of texts) {
     await page.keyboard.press('Enter');
-    await page.waitForFunction((input) => document.activeElement !== input, field);
+    await expect(page.locator('input:focus')).toHaveValue('');
+    await page.keyboard.type(text);
   }
 }
 
