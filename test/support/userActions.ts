@@ -158,7 +158,11 @@ export async function pressUndo(message: Name): Promise<void> {
 
 /** Flips the platform switch whose accessible name is `name`. */
 export async function toggleSwitch(name: string): Promise<void> {
-  const element = screen.getByRole('switch', { name });
+  // Testing Library does not give the role to Android's native switch.
+  const element = screen
+    .getAllByLabelText(name)
+    .find(({ props }) => props.accessibilityRole === 'switch');
+  if (!element) throw new Error(`No switch has the label "${name}"`);
   fireEvent(element, 'valueChange', !(element.props.value ?? element.props.on));
   await advanceTime();
 }

@@ -25,3 +25,15 @@ it('keeps each loss at the flow that it was stated at', () => {
 it('changes nothing when it stops a search that is not running', () => {
   expect(selectFlowGoal(RUN, undefined)).toBe(RUN);
 });
+
+it.each([[{}], [{ values: { flow: 12 } }]])(
+  'keeps a loss on an automatic pipe at the flow that it feeds, after %j',
+  (firstPipe) => {
+    const run = createSampleDocument({
+      pipes: [firstPipe, {}, { values: { flow: 8 } }],
+      devices: [{ kind: 'loss', pipeId: 'pipe-2', values: { loss: 6 } }],
+    });
+
+    expect(selectFlowGoal(run, 'open-outlet').devices[0].fields.ratedFlow?.text).toBe('8');
+  },
+);
