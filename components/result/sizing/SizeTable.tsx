@@ -2,9 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatPipeTypeName } from '../../../lib/catalog/pipeNames';
-import { getPrimaryFigure } from '../../../lib/hydraulics/resultQueries';
 import { listSizeOptions } from '../../../lib/hydraulics/sizing/sizeOptions';
-import { describePrimaryFigure } from '../../../lib/report/primary';
 import { describeSizeOption } from '../../../lib/report/sizeOptions';
 import { SPACING } from '../../../lib/theme/metrics';
 import { createMeasure, formatMeasure, type DisplayFormat } from '../../../lib/units/amount';
@@ -81,8 +79,8 @@ export function SizeTable({ source, format, pipeId, onSelect }: Props): ReactEle
     [result, pipeId],
   );
   const pipe = result.input.pipes.find(({ id }) => id === pipeId);
-  if (!pipe || options.length === 0) return null;
-  const figureLabel = describePrimaryFigure(getPrimaryFigure(result)).label.toLowerCase();
+  const figureLabel = options[0]?.figureLabel.toLowerCase();
+  if (!pipe || figureLabel === undefined) return null;
 
   return (
     <ListCard title="Other sizes" caption={`${formatPipeTypeName(pipe)} · ${figureLabel}`}>
