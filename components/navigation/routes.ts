@@ -18,7 +18,7 @@ export type StackParams = {
   Fittings: { pipeId: string };
   Supply: undefined;
   Templates: undefined;
-  Lengths: undefined;
+  Lengths: { includesMeasured: boolean } | undefined;
   Result: undefined;
   Devices: { pipeId: string };
   Device: { deviceId: string };

@@ -80,7 +80,11 @@ export function Outline(): ReactElement {
 
   const menuItems: MenuItem[] = [
     ...addActions,
-    { label: 'All lengths', icon: 'ruler', onPress: () => navigation.navigate('Lengths') },
+    {
+      label: 'All lengths',
+      icon: 'ruler',
+      onPress: () => navigation.navigate('Lengths', { includesMeasured: true }),
+    },
   ];
   if (nodes.some(({ isFolded }) => isFolded))
     menuItems.push({

@@ -8,6 +8,7 @@ import {
   type SampleSystem,
 } from '../../dev/samples/sampleDocument';
 import { SCENARIOS } from '../../dev/scenarios';
+import { advanceTime } from '../../test/support/renderApp';
 import { renderFilledForm, renderResult } from '../../test/support/screenSetups';
 import {
   doublePressButton,
@@ -233,4 +234,15 @@ it('opens once when Calculate is double-tapped', async () => {
   await navigateBack();
 
   expect(getButton('Calculate')).toBeOnTheScreen();
+});
+
+it('replaces a typed diameter that is too fast from the red banner', async () => {
+  const pipes = [{ values: { flow: 12, diameter: 0.75, length: 100 } }];
+  await renderResult({ draft: createSampleDocument({ pipes }) });
+  await advanceTime(100);
+
+  await pressButton(/^Use 3\/4″ for/);
+
+  // 12 gpm in the 0.785 in of Type L.
+  expect(screen.getAllByText(/7\.95/)[0]).toBeOnTheScreen();
 });

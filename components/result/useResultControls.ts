@@ -2,7 +2,7 @@ import { useMemo, type RefObject } from 'react';
 
 import type { Edit } from '../../lib/calculation/document';
 import { selectSize } from '../../lib/calculation/edits/pipeEdits';
-import { applySizeProposal } from '../../lib/calculation/edits/sizingEdits';
+import { applyRemedy, applySizeProposal } from '../../lib/calculation/edits/sizingEdits';
 import { updateSystem } from '../../lib/calculation/edits/update';
 import type { DemandMethod } from '../../lib/demand/types';
 import type { Method } from '../../lib/hydraulics/pipeLoss';
@@ -82,6 +82,8 @@ export function useResultControls({
           return isOnePipe && proposal?.valves.length === 0
             ? applyProposal()
             : setSheet('proposal');
+        case 'apply-remedy':
+          return applyEdit('Apply the change', (document) => applyRemedy(document, target.remedy));
         case 'compare-methods':
           return setSheet('methods');
         case 'use-darcy-weisbach':

@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
+import { SHORT_RUN } from '../../dev/samples/documents';
 import { createSampleDocument } from '../../dev/samples/sampleDocument';
 import { advanceTime, renderApp } from '../../test/support/renderApp';
 import { pressButton } from '../../test/support/userActions';
@@ -71,4 +72,13 @@ it('opens Result once every length is typed', async () => {
 
   // 60 psi, less 11.07 of friction in 100 ft and 4.33 for the rise.
   expect(screen.getAllByText(/44\.60/)[0]).toBeOnTheScreen();
+});
+
+it('lists measured pipes too from the outline’s menu', async () => {
+  await renderApp({ draft: SHORT_RUN });
+  await pressButton('More');
+
+  await pressButton('All lengths');
+
+  expect(getPipeField('Pipe 2', 'Length')).toHaveDisplayValue('45');
 });

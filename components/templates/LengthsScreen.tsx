@@ -1,3 +1,4 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -13,7 +14,7 @@ import { useDocumentForm } from '../../providers/DocumentFormProvider';
 import { useDocumentActions, useDocumentState } from '../../providers/DocumentProvider';
 import { LiveFooter } from '../calculator/LiveFooter';
 import { useCalculate } from '../calculator/useCalculate';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation, type StackParams } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { playErrorHaptic } from '../ui/haptics';
@@ -59,12 +60,16 @@ function LengthsFooter({ onCalculate }: { onCalculate: () => void }): ReactEleme
 }
 
 /** Asks for every missing length in outline order. The list is fixed when the screen opens. */
-export function LengthsScreen(): ReactElement {
+export function LengthsScreen({
+  route,
+}: NativeStackScreenProps<StackParams, 'Lengths'>): ReactElement {
   const navigation = useAppNavigation();
   const revealOtherError = useCalculate();
   const { getState } = useDocumentActions();
   const { focusField, submit } = useDocumentForm();
-  const [rows] = useState(() => listLengthRows(getState().document));
+  const [rows] = useState(() =>
+    listLengthRows(getState().document, route.params?.includesMeasured === true),
+  );
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
 
   const focusRow = useCallback(

@@ -1,17 +1,26 @@
 import type { SystemDocument } from '../../lib/calculation/document';
 import { listUnmeasuredPipes } from '../../lib/calculation/templates/missingLengths';
-import { listHotPipeIds } from '../../lib/calculation/tree';
+import { listHotPipeIds, listPipesInOrder } from '../../lib/calculation/tree';
+import { getPipeName, getSourceName, readName } from '../../lib/report/names';
 import { findRiseHelp, getRiseLabel } from '../calculator/pipe/wellWords';
-import { findPipeName } from '../calculator/pipeNames';
 import type { LengthRowData } from './LengthRow';
 
-/** A row for each pipe that lacks a length or a required rise, in outline order. */
-export function listLengthRows(document: SystemDocument): LengthRowData[] {
+/** In outline order: every pipe, or only those that lack a length or a required rise. */
+export function listLengthRows(
+  document: SystemDocument,
+  includesMeasured: boolean,
+): LengthRowData[] {
+  const pipes = listPipesInOrder(document);
   const hotPipeIds = listHotPipeIds(document);
-  return listUnmeasuredPipes(document).map((pipe) => ({
+  const namesById = new Map<string | null, string>(
+    pipes.map(({ id, name }, index) => [id, getPipeName(readName(name), index)]),
+  );
+  const getName = (id: string | null): string =>
+    namesById.get(id) ?? getSourceName(document.system.sourceKind);
+  return (includesMeasured ? pipes : listUnmeasuredPipes(document)).map((pipe) => ({
     pipeId: pipe.id,
-    name: findPipeName(document, pipe.id),
-    feedName: findPipeName(document, pipe.parentId),
+    name: getName(pipe.id),
+    feedName: getName(pipe.parentId),
     isHot: hotPipeIds.has(pipe.id),
     isRiseRequired: pipe.isRiseRequired === true,
     riseLabel: getRiseLabel(document, pipe),

@@ -1,3 +1,4 @@
+import type { AutomaticRemedy } from '../calculation/edits/sizingEdits';
 import type { SystemDocument } from '../calculation/document';
 import type { SystemResult } from '../hydraulics/result';
 import type { Amount } from '../units/amount';
@@ -63,6 +64,7 @@ export type ActionTarget =
   | { kind: 'compare-methods' }
   | { kind: 'use-darcy-weisbach' }
   | { kind: 'use-size'; pipeId: string; pipeTypeId: string; sizeId: string }
+  | { kind: 'apply-remedy'; remedy: AutomaticRemedy }
   | { kind: 'add-equipment'; equipmentKind: EquipmentKind }
   | { kind: 'edit-supply' }
   | { kind: 'edit-pipe'; pipeId: string }

@@ -1,5 +1,7 @@
+import { isAutomaticRemedy } from '../calculation/edits/sizingEdits';
 import { formatPipeTypeName } from '../catalog/pipeNames';
-import type { Remedy, SizingCause } from '../hydraulics/sizing/outcome';
+import { findPipeSize } from '../catalog/pipeSizes';
+import type { Remedy, RemedyEdit, SizingCause } from '../hydraulics/sizing/outcome';
 import { phrase, type Phrase } from '../units/phrase';
 import { describeNominalSize } from './descriptions';
 import type { ActionTarget, ReportAction } from './model';
@@ -10,6 +12,7 @@ import {
   findIndexedDevice,
   findIndexedPipe,
   getIndexedPipe,
+  type IndexedPipe,
   type SystemIndex,
 } from './systemIndex';
 import { capitalizeText, createSetting, describeRange, joinNames } from './text';
@@ -49,64 +52,62 @@ export function describeSizingCause(
   }
 }
 
-function describeRemedyEdit(
-  remedy: Remedy,
-  index: SystemIndex,
-): [label: Phrase, target: ActionTarget] {
-  const pipeIds = 'pipeIds' in remedy ? remedy.pipeIds : [];
-  const pipes = pipeIds.map((id) => getIndexedPipe(index, id));
+function describeUnlock(pipes: IndexedPipe[], sizeIds: Record<string, string>): string {
+  const [pipe, secondPipe] = pipes;
+  const size = pipe && findPipeSize(pipe.input.pipeTypeId, sizeIds[pipe.input.id] ?? null);
+  return size && !secondPipe
+    ? `Use ${size.label} for ${pipe.reference}`
+    : `Resize ${joinNames(pipes.map(({ reference }) => reference))}`;
+}
+
+function describeRemedyEdit(remedy: Remedy, index: SystemIndex): Phrase {
+  const pipes = ('pipeIds' in remedy ? remedy.pipeIds : []).map((id) => getIndexedPipe(index, id));
   const pipeNames = joinNames(pipes.map(({ reference }) => reference));
-  const pipeTarget: ActionTarget = { kind: 'edit-pipe', pipeId: pipeIds[0] ?? '' };
   const deviceId = 'deviceId' in remedy ? remedy.deviceId : '';
   const deviceName = findIndexedDevice(index, deviceId)?.reference ?? 'the device';
-  const deviceTarget: ActionTarget = { kind: 'edit-device', deviceId };
 
   switch (remedy.kind) {
-    case 'unlock-pipes': {
-      const isLocked = pipes.some(({ input }) => input.isSizeLocked);
-      return [`${isLocked ? 'Unlock' : 'Pick a trade size for'} ${pipeNames}`, pipeTarget];
-    }
+    case 'unlock-pipes':
+      return describeUnlock(pipes, remedy.sizeIds);
     case 'change-pipe-type':
-      return [`Use ${formatPipeTypeName(remedy)} for ${pipeNames}`, pipeTarget];
+      return `Use ${formatPipeTypeName(remedy)} for ${pipeNames}`;
     case 'clear-velocity-limits':
-      return ['Raise your velocity limits', { kind: 'edit-supply' }];
+      return 'Remove your velocity limits';
     case 'clear-flows':
-      return [`Empty the typed flow of ${pipeNames}`, pipeTarget];
-    case 'raise-supply': {
-      const pressure = { ...createSetting(remedy.lowestPsi), rounding: 'up' } as const;
-      return [phrase`Get a supply of ${pressure} or more`, { kind: 'edit-supply' }];
-    }
-    case 'add-pump': {
-      const title = getEquipmentTitle('pump', index.input.source.kind).toLowerCase();
-      return [`Add a ${title}`, { kind: 'add-equipment', equipmentKind: 'pump' }];
-    }
+      return `Empty the typed flow of ${pipeNames}`;
+    case 'raise-supply':
+      return phrase`Get a supply of ${{ ...createSetting(remedy.lowestPsi), rounding: 'up' }} or more`;
+    case 'add-pump':
+      return `Add a ${getEquipmentTitle('pump', index.input.source.kind).toLowerCase()}`;
     case 'resize-pump':
-      return [`Size ${deviceName} again`, deviceTarget];
+      return `Size ${deviceName} again`;
     case 'remove-valve':
-      return [`Remove ${deviceName}`, deviceTarget];
+      return `Remove ${deviceName}`;
     case 'clear-valve-setting':
-      return [`Empty the setting of ${deviceName}`, deviceTarget];
-    case 'change-tank-switch': {
-      const range = describeRange(
-        createSetting(remedy.cutInPsi),
-        createSetting(remedy.cutOutPsi),
-        '/',
-      );
-      return [phrase`Use a ${range} switch`, deviceTarget];
-    }
+      return `Empty the setting of ${deviceName}`;
+    case 'change-tank-switch':
+      return phrase`Use a ${describeRange(createSetting(remedy.cutInPsi), createSetting(remedy.cutOutPsi), '/')} switch`;
     case 'resize-tank':
-      return ['Use a larger tank', deviceTarget];
+      return 'Size a larger tank';
     case 'enlarge-meter':
-      return [phrase`Use a ${describeNominalSize(remedy.meterSizeIn)} meter`, deviceTarget];
-    case 'reduce-device-loss': {
-      const loss = { ...createSetting(remedy.lossPsi), rounding: 'down' } as const;
-      return [phrase`Cut the loss of ${deviceName} to ${loss}`, deviceTarget];
-    }
+      return phrase`Use a ${describeNominalSize(remedy.meterSizeIn)} meter`;
+    case 'reduce-device-loss':
+      return phrase`Cut the loss of ${deviceName} to ${{ ...createSetting(remedy.lossPsi), rounding: 'down' }}`;
   }
 }
 
-/** Opens the screen on which the remedy is made. */
+function getRemedyTarget(remedy: RemedyEdit): ActionTarget {
+  if (isAutomaticRemedy(remedy)) return { kind: 'apply-remedy', remedy };
+  if (remedy.kind === 'add-pump') return { kind: 'add-equipment', equipmentKind: 'pump' };
+  return remedy.kind === 'raise-supply'
+    ? { kind: 'edit-supply' }
+    : { kind: 'edit-device', deviceId: remedy.deviceId };
+}
+
 export function describeRemedy(remedy: Remedy, index: SystemIndex): ReportAction {
-  const [label, target] = describeRemedyEdit(remedy, index);
-  return { ...target, label: remedy.isSufficient ? label : phrase`${label} (a first step)` };
+  const label = describeRemedyEdit(remedy, index);
+  return {
+    ...getRemedyTarget(remedy),
+    label: remedy.isSufficient ? label : phrase`${label} (a first step)`,
+  };
 }

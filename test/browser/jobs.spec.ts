@@ -146,6 +146,7 @@ test('a plumber sizes, saves and exports a 2.5-bath house in at most 25 taps', a
   await pressButton(page, 'Calculate');
   await pressButton(page, /^Size this system/);
   await pressButton(page, 'Apply these sizes');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText('Met', { exact: true }).filter({ visible: true })).toBeVisible();
   await saveResult(page, 'Alder Street');
   const reportPromise = page.waitForEvent('popup');

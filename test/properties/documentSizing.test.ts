@@ -2,7 +2,11 @@ import * as samples from '../../dev/samples/documents';
 import { SYSTEM_ID, type SystemDocument } from '../../lib/calculation/document';
 import { setFieldValue } from '../../lib/calculation/edits/fieldEdits';
 import { selectMaterial } from '../../lib/calculation/edits/pipeEdits';
-import { applyRemedy, applySizeProposal } from '../../lib/calculation/edits/sizingEdits';
+import {
+  applyRemedy,
+  isAutomaticRemedy,
+  applySizeProposal,
+} from '../../lib/calculation/edits/sizingEdits';
 import { evaluateDocument } from '../../lib/calculation/evaluateDocument';
 import { proposeSizes } from '../../lib/hydraulics/sizing/proposeSizes';
 
@@ -48,6 +52,7 @@ it('can be sized after a sufficient remedy is applied to the document', () => {
   const editedDocuments = cases.flatMap(({ document, outcome }) =>
     (outcome.kind === 'impossible' ? outcome.remedies : [])
       .filter(({ isSufficient }) => isSufficient)
+      .filter(isAutomaticRemedy)
       .map((remedy) => applyRemedy(document, remedy)),
   );
   for (const document of editedDocuments) {

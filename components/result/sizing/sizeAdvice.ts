@@ -1,5 +1,10 @@
 import type { SizingOutcome } from '../../../lib/hydraulics/sizing/outcome';
-import { HIGH_VELOCITY_NOTICE_ID, type Notice, type Report } from '../../../lib/report/model';
+import {
+  HIGH_VELOCITY_NOTICE_ID,
+  type Notice,
+  type Report,
+  type ReportAction,
+} from '../../../lib/report/model';
 import type { Phrase } from '../../../lib/units/phrase';
 import type { Sizing } from './useSizing';
 
@@ -17,9 +22,18 @@ const SYSTEM_LABELS = {
   impossible: 'Size this system · none pass',
 };
 
-/** True where no sizes pass, unless the shortfall's notice already states the cause. */
+function isResizeAction(action: ReportAction): boolean {
+  return action.kind === 'apply-remedy' && action.remedy.kind === 'unlock-pipes';
+}
+
+/** True where no sizes pass, unless a notice already states the cause. */
 export function hasUnstatedCause(outcome: SizingOutcome): boolean {
-  return outcome.kind === 'impossible' && outcome.cause.kind !== 'no-friction-allowance';
+  if (outcome.kind !== 'impossible') return false;
+  const { kind, finding } = outcome.cause;
+  const isOnBanner =
+    finding?.cause === 'high-velocity' &&
+    outcome.remedies.some((remedy) => remedy.kind === 'unlock-pipes');
+  return kind !== 'no-friction-allowance' && !isOnBanner;
 }
 
 /**
@@ -31,9 +45,13 @@ export function assignSizeAdvice(report: Report, sizing: Sizing, pipeCount: numb
   const isSystem = pipeCount > 1;
   const isOnBanner = !isSystem && report.notices.some(({ id }) => id === HIGH_VELOCITY_NOTICE_ID);
 
+  // Sizing keeps a typed diameter, so the banner offers the remedy that replaces it.
+  const bannerAction: ReportAction | undefined =
+    label === null ? sizing?.report.actions.find(isResizeAction) : { kind: 'size-system', label };
+
   const notices = report.notices.map((notice): Notice => {
-    if (isOnBanner && label !== null && notice.id === HIGH_VELOCITY_NOTICE_ID)
-      return { ...notice, action: { kind: 'size-system', label } };
+    if (isOnBanner && bannerAction && notice.id === HIGH_VELOCITY_NOTICE_ID)
+      return { ...notice, action: bannerAction };
     return notice.action?.kind === 'size-system' ? { ...notice, action: null } : notice;
   });
 

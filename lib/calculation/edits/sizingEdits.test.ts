@@ -48,8 +48,6 @@ it('adds the valve of a proposal', () => {
 
 it.each([
   ['unlock-pipes', { pipe: { isSizeLocked: true } }],
-  ['add-pump', { lowestPressure: 20 }],
-  ['raise-supply', { lowestPressure: 20 }],
   ['resize-pump', { lowestPressure: 20, devices: [{ kind: 'pump', values: { boost: 2 } }] }],
   ['clear-valve-setting', { devices: [{ kind: 'valve', values: { setting: 25 } }] }],
   [
@@ -73,7 +71,6 @@ it.each([
       devices: [{ kind: 'loss', lossKind: 'meter', meterSizeIn: 0.625 }],
     },
   ],
-  ['reduce-device-loss', { devices: [{ kind: 'loss', values: { loss: 40 } }] }],
 ])('lets sizing pass after the remedy %s', (kind, run) => {
   const document = createRun(run);
   const outcome = proposeSizes(calculateSample(document).result);
@@ -81,4 +78,11 @@ it.each([
     outcome.kind === 'impossible' && outcome.remedies.find((other) => other.kind === kind);
 
   expect(applyProposal(applyRemedy(document, remedy)).status.level).toBe('pass');
+});
+
+it('states a reduced device loss at the design flow', () => {
+  const document = createRun({ devices: [{ id: 'filter', kind: 'loss', values: { loss: 10, ratedFlow: 7 } }] });
+  const edited = applyRemedy(document, { kind: 'reduce-device-loss', deviceId: 'filter', lossPsi: 20 });
+
+  expect(calculateSample(edited).result.devices[0].changePsi).toBeCloseTo(-20, 6);
 });

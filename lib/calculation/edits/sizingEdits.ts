@@ -1,9 +1,9 @@
 import type { DevicePlacement, RemedyEdit, SizingProposal } from '../../hydraulics/sizing/outcome';
 import { createId } from '../createDocument';
-import { SWITCH_SETTINGS, SYSTEM_ID, type DeviceDocument, type SystemDocument } from '../document';
+import { SWITCH_SETTINGS, SYSTEM_ID, type SystemDocument } from '../document';
 import { findPipeType } from '../../catalog/pipeSizes';
 import { insertDevice, removeDevice } from './deviceEdits';
-import { clearFields, setFieldValue } from './fieldEdits';
+import { clearFields } from './fieldEdits';
 import { selectMaterial, selectPipeType, selectSize } from './pipeEdits';
 import { updateDevice, updatePipe } from './update';
 
@@ -16,14 +16,13 @@ function applySizes(document: SystemDocument, sizeIds: Record<string, string>): 
   );
 }
 
-function addPlacedDevice(
+function addValve(
   document: SystemDocument,
-  kind: DeviceDocument['kind'],
   { pipeId, position, beforeDeviceId }: DevicePlacement,
 ): SystemDocument {
   return insertDevice(
     document,
-    { id: createId(), pipeId, position, kind, fields: {} },
+    { id: createId(), pipeId, position, kind: 'valve', fields: {} },
     beforeDeviceId,
   );
 }
@@ -33,13 +32,20 @@ export function applySizeProposal(
   document: SystemDocument,
   { sizeIds, valves }: Pick<SizingProposal, 'sizeIds' | 'valves'>,
 ): SystemDocument {
-  return valves.reduce(
-    (edited, placement) => addPlacedDevice(edited, 'valve', placement),
-    applySizes(document, sizeIds),
-  );
+  return valves.reduce(addValve, applySizes(document, sizeIds));
 }
 
-export function applyRemedy(document: SystemDocument, remedy: RemedyEdit): SystemDocument {
+/** The other remedies depend on a fact or a product that the user has to enter. */
+export type AutomaticRemedy = Exclude<
+  RemedyEdit,
+  { kind: 'raise-supply' | 'reduce-device-loss' | 'add-pump' }
+>;
+
+export function isAutomaticRemedy(remedy: RemedyEdit): remedy is AutomaticRemedy {
+  return !['raise-supply', 'reduce-device-loss', 'add-pump'].includes(remedy.kind);
+}
+
+export function applyRemedy(document: SystemDocument, remedy: AutomaticRemedy): SystemDocument {
   switch (remedy.kind) {
     case 'unlock-pipes':
       return remedy.pipeIds.reduce(
@@ -59,10 +65,6 @@ export function applyRemedy(document: SystemDocument, remedy: RemedyEdit): Syste
       return clearFields(document, SYSTEM_ID, ['coldVelocityLimit', 'hotVelocityLimit']);
     case 'clear-flows':
       return remedy.pipeIds.reduce((edited, id) => clearFields(edited, id, ['flow']), document);
-    case 'raise-supply':
-      return setFieldValue(document, SYSTEM_ID, 'lowestPressure', remedy.lowestPsi);
-    case 'add-pump':
-      return addPlacedDevice(document, 'pump', remedy.placement);
     case 'resize-pump':
       return updateDevice(clearFields(document, remedy.deviceId, ['boost']), remedy.deviceId, {
         hasCurve: false,
@@ -86,13 +88,6 @@ export function applyRemedy(document: SystemDocument, remedy: RemedyEdit): Syste
         {
           meterSizeIn: remedy.meterSizeIn,
         },
-      );
-    case 'reduce-device-loss':
-      return setFieldValue(
-        clearFields(document, remedy.deviceId, ['ratedFlow']),
-        remedy.deviceId,
-        'loss',
-        remedy.lossPsi,
       );
   }
 }
