@@ -26,7 +26,9 @@ function listVariants(document: SystemDocument): SystemDocument[] {
 
 const { APARTMENTS, GRAVITY_LINE, HOUSE, LOOP, PUMP_CURVE, SHORT_RUN, WELL } = samples;
 const cases = [HOUSE, APARTMENTS, SHORT_RUN]
-  .flatMap((document) => [25, 50, 120].map((pressurePsi) => setSupply(document, pressurePsi)))
+  .flatMap((document) =>
+    [25, 40, 50, 60, 70, 120].map((pressurePsi) => setSupply(document, pressurePsi)),
+  )
   .concat(WELL, PUMP_CURVE, GRAVITY_LINE, LOOP)
   .flatMap(listVariants)
   .flatMap((document) => {
