@@ -95,6 +95,11 @@ export function readDiameterIn(document: SystemDocument, pipe: PipeDocument): nu
   return readPipeSize(pipe)?.diameterIn ?? readField(document, pipe, 'diameter');
 }
 
+/** 1 while the field is empty or invalid. */
+export function readRepeatCount(document: SystemDocument, pipe: PipeDocument): number {
+  return readField(document, pipe, 'repeatCount') ?? 1;
+}
+
 /** True if anything besides a required pressure is typed in the outlet. */
 export function hasOutletLoad({ fields }: OutletDocument): boolean {
   return Object.keys(fields).some((name) => name !== 'requiredPressure');

@@ -22,6 +22,19 @@ function getMoveLabels(document: SystemDocument, pipeId: string): [string, strin
     : ['Move toward the source', 'Move toward the fixture'];
 }
 
+/** Says so when a device has no other pipe to move to, since its loss then leaves the result. */
+function describeDeletion(
+  document: SystemDocument,
+  pipeId: string,
+  fedCount: number,
+): string | undefined {
+  if (fedCount === 0) return undefined;
+  const deletedCount = document.devices.length - deletePipe(document, pipeId).devices.length;
+  return deletedCount > 0
+    ? `With ${formatCount(deletedCount, 'device')} on it. What it feeds is kept`
+    : 'What it feeds is kept';
+}
+
 /** Duplicates, reorders and deletes a pipe. Each action returns to the outline, which shows it. */
 export function PipeMenu({
   pipeId,
@@ -68,7 +81,7 @@ export function PipeMenu({
     createMoveItem(laterLabel, 1),
     {
       label: 'Delete this pipe',
-      subtitle: fedCount > 0 ? 'What it feeds is kept' : undefined,
+      subtitle: describeDeletion(document, pipeId, fedCount),
       icon: 'trash-2',
       isDestructive: true,
       onPress: () =>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { ONE_PIPE } from '../../../dev/samples/documents';
+import { HOUSE, ONE_PIPE } from '../../../dev/samples/documents';
 import { createSampleDocument, type SamplePipe } from '../../../dev/samples/sampleDocument';
 import { listOutlineLabels, listOutlineLinks } from '../../../test/support/outlineQueries';
 import { advanceTime, renderApp } from '../../../test/support/renderApp';
@@ -120,6 +120,12 @@ describe('deleting', () => {
 
     await pressButton('Undo');
     expect(listOutlineLinks()).toEqual(['A<Supply', 'B<A', 'C<B']);
+  });
+
+  it('says that a meter is deleted with a pipe that feeds several others', async () => {
+    await renderPipe('Service', HOUSE);
+    await pressButton('More');
+    expect(screen.getByText('With 1 device on it. What it feeds is kept')).toBeOnTheScreen();
   });
 
   it('returns to the form when one pipe is left', async () => {

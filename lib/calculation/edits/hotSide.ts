@@ -51,10 +51,14 @@ function getHotMaterial(pipe: PipeDocument): PipeMaterial {
 function addHeater(document: SystemDocument, outlets: OutletDocument[]): SystemDocument {
   const paths = outlets.map((outlet) => listPipePath(document, outlet.pipeId));
   const [firstPath = []] = paths;
-  // An outlet's own pipe is copied, so the heater is fed from before it where there is a pipe there.
+  // The heater is fed from before an outlet's own pipe, which is then copied, unless that would
+  // bypass the first pipe or a device that is not copied, such as a meter or a tank.
+  const isBypassable = (path: PipeDocument[]): boolean =>
+    path.length > 1 &&
+    !document.devices.some(({ pipeId, kind }) => pipeId === path.at(-1)?.id && kind !== 'valve');
   const sharedCount = Math.min(
     ...paths.map((path) =>
-      Math.min(countSharedPipes(path, firstPath), Math.max(1, path.length - 1)),
+      Math.min(countSharedPipes(path, firstPath), path.length - (isBypassable(path) ? 1 : 0)),
     ),
   );
   const parent = firstPath[sharedCount - 1];
@@ -93,6 +97,11 @@ function createHotCopy(cold: PipeDocument, parentId: string): PipeDocument {
   );
 }
 
+/** Stands for the pipe from a heater back to an outlet upstream of it, which has no cold twin. */
+function createReturnModel(cold: PipeDocument): PipeDocument {
+  return { ...createPipe(cold, `${cold.id}-return`), name: cold.name };
+}
+
 /** The heater that shares the longest part of `path`, and the cold pipes after that part. */
 function findRoute(
   heaterPaths: PipeDocument[][],
@@ -102,7 +111,9 @@ function findRoute(
   const sharedCount = Math.max(...sharedCounts);
   return {
     heaterPipe: heaterPaths[sharedCounts.indexOf(sharedCount)]?.at(-1),
-    coldPipes: path.slice(Math.min(sharedCount, path.length - 1)),
+    // The hot path already has the rise, copies and valves of every shared pipe.
+    coldPipes:
+      sharedCount < path.length ? path.slice(sharedCount) : path.slice(-1).map(createReturnModel),
   };
 }
 

@@ -1,5 +1,7 @@
+import { createQuantity } from '../../units/quantity';
 import { createPipe } from '../createDocument';
 import type { DeviceDocument, OutletDocument, PipeDocument, SystemDocument } from '../document';
+import { hasOutletLoad, readRepeatCount } from '../fieldValues';
 import { findPipe, listBranch, listChildren, listPipeDevices } from '../tree';
 import { mergeChanges, moveOutlets } from './update';
 
@@ -8,8 +10,9 @@ function disconnectOutlet(outlet: OutletDocument, pipeIds: Set<string>): OutletD
   const { pipeId, hotPipeId } = outlet;
   if (hotPipeId === undefined) return pipeIds.has(pipeId) ? [] : [outlet];
   if (!pipeIds.has(pipeId)) {
+    const hasHotSide = !pipeIds.has(hotPipeId) && hotPipeId !== pipeId;
     const changes = { hotPipeId: undefined, supplyKind: undefined };
-    return [pipeIds.has(hotPipeId) ? mergeChanges(outlet, changes) : outlet];
+    return [hasHotSide ? outlet : mergeChanges(outlet, changes)];
   }
   if (pipeIds.has(hotPipeId)) return [];
   return [mergeChanges(outlet, { pipeId: hotPipeId, hotPipeId: undefined, supplyKind: 'hot' })];
@@ -39,19 +42,46 @@ function relocateDevices(
     own.map((device) => ({ ...device, pipeId, position }));
 
   const [child, secondChild] = listChildren(document, pipe.id);
-  if (child && !secondChild) return [...placeOwn(child.id, 'inlet'), ...others];
+  // At the inlet of a repeated child, a device would carry the flow of one copy only.
+  const fitsChild =
+    child && !secondChild && (seriesParentId === null || readRepeatCount(document, child) === 1);
+  if (fitsChild) return [...placeOwn(child.id, 'inlet'), ...others];
   return seriesParentId === null ? others : [...others, ...placeOwn(seriesParentId, 'end')];
 }
 
-/** Deletes one pipe. Its parent then feeds its children and, in a series, its outlets. */
+/** The children of `pipe` under its parent, with its copies. An only child also takes its flags. */
+function promoteChildren(document: SystemDocument, pipe: PipeDocument): PipeDocument[] {
+  const children = listChildren(document, pipe.id);
+  const repeatCount = readRepeatCount(document, pipe);
+  return children.map((child) => {
+    const totalCount = repeatCount * readRepeatCount(document, child);
+    return mergeChanges(child, {
+      parentId: pipe.parentId,
+      ...(repeatCount > 1 && {
+        fields: {
+          ...child.fields,
+          repeatCount: createQuantity(totalCount, 'none', document.decimalSeparator),
+        },
+      }),
+      ...(children.length === 1 && {
+        isService: child.isService || pipe.isService,
+        isDwelling: child.isDwelling || pipe.isDwelling,
+      }),
+    });
+  });
+}
+
+/**
+ * Deletes one pipe. Its parent then feeds its children, and its outlets unless it was a side branch.
+ * The loads of a repeated pipe are deleted with it, since the parent would count them only once.
+ */
 export function deletePipe(document: SystemDocument, pipeId: string): SystemDocument {
   const pipe = findPipe(document, pipeId);
   if (!pipe) return document;
   const seriesParentId = listChildren(document, pipe.parentId).length === 1 ? pipe.parentId : null;
-  const children = listChildren(document, pipeId).map((child) => ({
-    ...child,
-    parentId: pipe.parentId,
-  }));
+  const children = promoteChildren(document, pipe);
+  const outletPipeId = (children.length > 0 ? pipe.parentId : seriesParentId) ?? pipeId;
+  const isRepeated = readRepeatCount(document, pipe) > 1;
 
   return removePipes(
     {
@@ -60,7 +90,9 @@ export function deletePipe(document: SystemDocument, pipeId: string): SystemDocu
         .filter((other) => other.parentId !== pipeId)
         .flatMap((other) => (other === pipe ? children : other)),
       devices: relocateDevices(document, pipe, seriesParentId),
-      outlets: moveOutlets(document.outlets, (id) => (id === pipeId && seriesParentId) || id),
+      outlets: moveOutlets(document.outlets, (id, outlet) =>
+        id === pipeId && !(isRepeated && hasOutletLoad(outlet)) ? outletPipeId : id,
+      ),
     },
     [pipe],
   );

@@ -3,14 +3,7 @@ import { calculateSample, createSampleDocument } from '../../../dev/samples/samp
 import { createSeries, createTree, describeTree } from '../../../test/support/documentBuilders';
 import { findOutlet, findPipe } from '../tree';
 import { setFieldText } from './fieldEdits';
-import {
-  addPipeAfter,
-  addPipeBeside,
-  duplicateBranch,
-  listMoveTargets,
-  moveBranch,
-  reorderPipe,
-} from './treeEdits';
+import { addPipeAfter, addPipeBeside, listMoveTargets, moveBranch, reorderPipe } from './treeEdits';
 
 describe('addPipeAfter', () => {
   it('gives the new pipe its parent’s material and an Auto size', () => {
@@ -106,45 +99,15 @@ describe('reorderPipe', () => {
     expect(reorderPipe(createSeries(), 'c', -1).outlets[0].pipeId).toBe('b');
   });
 
+  it('does not exchange a repeated pipe, which would multiply other loads', () => {
+    const series = setFieldText(createSeries(), 'c', 'repeatCount', '3');
+
+    expect(reorderPipe(series, 'c', -1)).toBe(series);
+  });
+
   it('returns the same document at the end of a series', () => {
     const series = createSeries();
 
     expect(reorderPipe(series, 'c', 1)).toBe(series);
-  });
-});
-
-describe('duplicateBranch', () => {
-  it('copies the descendants under a numbered name', () => {
-    expect(describeTree(duplicateBranch(createTree(), 'left'))).toEqual([
-      'source > Main',
-      'Main > Left',
-      'Left > Tip',
-      'Main > Left 2',
-      'Left 2 > Tip',
-      'Main > Right',
-    ]);
-  });
-
-  it('skips a number that is in use', () => {
-    const twice = duplicateBranch(duplicateBranch(createTree(), 'right'), 'right');
-
-    expect(describeTree(twice).slice(3)).toEqual([
-      'Main > Right',
-      'Main > Right 3',
-      'Main > Right 2',
-    ]);
-  });
-
-  it('adds the copy’s fixtures upstream', () => {
-    const { result } = calculateSample(duplicateBranch(createTree(), 'left'));
-
-    // Three lavatories of 0.7 fixture units each.
-    expect(result.pipes[0].demand?.fixtureUnits).toBeCloseTo(2.1);
-  });
-
-  it('copies the branch’s devices', () => {
-    const tree = createTree({ devices: [{ kind: 'valve', pipeId: 'tip' }] });
-
-    expect(new Set(duplicateBranch(tree, 'left').devices.map(({ pipeId }) => pipeId)).size).toBe(2);
   });
 });

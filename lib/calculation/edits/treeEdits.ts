@@ -1,9 +1,10 @@
-import { createId, createPipe } from '../createDocument';
+import { createPipe } from '../createDocument';
 import { AUTO_SIZE_ID, type PipeDocument, type SystemDocument } from '../document';
-import { hasOutletLoad } from '../fieldValues';
+import { hasOutletLoad, readRepeatCount } from '../fieldValues';
 import { findPipe, getFirstPipe, listBranch, listChildren, listPipesInOrder } from '../tree';
-import { moveOutlets, swapItems } from './update';
+import { insertAfter, moveOutlets, swapItems } from './update';
 
+export { duplicateBranch } from './duplicateBranch';
 export { deleteBranch, deletePipe } from './removePipes';
 
 /** An Auto-sized pipe of the same material and wall condition as `model`. */
@@ -15,11 +16,6 @@ function createSimilarPipe(model: PipeDocument, id: string, parentId: string | n
     sizeId: AUTO_SIZE_ID,
     fields: { ...(cValue && { cValue }), ...(roughness && { roughness }) },
   };
-}
-
-function insertAfter<Item>(items: Item[], anchor: Item, inserted: Item[]): Item[] {
-  const index = items.indexOf(anchor) + 1;
-  return [...items.slice(0, index), ...inserted, ...items.slice(index)];
 }
 
 /**
@@ -77,12 +73,16 @@ export function moveBranch(
   };
 }
 
-/** Exchanges a pipe and its only child. Devices and outlets keep their position along the run. */
+/**
+ * Exchanges a pipe and its only child. Devices and outlets keep their position along the run, so a
+ * repeated pipe is not exchanged: that would change how many times they count.
+ */
 function swapInSeries(
   document: SystemDocument,
   upstream: PipeDocument,
   downstream: PipeDocument,
 ): SystemDocument {
+  if ([upstream, downstream].some((pipe) => readRepeatCount(document, pipe) > 1)) return document;
   const swapId = (id: string): string =>
     id === upstream.id ? downstream.id : id === downstream.id ? upstream.id : id;
   const getParentId = (pipe: PipeDocument): string | null => {
@@ -119,45 +119,4 @@ export function reorderPipe(
   }
   const [child, secondChild] = listChildren(document, pipeId);
   return child && !secondChild ? swapInSeries(document, pipe, child) : document;
-}
-
-/** "Bath" becomes "Bath 2", and "Floor 2" becomes "Floor 3", skipping names in use. */
-function createCopyName(name: string, usedNames: Set<string | undefined>): string {
-  const [, stem = name, digits = '1'] = /^(.*) (\d{1,3})$/.exec(name) ?? [];
-  let number = Number(digits) + 1;
-  while (usedNames.has(`${stem} ${number}`)) number += 1;
-  return `${stem} ${number}`;
-}
-
-/** Copies a branch with its devices and outlets. A side outside the branch keeps its pipe. */
-export function duplicateBranch(document: SystemDocument, pipeId: string): SystemDocument {
-  const branch = listBranch(document, pipeId);
-  const [root] = branch;
-  if (!root) return document;
-  const copyIds = new Map(branch.map((pipe) => [pipe.id, createId()]));
-  const getCopyId = (id: string): string => copyIds.get(id) ?? id;
-  const copyName =
-    root.name && createCopyName(root.name, new Set(document.pipes.map((pipe) => pipe.name)));
-  const rename = ({ name }: { name?: string }): { name?: string } =>
-    copyName && name === root.name ? { name: copyName } : {};
-
-  const pipes = branch.map((pipe) => ({
-    ...pipe,
-    ...rename(pipe),
-    id: getCopyId(pipe.id),
-    parentId: pipe.parentId && getCopyId(pipe.parentId),
-  }));
-  const devices = document.devices
-    .filter((device) => copyIds.has(device.pipeId))
-    .map((device) => ({ ...device, id: createId(), pipeId: getCopyId(device.pipeId) }));
-  const outlets = document.outlets
-    .filter((outlet) => copyIds.has(outlet.pipeId) || copyIds.has(outlet.hotPipeId ?? ''))
-    .map((outlet) => ({ ...outlet, ...rename(outlet), id: createId() }));
-
-  return {
-    ...document,
-    pipes: insertAfter(document.pipes, root, pipes),
-    devices: [...document.devices, ...devices],
-    outlets: [...document.outlets, ...moveOutlets(outlets, getCopyId)],
-  };
 }

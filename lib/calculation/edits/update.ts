@@ -98,3 +98,8 @@ export function moveOutlets(
 export function swapItems<Item>(items: Item[], first: Item, second: Item): Item[] {
   return items.map((item) => (item === first ? second : item === second ? first : item));
 }
+
+export function insertAfter<Item>(items: Item[], anchor: Item, inserted: Item[]): Item[] {
+  const index = items.indexOf(anchor) + 1;
+  return [...items.slice(0, index), ...inserted, ...items.slice(index)];
+}
