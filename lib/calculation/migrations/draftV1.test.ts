@@ -5,9 +5,12 @@ import { migrateDraftFromV1 } from './draftV1';
 
 const DRAFT = STORAGE_V1['truebore/draft'];
 const [FIXTURE_PIPE, TYPED_PIPE] = DRAFT.segments;
-const psi = (text) => ({ text, unit: 'psi' });
 
-function migrate(
+function createPsi(text) {
+  return { text, unit: 'psi' };
+}
+
+function migrateDraft(
   { segments = DRAFT.segments, supply = {}, equipment = {}, fields = {} } = {},
   separator = '.',
 ) {
@@ -31,23 +34,45 @@ function listFlowsGpm(document) {
 }
 
 it('keeps text and units as typed', () => {
-  expect(migrate().pipes.map(({ fields }) => fields.length)).toEqual([
+  expect(migrateDraft().pipes.map(({ fields }) => fields.length)).toEqual([
     { text: '30', unit: 'm' },
     { text: '45.', unit: 'ft' },
   ]);
 });
 
+it.each([
+  ['a drop', { isDrop: true }, { riseFt: -22 }],
+  ['an extra length', { extraLength: { text: '15', unit: 'ft' } }, { extraLengthFt: 15 }],
+  ['a C value', { cValue: { text: '110', unit: 'none' } }, { cValue: 110 }],
+])('keeps %s', (_title, changes, expectedPipe) => {
+  const document = migrateDraft({ segments: [{ ...TYPED_PIPE, ...changes }] });
+
+  expect(evaluateDocument(document).result?.input.pipes).toMatchObject([expectedPipe]);
+});
+
+it.each([
+  ['pump', 'efficiency', { text: '72', unit: 'percent' }],
+  ['valve', 'falloff', createPsi('4')],
+  ['tank', 'precharge', createPsi('25')],
+  ['tank', 'pumpFlow', { text: '12', unit: 'gpm' }],
+  ['tank', 'runTime', { text: '2', unit: 'min' }],
+])('keeps the %s field %s', (kind, name, quantity) => {
+  const { devices } = migrateDraft({ fields: { [name]: quantity } });
+
+  expect(devices.find((device) => device.kind === kind)?.fields[name]).toEqual(quantity);
+});
+
 it('keeps the flow of each pipe', () => {
-  expect(listFlowsGpm(migrate())).toEqual([16, 8]);
+  expect(listFlowsGpm(migrateDraft())).toEqual([16, 8]);
 });
 
 it('gives equal documents each time', () => {
-  expect(migrate()).toEqual(migrate());
+  expect(migrateDraft()).toEqual(migrateDraft());
 });
 
 it('keeps the equipment and its settings', () => {
-  expect(listPipeDevices(migrate(), 'pipe-1')).toMatchObject([
-    { lossKind: 'meter', fields: { loss: psi('6') } },
+  expect(listPipeDevices(migrateDraft(), 'pipe-1')).toMatchObject([
+    { lossKind: 'meter', fields: { loss: createPsi('6') } },
     { kind: 'pump' },
     {
       kind: 'tank',
@@ -60,32 +85,48 @@ it('keeps the equipment and its settings', () => {
 });
 
 it('takes the highest pressure from the valve screen', () => {
-  expect(migrate().system.fields.highestPressure).toEqual(psi('100'));
+  expect(migrateDraft().system.fields.highestPressure).toEqual(createPsi('100'));
 });
 
 it('takes a supply pressure that was typed on the pump screen', () => {
-  const document = migrate({
-    supply: { pressure: psi('') },
-    fields: { supplyPressure: psi('30') },
+  const document = migrateDraft({
+    supply: { pressure: createPsi('') },
+    fields: { supplyPressure: createPsi('30') },
   });
 
-  expect(document.system.fields.lowestPressure).toEqual(psi('30'));
+  expect(document.system.fields.lowestPressure).toEqual(createPsi('30'));
 });
 
 it('keeps the fixture that gave the required pressure', () => {
-  expect(evaluateDocument(migrate()).result?.connections).toMatchObject([
+  expect(evaluateDocument(migrateDraft()).result?.connections).toMatchObject([
     { pipeId: 'pipe-2', requiredPsi: 20 },
   ]);
 });
 
 it('reads a supply of 0 as an open source', () => {
-  expect(migrate({ supply: { pressure: psi('0') } }).system.sourceKind).toBe('open');
+  expect(migrateDraft({ supply: { pressure: createPsi('0') } }).system.sourceKind).toBe('open');
+});
+
+it('keeps the flow of each pipe of a well with a tank', () => {
+  expect(listFlowsGpm(migrateDraft({ supply: { pressure: createPsi('0') } }))).toEqual([16, 8]);
+});
+
+it('orders a pump screen supply that exceeds the valve screen’s highest supply', () => {
+  const document = migrateDraft({
+    supply: { pressure: createPsi('') },
+    fields: { supplyPressure: createPsi('70'), highestSupply: createPsi('50') },
+  });
+
+  expect(evaluateDocument(document).result?.input.source).toMatchObject({
+    lowestPsi: 50,
+    highestPsi: 70,
+  });
 });
 
 it('keeps a diameter of 1.025 typed on a phone with a decimal comma', () => {
   const pipe = { ...TYPED_PIPE, nominalSizeIn: null, diameter: { text: '1.025', unit: 'in' } };
 
-  expect(evaluateDocument(migrate({ segments: [pipe] }, ',')).result?.pipes[0].diameterIn).toBe(
+  expect(evaluateDocument(migrateDraft({ segments: [pipe] }, ',')).result?.pipes[0].diameterIn).toBe(
     1.025,
   );
 });
@@ -93,11 +134,11 @@ it('keeps a diameter of 1.025 typed on a phone with a decimal comma', () => {
 it('keeps invalid text', () => {
   const pipe = { ...TYPED_PIPE, length: { text: '12abc', unit: 'ft' } };
 
-  expect(migrate({ segments: [pipe] }).pipes[0].fields.length?.text).toBe('12abc');
+  expect(migrateDraft({ segments: [pipe] }).pipes[0].fields.length?.text).toBe('12abc');
 });
 
 describe('a required pressure equal to the cut-out', () => {
-  const document = migrate({ supply: { required: psi('50'), requiredFixtureId: null } });
+  const document = migrateDraft({ supply: { required: createPsi('50'), requiredFixtureId: null } });
 
   it('is not required at cut-in', () => {
     expect(evaluateDocument(document).result?.connections[0].requiredPsi).toBeNull();
@@ -113,13 +154,13 @@ describe('a required pressure equal to the cut-out', () => {
 
 describe('fixture lists', () => {
   it('do not add up upstream', () => {
-    expect(listFlowsGpm(migrate({ segments: [FIXTURE_PIPE, FIXTURE_PIPE, FIXTURE_PIPE] }))).toEqual(
+    expect(listFlowsGpm(migrateDraft({ segments: [FIXTURE_PIPE, FIXTURE_PIPE, FIXTURE_PIPE] }))).toEqual(
       [16, 16, 16],
     );
   });
 
   it('are kept on each pipe', () => {
-    const { outlets } = migrate({ segments: [FIXTURE_PIPE, FIXTURE_PIPE] });
+    const { outlets } = migrateDraft({ segments: [FIXTURE_PIPE, FIXTURE_PIPE] });
 
     expect(
       outlets.map(({ pipeId, fields }) => [
@@ -133,7 +174,7 @@ describe('fixture lists', () => {
   });
 
   it('still set the flow of the last pipe', () => {
-    expect(migrate({ segments: [FIXTURE_PIPE] }).pipes[0].fields.flow).toBeUndefined();
+    expect(migrateDraft({ segments: [FIXTURE_PIPE] }).pipes[0].fields.flow).toBeUndefined();
   });
 
   it('keep the flow of one lavatory at the 3 gpm that it was saved with', () => {
@@ -144,12 +185,21 @@ describe('fixture lists', () => {
       demandGpm: 3,
     };
 
-    expect(listFlowsGpm(migrate({ segments: [{ ...FIXTURE_PIPE, fixtureDemand }] }))).toEqual([3]);
+    expect(listFlowsGpm(migrateDraft({ segments: [{ ...FIXTURE_PIPE, fixtureDemand }] }))).toEqual([3]);
+  });
+
+  it.each([
+    ['continuousFlow', 'continuousFlow', { text: '5', unit: 'gpm' }],
+    ['extraUnits', 'ipcLoad', { text: '8', unit: 'wsfu' }],
+  ])('keep their %s', (oldName, name, quantity) => {
+    const fixtures = { ...TYPED_PIPE.fixtures, [oldName]: quantity };
+
+    expect(migrateDraft({ segments: [{ ...TYPED_PIPE, fixtures }] }).outlets[0].fields).toEqual({ [name]: quantity });
   });
 
   it('do not replace a flow that was typed over them', () => {
     const pipe = { ...FIXTURE_PIPE, fixtureDemand: null, flow: { text: '9', unit: 'gpm' } };
 
-    expect(migrate({ segments: [pipe] }).outlets[0]).toMatchObject({ isReference: true });
+    expect(migrateDraft({ segments: [pipe] }).outlets[0]).toMatchObject({ isReference: true });
   });
 });

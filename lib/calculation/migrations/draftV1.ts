@@ -8,7 +8,7 @@ import type { DecimalSeparator } from '../../units/numberLocale';
 import { createQuantity, isBlank, type Quantity } from '../../units/quantity';
 import { DEFAULT_UNITS, type UnitChoices } from '../../units/units';
 import { SYSTEM_ID, type PipeDocument, type SystemDocument } from '../document';
-import { addDevice, type NewDevice } from '../edits/deviceEdits';
+import { addDevice, type DevicePlacement, type NewDevice } from '../edits/deviceEdits';
 import { clearFields } from '../edits/fieldEdits';
 import { addOutlet } from '../edits/outletEdits';
 import { mergeChanges, updateOutlet, updateSystem } from '../edits/update';
@@ -86,6 +86,17 @@ function createTank({ equipment }: DraftV1, separator: DecimalSeparator): NewDev
   };
 }
 
+/**
+ * The pipes from a well's pump to its tank all carry one flow, so the tank goes before the first
+ * change of flow. Undefined on a main, where the default placement is directly after the pump.
+ */
+function findWellTankPlacement(document: SystemDocument): DevicePlacement | undefined {
+  if (document.system.sourceKind !== 'open') return undefined;
+  const flowsGpm = document.pipes.map((pipe) => readField(document, pipe, 'flow'));
+  const changeIndex = flowsGpm.findIndex((flowGpm) => flowGpm !== flowsGpm[0]);
+  return changeIndex === -1 ? undefined : { pipeId: getPipeIdV1(changeIndex - 1), position: 'end' };
+}
+
 /** A required pressure equal to the cut-out meant that the run ends at the tank. */
 function addTank(document: SystemDocument, draft: DraftV1, outletId: string): SystemDocument {
   const tank = createTank(draft, document.decimalSeparator);
@@ -103,7 +114,7 @@ function addTank(document: SystemDocument, draft: DraftV1, outletId: string): Sy
     !exceedsLimit(Math.abs(cutOutPsi - requiredPsi), 0.1);
   return isCutOut
     ? addDevice(clearFields(document, outletId, ['requiredPressure']), tank, end)
-    : addDevice(document, tank);
+    : addDevice(document, tank, findWellTankPlacement(document));
 }
 
 function addDevices(document: SystemDocument, draft: DraftV1, outletId: string): SystemDocument {
@@ -150,6 +161,18 @@ function addRequiredPressure(
   return updateOutlet(withOutlet, outletId, { requiredFixtureId, fields });
 }
 
+/** The pump screen's supply and the valve screen's highest supply were never compared. */
+function orderSupplyPressures(document: SystemDocument): SystemDocument {
+  const { system } = document;
+  const lowestPsi = readField(document, system, 'lowestPressure') ?? 0;
+  const highestPsi = readField(document, system, 'highestPressure') ?? Infinity;
+  if (!exceedsLimit(lowestPsi, highestPsi)) return document;
+  const { lowestPressure, highestPressure } = system.fields;
+  return updateSystem(document, {
+    fields: { ...system.fields, lowestPressure: highestPressure, highestPressure: lowestPressure },
+  });
+}
+
 export function createDocumentFromV1(draft: DraftV1, separator: DecimalSeparator): SystemDocument {
   const { supply, equipment } = draft;
   const copies = equipment.includedKinds.length > 0 ? equipment.fields : {};
@@ -173,6 +196,7 @@ export function createDocumentFromV1(draft: DraftV1, separator: DecimalSeparator
     outlets: [],
   };
 
+  if (isBlank(supply.pressure)) document = orderSupplyPressures(document);
   if (readField(document, document.system, 'lowestPressure') === 0) {
     document = updateSystem(clearFields(document, SYSTEM_ID, ['lowestPressure']), {
       sourceKind: 'open',
