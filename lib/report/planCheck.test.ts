@@ -37,3 +37,8 @@ it('has no capacity table when no pressure is left for friction', () => {
 it('is null without pressures', () => {
   expect(buildPlanCheckReport(createRunSource())).toBeNull();
 });
+
+it('states the stricter path’s rate under each capacity table', () => {
+  const report = buildPlanCheckReport(createSource(solveSystem(createExampleHouse())));
+  expect(formatText(report?.capacityTables[0]?.footnotes[0])).toContain('At 10.80 psi/100 ft');
+});

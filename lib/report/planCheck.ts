@@ -90,6 +90,16 @@ function createCapacityTable(table: CapacityTable, allowablePsi: number): Report
   );
 }
 
+function describeStricterPath(
+  { connection, allowablePsiPer100Ft }: NonNullable<PlanCheck['stricterPath']>,
+  index: SystemIndex,
+): Phrase {
+  const reference = getConnectionReference(index, connection);
+  return allowablePsiPer100Ft > 0
+    ? phrase`The path to ${reference} allows less: ${createAmount('pressureGradient', allowablePsiPer100Ft)}. Size the pipes at that rate.`
+    : `The path to ${reference} has no pressure left for friction, so no pipe size can meet it.`;
+}
+
 /** Where the allowable loss does not hold. */
 function describeScope(planCheck: PlanCheck, index: SystemIndex): Phrase | null {
   const { availablePsi, startDeviceId, stricterPath } = planCheck;
@@ -99,8 +109,7 @@ function describeScope(planCheck: PlanCheck, index: SystemIndex): Phrase | null 
   if (!device && !stricterPath) return null;
   return joinSentences([
     device ? `The allowable loss holds only after ${device.reference}.` : null,
-    stricterPath &&
-      phrase`The path to ${getConnectionReference(index, stricterPath.connection)} allows less: ${createAmount('pressureGradient', stricterPath.allowablePsiPer100Ft)}. Size its pipes at that rate.`,
+    stricterPath && describeStricterPath(stricterPath, index),
   ]);
 }
 
@@ -109,7 +118,7 @@ export function buildPlanCheckReport({ result }: ReportSource): PlanCheckReport 
   const planCheck = calculatePlanCheck(result);
   if (!planCheck || planCheck.frictionLengthFt === 0) return null;
   const index = indexSystem(result);
-  const allowablePsi = planCheck.allowablePsiPer100Ft;
+  const allowablePsi = (planCheck.stricterPath ?? planCheck).allowablePsiPer100Ft;
   return {
     section: { title: 'Plan check', rows: listRows(planCheck, index) },
     capacityTables: planCheck.capacityTables.map((table) =>

@@ -37,6 +37,26 @@ it('names a longer path that allows less loss than the critical one', () => {
   expect(planCheck?.stricterPath?.allowablePsiPer100Ft).toBeCloseTo(10.8, 2);
 });
 
+// Hazen-Williams at 10.80 psi/100 ft: 3/4 in Type L loses 11.07 at 10 gpm, so 10 × 0.976^0.54.
+it('gives capacities at the rate of the stricter path', () => {
+  const table = calculatePlanCheck(solveSystem(createExampleHouse()))?.capacityTables.find(
+    ({ pipeTypeId, isHot }) => pipeTypeId === 'copper-type-l' && !isHot,
+  );
+  expect(table?.rows.find(({ sizeId }) => sizeId === '3/4')?.maxFlowGpm).toBeCloseTo(9.87, 2);
+});
+
+it('has no table when another path has no pressure left for friction', () => {
+  const pipes = [{ lengthFt: 400 }, { parentId: null, flowGpm: 1, riseFt: 50 }];
+  const outlets = ['pipe', 'pipe-2'].map((id) =>
+    createOutlet({ id: `${id}-end`, pipeId: id, requiredPsi: 20 }),
+  );
+  expect(calculatePlanCheck(solveRun(pipes, { lowestPsi: 40, outlets }))).toMatchObject({
+    connection: { pipeId: 'pipe' },
+    stricterPath: { connection: { pipeId: 'pipe-2' }, allowablePsiPer100Ft: 0 },
+    capacityTables: [],
+  });
+});
+
 it("starts from a valve's outlet", () => {
   const devices = [createValve({ pipeId: 'pipe-2', settingPsi: 60 })];
   const result = solveRun([{}, { lengthFt: 50 }], { lowestPsi: 130, requiredPsi: 20, devices });

@@ -69,12 +69,17 @@ function calculatePathFigures(
   ];
 }
 
+/** 0 where the path falls short without any friction, and Infinity where it has no pipe. */
+function getLimitPsiPer100Ft({ allowablePsiPer100Ft, frictionLengthFt }: PathFigures): number {
+  return allowablePsiPer100Ft ?? (frictionLengthFt > 0 ? 0 : Infinity);
+}
+
 function findStricterPath(paths: PathFigures[], psiPer100Ft: number): PlanCheck['stricterPath'] {
   let stricter: PlanCheck['stricterPath'] = null;
-  for (const { connection, allowablePsiPer100Ft } of paths) {
-    const lowestPsiPer100Ft: number = stricter?.allowablePsiPer100Ft ?? psiPer100Ft;
-    if (allowablePsiPer100Ft !== null && exceedsLimit(lowestPsiPer100Ft, allowablePsiPer100Ft)) {
-      stricter = { connection, allowablePsiPer100Ft };
+  for (const path of paths) {
+    const allowablePsiPer100Ft = getLimitPsiPer100Ft(path);
+    if (exceedsLimit(stricter?.allowablePsiPer100Ft ?? psiPer100Ft, allowablePsiPer100Ft)) {
+      stricter = { connection: path.connection, allowablePsiPer100Ft };
     }
   }
   return stricter;
@@ -101,9 +106,12 @@ export function calculatePlanCheck(result: SystemResult): PlanCheck | null {
   if (!critical) return null;
   const psiPer100Ft = critical.allowablePsiPer100Ft;
   if (psiPer100Ft === null) return { ...critical, stricterPath: null, capacityTables: [] };
+  const stricterPath = findStricterPath(paths, psiPer100Ft);
+  const tablePsiPer100Ft = stricterPath?.allowablePsiPer100Ft ?? psiPer100Ft;
   return {
     ...critical,
-    stricterPath: findStricterPath(paths, psiPer100Ft),
-    capacityTables: listCapacityTables(nodes, psiPer100Ft, demandMethod),
+    stricterPath,
+    capacityTables:
+      tablePsiPer100Ft > 0 ? listCapacityTables(nodes, tablePsiPer100Ft, demandMethod) : [],
   };
 }

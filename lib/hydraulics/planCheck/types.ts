@@ -43,9 +43,9 @@ export interface PlanCheck {
   frictionLengthFt: number;
   /** Null unless `availablePsi` and `frictionLengthFt` are positive. */
   allowablePsiPer100Ft: number | null;
-  /** The connection with the lowest allowable loss, where that is below the critical one's. */
+  /** The connection with the lowest allowable loss, where that is below the critical one's. It can be 0. */
   stricterPath: { connection: ConnectionResult; allowablePsiPer100Ft: number } | null;
-  /** Cold first. Empty when `allowablePsiPer100Ft` is null. */
+  /** At the lowest allowable loss of any path, cold first. Empty when a path allows none. */
   capacityTables: CapacityTable[];
 }
 

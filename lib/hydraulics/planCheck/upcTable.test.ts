@@ -108,3 +108,10 @@ it.each<[string, Parameters<typeof readTable>]>([
 ])('does not apply: %s', (reason, parameters) => {
   expect(readTable(...parameters)).toMatchObject({ kind: 'not-applicable', reason });
 });
+
+it('compares the marked service, not the pipe before it', () => {
+  const outlets = [createOutlet({ pipeId: 'pipe-2', typedFixtureUnits: 20, requiredPsi: 15 })];
+  const pipes = [{ flowGpm: null }, { flowGpm: null, isService: true }];
+  const result = solveRun(pipes, { demandMethod: 'upc', lowestPsi: 55, outlets });
+  expect(findUpcTableSizes(result)).toMatchObject({ servicePipeId: 'pipe-2' });
+});

@@ -122,6 +122,14 @@ function readTable(result: SystemResult, service: PipeNode, fixtureUnits: number
   };
 }
 
+/** The pipe marked as the service before any branch or outlet, as after a well's drop pipe. */
+function findMarkedService(node: PipeNode): PipeNode | undefined {
+  if (node.input.isService) return node;
+  const [child, secondChild] = node.children;
+  const isTrunk = child?.copyCount === 1 && !secondChild && node.connections.length === 0;
+  return isTrunk ? findMarkedService(child) : undefined;
+}
+
 /** The meter and building supply of UPC Table 610.4, or why the table does not apply. */
 export function findUpcTableSizes(result: SystemResult): UpcTableOutcome {
   const { demandMethod, source } = result.input;
@@ -137,5 +145,5 @@ export function findUpcTableSizes(result: SystemResult): UpcTableOutcome {
   if (result.connections.some(({ flowingPsi }) => flowingPsi === null)) {
     return createExclusion('no-supply-pressure');
   }
-  return readTable(result, service, demand.fixtureUnits);
+  return readTable(result, findMarkedService(service) ?? service, demand.fixtureUnits);
 }
