@@ -1,5 +1,10 @@
 import { createRunSource, createSource, formatText } from '../../test/support/reportQueries';
-import { createExampleHouse, solveSystem } from '../../test/support/systemBuilders';
+import {
+  createExampleHouse,
+  createPump,
+  createTank,
+  solveSystem,
+} from '../../test/support/systemBuilders';
 import { proposeSizes } from '../hydraulics/sizing/proposeSizes';
 import type { ReportSource } from './model';
 import { describeProposal, type ProposalReport } from './proposal';
@@ -72,4 +77,10 @@ it('offers a pump and nothing to apply when no size can help', () => {
   );
   expect(report.buttonLabel).toBeNull();
   expect(report.actions.map(({ label }) => formatText(label))).toContain('Add a booster pump');
+});
+
+it('does not credit a pump with the loss after its tank', () => {
+  const devices = [createPump(), createTank({ cutInPsi: 40, cutOutPsi: 60 })];
+  const source = createRunSource([{}], { lowestPsi: 20, requiredPsi: 20, devices });
+  expect(formatText(describeSizing(source).text)).toContain('as far as the tank');
 });

@@ -160,8 +160,10 @@ function describeProposed(
 }
 
 function describeUnchanged({ result, input }: SystemIndex): Phrase {
-  if (input.devices.some(isSelfSizingPump))
-    return 'Nothing to change. These sizes are within the velocity limits, and the pump is sized to cover their loss.';
+  if (input.devices.some(isSelfSizingPump)) {
+    const hasTank = input.devices.some(({ kind }) => kind === 'tank');
+    return `Nothing to change. These sizes are within the velocity limits, and the pump is sized to cover their loss${hasTank ? ' as far as the tank' : ''}.`;
+  }
   return result.status.isPressureMet
     ? 'Nothing to change. These sizes meet the limits, and no smaller ones were found that do.'
     : joinSentences(['Nothing to change for velocity.', describePressureScope(result)]);

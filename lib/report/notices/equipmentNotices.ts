@@ -47,7 +47,7 @@ function describeDuration(minutes: number): Amount {
 function describeCurveEnd(finding: Finding, index: SystemIndex, relation: string): Phrase {
   const [flow, curveFlow] = createComparison(finding, 'flow');
   const wouldRun = finding.value === null ? 'would run' : phrase`would run at ${flow},`;
-  return phrase`${getSubject(finding, index)} ${wouldRun} ${relation} point of its curve, at ${curveFlow}.`;
+  return phrase`${getSubject(finding, index)} ${wouldRun} ${relation} of its curve, at ${curveFlow}.`;
 }
 
 export const EQUIPMENT_WRITERS = {
@@ -123,19 +123,19 @@ export const EQUIPMENT_WRITERS = {
 
   'pump-above-curve': (finding, index) => ({
     title: 'The pump runs off its curve',
-    body: phrase`${describeCurveEnd(finding, index, 'past the last')} Add the maker’s points for higher flows, or choose a pump made for more flow.`,
+    body: phrase`${describeCurveEnd(finding, index, 'past the end')} Add the maker’s points for higher flows, or choose a pump made for more flow.`,
     action: findDeviceAction(finding, index),
   }),
 
   'pump-below-curve': (finding, index) => ({
     title: 'The pump runs off its curve',
-    body: phrase`${describeCurveEnd(finding, index, 'short of the first')} Add the maker’s points for lower flows, or choose a pump made for less flow.`,
+    body: phrase`${describeCurveEnd(finding, index, 'short of the first point')} Add the maker’s points for lower flows, or choose a pump made for less flow.`,
     action: findDeviceAction(finding, index),
   }),
 
   'pump-past-points': (finding, index) => ({
     title: 'Past the points you entered',
-    body: phrase`${describeCurveEnd(finding, index, 'past the last')} The curve is an estimate there, so check that the maker allows this flow.`,
+    body: phrase`${describeCurveEnd(finding, index, 'past the last point')} The curve is an estimate there, so check that the maker allows this flow.`,
     action: findDeviceAction(finding, index),
   }),
 

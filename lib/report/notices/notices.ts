@@ -8,6 +8,8 @@ import type { Notice, NoticeTone } from '../model';
 import type { SystemIndex } from '../systemIndex';
 import { joinNames, joinSentences } from '../text';
 import { EQUIPMENT_WRITERS } from './equipmentNotices';
+import { listHeightNotices } from './heightNotices';
+import { listLoadNotices } from './loadNotices';
 import {
   getFindingReference,
   type NoticeCause,
@@ -105,6 +107,8 @@ function omitRepeatedShortfalls(findings: readonly Finding[]): Finding[] {
 export function listNotices(index: SystemIndex): Notice[] {
   return [
     ...describeFindings(omitRepeatedShortfalls(index.findings), index),
+    ...listLoadNotices(index),
+    ...listHeightNotices(index),
     ...listTradeSizeNotices(index),
   ];
 }

@@ -63,3 +63,10 @@ it('opens the tank whose cut-in is too low', () => {
     deviceId: 'tank',
   });
 });
+
+it('opens the tank, not its pump, when the supply alone stays above cut-in', () => {
+  const devices = [createPump(), createTank({ cutInPsi: 20, cutOutPsi: 40 })];
+  expect(findRemedy([{}], { lowestPsi: 25, requiredPsi: 30, devices }).action).toMatchObject({
+    deviceId: 'tank',
+  });
+});

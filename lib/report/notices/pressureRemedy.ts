@@ -34,6 +34,11 @@ function isRegulating({ result }: IndexedDevice): boolean {
   return result.kind === 'tank' && isAtCutIn(result);
 }
 
+/** True for a tank that the supply alone keeps above cut-in, so that its pump never starts. */
+function isAboveCutIn({ result }: IndexedDevice): boolean {
+  return result.kind === 'tank' && exceedsLimit(result.outletFlowingPsi ?? 0, result.cutInPsi);
+}
+
 /** Null where even pipes without friction would not recover `shortfallPsi`. */
 export function findSizeRemedy(
   steps: readonly PathStep[],
@@ -82,11 +87,12 @@ export function findPressureRemedy(finding: Finding, index: SystemIndex): Pressu
   if (sizeRemedy) return sizeRemedy;
 
   const pump = zoneSteps.find(({ device }) => device?.input.kind === 'pump')?.device;
-  if (pump) {
+  const idleTank = zoneSteps.find(({ device }) => device && isAboveCutIn(device))?.device;
+  if (pump && (pump.result.kind !== 'pump' || pump.result.tankId !== idleTank?.input.id)) {
     const text = `No pipe size can fix this: ${pump.reference} adds too little.`;
     return { text, action: createDeviceAction(pump) };
   }
-  const regulator = steps[regulatorIndex]?.device;
+  const regulator = idleTank ?? steps[regulatorIndex]?.device;
   if (regulator) return findRegulatorRemedy(regulator, shortfallPsi);
 
   const text = NO_FRICTION_ALLOWANCE_TEXT;
