@@ -138,11 +138,11 @@ test('a plumber sizes, saves and exports a 2.5-bath house in at most 25 taps', a
   await pressButton(page, 'Start from a template');
   await pressButton(page, 'Create');
   await findField(page, 'Lowest pressure').click();
-  await page.keyboard.type('38');
+  await page.keyboard.type('44');
   await findField(page, 'Highest pressure').fill('70');
   await findField(page, 'Fitting allowance').focus();
-  // The allowance, then 17 lengths and the rises of the two risers.
-  await typeWithNext(page, '30 60 12 10 22 14 10 12 16 10 12 24 8 14 10 12 16 10 12 24');
+  // The allowance, then 17 lengths, with a rise after the service, each riser and each bathroom.
+  await typeWithNext(page, '30 60 4 12 10 22 14 10 12 16 10 12 6 24 6 8 14 10 12 16 10 12 6 24 6');
   await pressButton(page, 'Calculate');
   await pressButton(page, /^Size this system/);
   await pressButton(page, 'Apply these sizes');

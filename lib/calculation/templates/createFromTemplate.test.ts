@@ -101,3 +101,14 @@ it('refuses a count beyond the template’s limit', () => {
     floors: 'Enter a whole number from 1 to 4.',
   });
 });
+
+it('asks for the rise of the service, the riser and each bathroom', () => {
+  const coldPipes = createTemplate('house').pipes.slice(0, 10);
+
+  expect(coldPipes.filter(({ isRiseRequired }) => isRiseRequired).map(({ name }) => name)).toEqual([
+    'Service',
+    'Riser to floor 2',
+    'Bathroom 1',
+    'Bathroom 2',
+  ]);
+});

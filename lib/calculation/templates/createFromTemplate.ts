@@ -40,11 +40,13 @@ function addRooms(
   names: string[],
   fixtures: FixtureCounts,
 ): void {
-  for (const name of names) builder.addRoom(parentId, name, fixtures);
+  // A shower is both the highest fixture and one that requires the most pressure.
+  const overrides = fixtures === FULL_BATH ? { isRiseRequired: true } : {};
+  for (const name of names) builder.addRoom(parentId, name, fixtures, overrides);
 }
 
 function addService(builder: TemplateBuilder): string {
-  const pipeId = builder.addPipe(null, 'Service', { isService: true });
+  const pipeId = builder.addPipe(null, 'Service', { isService: true, isRiseRequired: true });
   builder.addDevice(
     { kind: 'loss', lossKind: 'meter', meterSizeIn: MIN_METER_SIZE_IN },
     { pipeId, position: 'inlet' },
@@ -87,7 +89,7 @@ function addApartments(builder: TemplateBuilder, parentId: string, counts: Templ
       feedId,
       `Floor ${floor} apartment`,
       { ...baths, ...KITCHEN, ...LAUNDRY },
-      { isDwelling: true, fields },
+      { isDwelling: true, isRiseRequired: true, fields },
     );
   }
 }
