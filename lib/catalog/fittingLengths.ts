@@ -7,7 +7,7 @@ type LengthsBySize = Record<number, number>;
  *
  * Sources: IPC Table E103.3(6) (soldered), IPC Table E103.3(5) (threaded), Spears Engineering and
  * Design Data (socket), Viega PEX Installation Manual IM-PF 724596 (inserts), Uponor's design
- * manual (ASTM F1960 expansion fittings). docs/formulas.md lists the derived rows.
+ * manual (ASTM F1960 expansion fittings). docs/sources.md lists the derived rows.
  */
 // prettier-ignore
 export const FITTING_LENGTHS_FT: Record<JointTypeId, Partial<Record<FittingId, LengthsBySize>>> = {

@@ -13,7 +13,7 @@ export interface InchPipeTable {
 /**
  * Sources: Hydraulic Institute Engineering Data Library, the fluids library 1.3.1, IPC Table E202.1
  * and makers' tables. Copper and steel use the nominal wall, PVC and CPVC the minimum wall, PEX and
- * HDPE the average wall. docs/formulas.md lists the derived and single-source rows.
+ * HDPE the average wall. docs/sources.md lists the derived and single-source rows.
  */
 // prettier-ignore
 export const INCH_PIPE_TABLES: readonly InchPipeTable[] = [

@@ -1,7 +1,7 @@
 import { createAmount } from '../../units/amount';
 import { phrase, type Phrase } from '../../units/phrase';
 
-/** Where the bundled tables come from. docs/formulas.md has the detail. */
+/** Where the bundled tables come from. docs/sources.md has the detail. */
 export const DATA_SOURCES: readonly { subject: string; description: Phrase }[] = [
   {
     subject: 'Pipe bores',
