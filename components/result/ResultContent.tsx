@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { buildSubjectReport, OUTDATED_NOTICE } from '../../lib/export/subject';
@@ -15,6 +15,7 @@ import { EquipmentList } from '../equipment/EquipmentList';
 import { SavedEquipment } from '../equipment/SavedEquipment';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Deferred } from '../ui/Deferred';
 import { FlowRangeCard } from './FlowRangeCard';
 import { InputCards } from './InputCards';
 import { Notices } from './Notices';
@@ -144,7 +145,7 @@ function buildScreenReport(source: ReportSource, isOutdated: boolean): Report {
   return { ...report, notices: report.notices.filter((notice) => notice !== OUTDATED_NOTICE) };
 }
 
-/** The cards of Result and Detail. The details render second, so that the screen opens at once. */
+/** The cards of Result and Detail. The details render second, so that a tap shows the result at once. */
 export const ResultContent = memo(function ResultContent({
   document,
   result,
@@ -154,12 +155,13 @@ export const ResultContent = memo(function ResultContent({
   const format = useDisplayFormat(document.units);
   const source = useMemo(() => ({ document, result }), [document, result]);
   const report = useMemo(() => buildScreenReport(source, isOutdated), [source, isOutdated]);
-  const isFirstRender = useDeferredValue(false, true);
   const props = { source, format, report, controls };
   return (
     <>
       <PrimaryResult {...props} />
-      {!isFirstRender && <ResultDetails {...props} />}
+      <Deferred>
+        <ResultDetails {...props} />
+      </Deferred>
     </>
   );
 });

@@ -11,6 +11,7 @@ import { useEndOutlet } from '../../../providers/useEndOutlet';
 import { useAppNavigation, type StackParams } from '../../navigation/routes';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Deferred } from '../../ui/Deferred';
 import { Screen } from '../../ui/Screen';
 import { ButtonPair } from '../ButtonPair';
 import { DoneButton } from '../DoneButton';
@@ -73,28 +74,30 @@ function PipeForm({ pipeId }: { pipeId: string }): ReactElement {
       <PipeNameCard pipeId={pipeId} />
       <PipeLoadCard pipeId={pipeId} />
       <PipeSizeCard pipeId={pipeId} />
-      <PipePartsCard pipeId={pipeId} />
-      <ButtonPair
-        actions={[
-          { label: 'Add after', icon: 'corner-down-right', onPress: () => addAfter(pipeId) },
-          ...(isLoop
-            ? []
-            : [
-                {
-                  label: 'Add beside',
-                  icon: 'git-fork',
-                  onPress: () => addBeside(pipeId),
-                } as const,
-              ]),
-        ]}
-      />
-      {!isLoop && (
-        <Card>
-          <RequiredPressureField pipeId={pipeId} />
-        </Card>
-      )}
-      <PipeRoleCard pipeId={pipeId} />
-      <RatingCard pipeId={pipeId} />
+      <Deferred>
+        <PipePartsCard pipeId={pipeId} />
+        <ButtonPair
+          actions={[
+            { label: 'Add after', icon: 'corner-down-right', onPress: () => addAfter(pipeId) },
+            ...(isLoop
+              ? []
+              : [
+                  {
+                    label: 'Add beside',
+                    icon: 'git-fork',
+                    onPress: () => addBeside(pipeId),
+                  } as const,
+                ]),
+          ]}
+        />
+        {!isLoop && (
+          <Card>
+            <RequiredPressureField pipeId={pipeId} />
+          </Card>
+        )}
+        <PipeRoleCard pipeId={pipeId} />
+        <RatingCard pipeId={pipeId} />
+      </Deferred>
     </Screen>
   );
 }
