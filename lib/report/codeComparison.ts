@@ -72,10 +72,14 @@ function createColumn(comparison: DemandComparison, currentMethod: DemandMethod)
     ...heading,
     primaryRow: createRow('Peak demand', 'demand', comparison.flowGpm),
     status: describeStatus(comparison.result.status),
-    rows: listPresent([
-      createOptionalRow('Fixture units', 'fixtureUnits', comparison.fixtureUnits),
+    rows: [
+      // A text value under IAPMO keeps the rows of the columns aligned.
+      createOptionalRow('Fixture units', 'fixtureUnits', comparison.fixtureUnits) ?? {
+        label: 'Fixture units',
+        value: 'Not used',
+      },
       createPrimaryRow(indexSystem(comparison.result)),
-    ]),
+    ],
     problem: null,
   };
 }

@@ -92,6 +92,8 @@ function listFlowRows(pipe: IndexedPipe, fields: Fields): ReportRow[] {
   const { flowGpm, flowSource, demand } = pipe.result;
   if (flowSource === 'typed')
     return listPresent([createEnteredRow('Flow', 'flow', flowGpm, fields, 'flow')]);
+  // The "Find the flow" row states the basis of a solved flow.
+  if (flowSource === 'solved') return [createRow('Flow', 'flow', flowGpm)];
   const basis = listPresent([
     demand !== null && flowSource === 'demand' && describeDemand(demand),
     ...listFlowNotes(pipe),

@@ -162,6 +162,13 @@ describe('a valve', () => {
     expect(listNoticeTitles(buildValveReport(supplyPsi))).toEqual(expectedTitles);
   });
 
+  it.each([
+    [80, 20, 'No valve needed'],
+    [120, 75, 'No setting works'],
+  ])('leads with words at %d psi with %d required', (supplyPsi, requiredPsi, expectedText) => {
+    expect(buildValveReport(supplyPsi, requiredPsi).primaryRow.value).toBe(expectedText);
+  });
+
   it('is not called unnecessary without the highest pressure', () => {
     const report = buildFirstReport({ lowestPsi: 60, requiredPsi: 20, devices: [createValve()] });
     expect(formatText(report.explanation)).toContain('Whether a valve is required is not checked');

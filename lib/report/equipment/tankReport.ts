@@ -38,6 +38,18 @@ export function describeTank(input: TankInput, tank: TankResult): DeviceDetails 
     minVolumeRow,
   ]);
 
+  if (input.volumeGal === null && tank.pumpFlowGpm === 0) {
+    return {
+      primaryRow: { label: minVolumeRow.label, value: 'No flow' },
+      summary: 'No water reaches it',
+      explanation: 'A tank is sized for the pump’s flow, and no water reaches this one.',
+      passLabel: null,
+      keyRows: [switchRow, precharge],
+      notices,
+      calculationRows: [],
+    };
+  }
+
   if (input.volumeGal === null || tank.existingDrawdownGal === null) {
     return {
       primaryRow: minVolumeRow,

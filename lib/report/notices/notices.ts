@@ -103,10 +103,27 @@ function omitRepeatedShortfalls(findings: readonly Finding[]): Finding[] {
   );
 }
 
+function isPumpStalled({ cause, value }: Finding): boolean {
+  return cause === 'pump-cannot-reach' || (cause === 'pump-misses-cut-out' && (value ?? 0) <= 0);
+}
+
+/** A pump that delivers no water comes first. The negative pressures that follow from it are omitted. */
+function prioritizeStalledPumps(findings: Finding[]): Finding[] {
+  const stalled = findings.filter(isPumpStalled);
+  if (stalled.length === 0) return findings;
+  const others = findings.filter(
+    (finding) =>
+      !isPumpStalled(finding) &&
+      finding.cause !== 'siphon' &&
+      finding.cause !== 'negative-pressure',
+  );
+  return [...stalled, ...others];
+}
+
 /** The result's failures, warnings and notes, in that order. */
 export function listNotices(index: SystemIndex): Notice[] {
   return [
-    ...describeFindings(omitRepeatedShortfalls(index.findings), index),
+    ...describeFindings(prioritizeStalledPumps(omitRepeatedShortfalls(index.findings)), index),
     ...listLoadNotices(index),
     ...listHeightNotices(index),
     ...listTradeSizeNotices(index),
