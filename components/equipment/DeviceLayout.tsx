@@ -122,7 +122,10 @@ export function DeviceLayout({
       )}
       {details}
       {report && report.calculationRows.length > 0 && (
-        <SectionCard section={{ title: 'Working', rows: report.calculationRows }} format={format} />
+        <SectionCard
+          section={{ title: 'Calculation', rows: report.calculationRows }}
+          format={format}
+        />
       )}
       <PlacementCard state={state} />
     </Screen>

@@ -51,7 +51,7 @@ export function PressureCard({ state }: { state: DeviceState }): ReactElement | 
   const isValve = device.kind === 'valve';
 
   return (
-    <Card>
+    <Card title="Supply and pressure">
       {!isValve && (
         <SegmentedControl
           label="Source"

@@ -5,7 +5,7 @@ import type { HistoryContent } from '../../lib/history/historyIndex';
 import { formatCount } from '../../lib/units/formatNumber';
 import { TextButton } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { useIsNarrow } from '../ui/layout';
+import { useIsNarrow, useIsSingleColumn } from '../ui/layout';
 import { IconTile, RowContent } from '../ui/ListRow';
 import { useBackupStatus } from './useBackupStatus';
 
@@ -17,8 +17,10 @@ interface Props {
 export function BackupReminder({ content, onBackUp }: Props): ReactElement | null {
   const status = useBackupStatus();
   const isNarrow = useIsNarrow();
+  const isStacked = useIsSingleColumn();
   const changeCount = status ? countChangesSinceBackup(content, status) : 0;
   if (!status || changeCount === 0) return null;
+  const button = <TextButton label="Back up" isGuarded onPress={onBackUp} />;
   return (
     <Card isCompact>
       <RowContent
@@ -29,8 +31,9 @@ export function BackupReminder({ content, onBackUp }: Props): ReactElement | nul
         }
         subtitle="Saved work is only on this phone"
         leading={!isNarrow && <IconTile name="archive" />}
-        trailing={<TextButton label="Back up" onPress={onBackUp} />}
+        trailing={!isStacked && button}
       />
+      {isStacked && button}
     </Card>
   );
 }

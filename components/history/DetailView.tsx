@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { SavedCalculation } from '../../lib/calculation/record';
 import { updateCalculations, type SaveOutcome } from '../../lib/history/calculations';
@@ -13,7 +13,6 @@ import { getProjectTitle, type Project } from '../../lib/history/project';
 import { recalculateRecord } from '../../lib/history/recalculation';
 import { getEntryTitle } from '../../lib/history/search';
 import { formatDateTime } from '../../lib/report/dates';
-import { SPACING } from '../../lib/theme/metrics';
 import { useHistory } from '../../providers/HistoryProvider';
 import { useDisplayFormat } from '../../providers/useDisplayFormat';
 import { useAppNavigation, useCloseScreen } from '../navigation/routes';
@@ -24,13 +23,15 @@ import { useExportActions } from '../result/useExportActions';
 import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Deferred } from '../ui/Deferred';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Screen } from '../ui/Screen';
-import { Caption, Label, Text } from '../ui/Text';
+import { Label, Text } from '../ui/Text';
 import { useExclusiveTask } from '../ui/useExclusiveTask';
 import { DetailsSheet } from './DetailsSheet';
 import { RecalculationNotice } from './RecalculationNotice';
+import { TitleRow } from './TitleRow';
 import { useLoadDocument } from './useLoadDocument';
 import { useRemoveWithUndo } from './useRemoveWithUndo';
 import { useShareRecords } from './useShareRecords';
@@ -88,26 +89,25 @@ export function DetailView({ calculation, project }: Props): ReactElement {
     <Screen
       footer={
         <ActionBar actions={[sendAction, ...exportActions]}>
-          <Button label="Load into calculator" onPress={() => loadDocument(title, document, id)} />
+          <Button
+            label="Load into calculator"
+            isGuarded
+            onPress={() => loadDocument(title, document, id)}
+          />
         </ActionBar>
       }
     >
       <Card isCompact>
-        <View style={styles.titleRow}>
-          <View style={layout.fill}>
-            <Text variant="keyFigure" role="heading">
-              {title}
-            </Text>
-            <Caption>{formatDateTime(new Date(calculation.createdAt))}</Caption>
-          </View>
-          <IconButton label="Edit" icon="pencil" onPress={() => setOpenSheet('edit')} />
+        <TitleRow title={title} caption={formatDateTime(new Date(calculation.createdAt))}>
+          <IconButton label="Edit" icon="pencil" isGuarded onPress={() => setOpenSheet('edit')} />
           <IconButton
             label="Delete"
             icon="trash-2"
             color="danger"
+            isGuarded
             onPress={() => setOpenSheet('delete')}
           />
-        </View>
+        </TitleRow>
         {project && (
           <View style={layout.row}>
             <Icon name="folder" size={16} color="textSecondary" />
@@ -120,7 +120,9 @@ export function DetailView({ calculation, project }: Props): ReactElement {
         <RecalculationNotice outcome={outcome} format={format} onRecalculate={openRecalculation} />
       )}
       <ResultContent document={document} result={result} isOutdated={isOutdated} />
-      <CsvButton subject={subject} />
+      <Deferred>
+        <CsvButton subject={subject} />
+      </Deferred>
       {openSheet === 'edit' && (
         <DetailsSheet
           title="Edit name and notes"
@@ -144,7 +146,3 @@ export function DetailView({ calculation, project }: Props): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.sm },
-});

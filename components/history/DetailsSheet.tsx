@@ -62,6 +62,7 @@ function ProjectField({
       <Label aria-hidden>Project</Label>
       <Touchable
         label={`Project, ${title}`}
+        isGuarded
         onPress={() => setIsPickerOpen(true)}
         style={[layout.row, styles.projectField]}
       >
@@ -134,7 +135,7 @@ function DetailsForm({
       footer={
         <>
           {attempt?.hasFailed && <SaveFailureNotice />}
-          <View style={layout.row}>
+          <View style={styles.buttons}>
             {actions.map((action, index) => (
               <Button
                 key={action.label}
@@ -142,6 +143,7 @@ function DetailsForm({
                 variant={index > 0 && !isInvalid ? 'secondary' : undefined}
                 isBusy={isRunning && attempt?.label === action.label}
                 isDisabled={isInvalid}
+                isGuarded
                 style={styles.button}
                 onPress={() =>
                   runTask(() => saveDetails(action, isPro ? null : FREE_HISTORY_LIMIT))
@@ -203,7 +205,8 @@ export function DetailsSheet(props: DetailsSheetProps): ReactElement {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  button: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
   projectField: {
     minHeight: 50,
     paddingHorizontal: SPACING.md + 2,

@@ -14,11 +14,11 @@ import { formatPhrase } from '../../lib/units/phrase';
 import { useHistory } from '../../providers/HistoryProvider';
 import { useDisplayFormat } from '../../providers/useDisplayFormat';
 import { useAppNavigation } from '../navigation/routes';
+import { StatusText } from '../result/StatusLine';
 import { createStyleHook } from '../ui/createStyleHook';
 import { Icon } from '../ui/Icon';
-import { layout } from '../ui/layout';
+import { layout, useIsSingleColumn } from '../ui/layout';
 import { MeasureText } from '../ui/MeasureText';
-import { StatusIcon } from '../ui/StatusBadge';
 import { Caption, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { SwipeToDelete, type OpenRowTracker } from './SwipeToDelete';
@@ -41,6 +41,7 @@ export const HistoryRow = memo(function HistoryRow({
   openRowTracker,
 }: Props): ReactElement {
   const styles = useStyles();
+  const isStacked = useIsSingleColumn();
   const navigation = useAppNavigation();
   const { store } = useHistory();
   const removeWithUndo = useRemoveWithUndo();
@@ -63,7 +64,14 @@ export const HistoryRow = memo(function HistoryRow({
     .filter(Boolean)
     .join(' ');
   const label = [title, subtitle, statusText, figureText].join(', ');
-  const statusColor = tone === 'neutral' ? 'textSecondary' : tone;
+
+  const align = isStacked ? 'left' : 'right';
+  const figureContent = (
+    <>
+      <MeasureText measure={measure} variant="heading" align={align} />
+      <Caption style={{ textAlign: align }}>{caption}</Caption>
+    </>
+  );
 
   const content = (
     <View style={styles.content}>
@@ -77,17 +85,12 @@ export const HistoryRow = memo(function HistoryRow({
       <View style={layout.fill}>
         <Text variant="bodyStrong">{title}</Text>
         <Caption>{attachUnits(subtitle)}</Caption>
+        {isStacked && <View style={styles.stackedFigure}>{figureContent}</View>}
         <View style={styles.status}>
-          <StatusIcon tone={tone} size={14} />
-          <Text variant="captionStrong" color={statusColor} style={layout.shrink}>
-            {attachUnits(statusText)}
-          </Text>
+          <StatusText tone={tone} label={statusText} />
         </View>
       </View>
-      <View style={styles.figure}>
-        <MeasureText measure={measure} variant="heading" align="right" />
-        <Caption style={styles.caption}>{caption}</Caption>
-      </View>
+      {!isStacked && <View style={styles.figure}>{figureContent}</View>}
     </View>
   );
 
@@ -122,7 +125,12 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingTop: 2 },
+  status: { paddingTop: 2 },
   figure: { maxWidth: '45%' },
-  caption: { textAlign: 'right' },
+  stackedFigure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FREE_HISTORY_LIMIT } from '../../lib/history/calculations';
 import type { HistorySnapshot } from '../../lib/history/historyStore';
-import { SPACING } from '../../lib/theme/metrics';
+import { LIMITED_FONT_SCALE, SPACING } from '../../lib/theme/metrics';
 import { formatTrimmed } from '../../lib/units/formatNumber';
 import { useEntitlement } from '../../providers/EntitlementProvider';
 import { useHistory } from '../../providers/HistoryProvider';
@@ -34,7 +34,11 @@ function SavedCount({ recordCount }: { recordCount: number }): ReactElement {
   const { isPro } = useEntitlement();
   const format = useDisplayFormat();
   const limitText = isPro || recordCount > FREE_HISTORY_LIMIT ? '' : ` of ${FREE_HISTORY_LIMIT}`;
-  return <Label>{`${formatTrimmed(recordCount, 0, format)}${limitText} saved`}</Label>;
+  return (
+    <Label
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+    >{`${formatTrimmed(recordCount, 0, format)}${limitText} saved`}</Label>
+  );
 }
 
 export function HistoryScreen(): ReactElement {

@@ -49,6 +49,7 @@ export function MoveFooter({ selection, targetProject }: Props): ReactElement {
         }
         isDisabled={ids.length === 0}
         isBusy={isRunning}
+        isGuarded
         style={layout.fill}
         onPress={() =>
           targetProject ? runTask(() => moveSelection(targetProject)) : setIsPickerOpen(true)

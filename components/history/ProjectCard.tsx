@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getProjectTitle, type Project } from '../../lib/history/project';
-import { SPACING } from '../../lib/theme/metrics';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { MenuButton, type MenuItem } from '../ui/Menu';
-import { Caption, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
+import { TitleRow } from './TitleRow';
 
 interface Props {
   project: Project;
@@ -25,16 +25,10 @@ export function ProjectCard({ project, caption, menuItems, onEdit }: Props): Rea
   ];
   return (
     <Card isCompact>
-      <View style={styles.titleRow}>
-        <View style={layout.fill}>
-          <Text variant="keyFigure" role="heading">
-            {title}
-          </Text>
-          <Caption>{caption}</Caption>
-        </View>
-        <IconButton label="Edit project" icon="pencil" onPress={onEdit} />
+      <TitleRow title={title} caption={caption}>
+        <IconButton label="Edit project" icon="pencil" isGuarded onPress={onEdit} />
         <MenuButton label="Project actions" title="Project" items={menuItems} />
-      </View>
+      </TitleRow>
       {lines
         .filter(({ text }) => text !== '' && text !== title)
         .map(({ icon, text }) => (
@@ -48,7 +42,3 @@ export function ProjectCard({ project, caption, menuItems, onEdit }: Props): Rea
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.sm },
-});

@@ -50,6 +50,7 @@ export function ProjectPicker({
         subtitle={(project && listProjectSubtitles(project).join(' · ')) || undefined}
         leading={<IconTile name={project ? 'folder' : 'folder-x'} />}
         trailing={isSelected && <Icon name="check" />}
+        isGuarded
         style={styles.row}
         onPress={() => {
           onSelect(project);
@@ -69,6 +70,7 @@ export function ProjectPicker({
             label="New project"
             icon="folder-plus"
             variant="secondary"
+            isGuarded
             onPress={() => setIsCreating(true)}
           />
         }

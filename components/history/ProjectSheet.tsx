@@ -58,7 +58,12 @@ function ProjectForm({
       footer={
         <>
           {status === 'failed' && <SaveFailureNotice />}
-          <Button label={submitLabel} isBusy={isRunning} onPress={() => runTask(submitDetails)} />
+          <Button
+            label={submitLabel}
+            isBusy={isRunning}
+            isGuarded
+            onPress={() => runTask(submitDetails)}
+          />
         </>
       }
     >

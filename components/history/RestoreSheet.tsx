@@ -69,7 +69,7 @@ function buildPreview(changes: RestoreChanges, restore: Restore): SheetContent {
           body="Everything in this file is already on this phone."
         />
       ),
-      footer: <Button label="Done" onPress={restore.closeSheet} />,
+      footer: <Button label="Done" isGuarded onPress={restore.closeSheet} />,
     };
   }
   const existingText =
@@ -137,7 +137,9 @@ function buildContent(state: RestoreState, restore: Restore): SheetContent {
             body={`${state.writtenCount} of ${formatCount(state.changes.plan.items.length, 'item')} added, and nothing was lost. Check the free space on this phone, then try again.`}
           />
         ),
-        footer: <Button label="Try again" onPress={() => restore.applyChanges(state.changes)} />,
+        footer: (
+          <Button label="Try again" isGuarded onPress={() => restore.applyChanges(state.changes)} />
+        ),
       };
     case 'restored':
       return {

@@ -34,7 +34,8 @@ interface SaveState {
   /** The record that the document was saved as or loaded from. It may since have been edited. */
   savedCalculation: (SavedCalculation & { project: Project | null }) | null;
   openSaveSheet: () => void;
-  sheetProps: { details: DetailsSheetProps | null };
+  /** Null while the sheet is closed. */
+  sheetProps: DetailsSheetProps | null;
 }
 
 function isSameDocument(saved: SystemDocument, document: SystemDocument): boolean {
@@ -128,6 +129,6 @@ export function useSaveCalculation(source: {
     isSaved,
     savedCalculation: record && { ...record, project: stored?.project ?? null },
     openSaveSheet: () => setNewId((id) => id ?? createUuid()),
-    sheetProps: { details: newId !== null && stored ? createSheetProps(newId) : null },
+    sheetProps: newId !== null && stored ? createSheetProps(newId) : null,
   };
 }

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { formatRow } from '../../lib/report/formatRow';
 import type { Budget, BudgetChange, BudgetChangeKind } from '../../lib/report/model';
 import type { ColorName, Colors } from '../../lib/theme/colors';
-import { SPACING } from '../../lib/theme/metrics';
+import { SPACING, TYPOGRAPHY } from '../../lib/theme/metrics';
 import type { DisplayFormat } from '../../lib/units/amount';
 import { formatPhrase } from '../../lib/units/phrase';
 import { useTheme } from '../../providers/ThemeProvider';
 import { Card, Divider } from '../ui/Card';
 import { ValueRow } from '../ui/RowList';
+
+const SWATCH_SIZE = 10;
 
 const CHANGE_COLORS: Record<BudgetChangeKind, ColorName> = {
   friction: 'primary',
@@ -60,6 +62,8 @@ export function BudgetCard({
   format: DisplayFormat;
 }): ReactElement {
   const { colors } = useTheme();
+  const lineHeight = TYPOGRAPHY.body.lineHeight * useWindowDimensions().fontScale;
+  const swatchStyle = [styles.swatch, { marginTop: (lineHeight - SWATCH_SIZE) / 2 }];
   const { title, supplyRow, changes, totalRow, closingRows } = budget;
   return (
     <Card title={formatPhrase(title, format)}>
@@ -70,7 +74,7 @@ export function BudgetCard({
           <ValueRow
             key={index}
             row={formatRow(change, format)}
-            leading={<View style={[styles.swatch, getChangeStyle(change, index, colors)]} />}
+            leading={<View style={[swatchStyle, getChangeStyle(change, index, colors)]} />}
           />
         ))}
         <Divider />
@@ -86,5 +90,5 @@ export function BudgetCard({
 const styles = StyleSheet.create({
   bar: { height: 18, flexDirection: 'row', gap: 2, borderRadius: 6, overflow: 'hidden' },
   rows: { gap: SPACING.sm },
-  swatch: { width: 10, height: 10, marginTop: 6, borderRadius: 3 },
+  swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: 3 },
 });

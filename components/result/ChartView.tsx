@@ -1,16 +1,17 @@
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import type { Chart } from '../../lib/report/charts/chart';
 import { buildChartSvg } from '../../lib/report/charts/chartSvg';
-import { FONTS } from '../../lib/theme/metrics';
+import { FONTS, LIMITED_FONT_SCALE } from '../../lib/theme/metrics';
 import type { DisplayFormat } from '../../lib/units/amount';
 import { formatPhrase } from '../../lib/units/phrase';
 import { useTheme } from '../../providers/ThemeProvider';
 import { Card } from '../ui/Card';
 
 export const CHART_HEIGHT = 208;
+const FONT_SIZE = 12;
 
 interface Props {
   chart: Chart;
@@ -20,6 +21,8 @@ interface Props {
 export function ChartView({ chart, format }: Props): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
+  // SVG text does not follow the system text size by itself.
+  const fontSize = FONT_SIZE * Math.min(useWindowDimensions().fontScale, LIMITED_FONT_SCALE);
   const svg = useMemo(
     () =>
       width > 0 &&
@@ -27,12 +30,12 @@ export function ChartView({ chart, format }: Props): ReactElement {
         width,
         height: CHART_HEIGHT,
         fontFamily: FONTS.regular,
-        fontSize: 12,
+        fontSize,
         colors,
         format,
         target: 'native',
       }),
-    [chart, width, colors, format],
+    [chart, width, fontSize, colors, format],
   );
 
   return (

@@ -29,6 +29,7 @@ export function CsvButton({ subject }: { subject: UndatedSubject }): ReactElemen
       icon="sheet"
       variant="secondary"
       isBusy={isRunning}
+      isGuarded
       onPress={() => void runTask(exportCsv)}
     />
   );

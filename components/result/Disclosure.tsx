@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../lib/theme/metrics';
 import { attachUnits } from '../../lib/units/formatNumber';
 import { Icon } from '../ui/Icon';
-import { layout } from '../ui/layout';
+import { layout, useIsSingleColumn } from '../ui/layout';
 import { RowContent } from '../ui/ListRow';
 import { Caption } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -35,6 +35,7 @@ export function Disclosure({
   children,
 }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const isStacked = useIsSingleColumn();
   return (
     <View>
       <Touchable
@@ -49,11 +50,12 @@ export function Disclosure({
           leading={leading}
           trailing={
             <View style={styles.trailing}>
-              {trailing}
+              {!isStacked && trailing}
               <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
             </View>
           }
         />
+        {isStacked && trailing}
         {detail !== undefined && <Caption>{attachUnits(detail)}</Caption>}
       </Touchable>
       {isExpanded && <View style={[layout.stack, styles.content]}>{children}</View>}

@@ -5,6 +5,7 @@ import type { SystemResult } from '../../lib/hydraulics/result';
 import { buildLongestPipeReport, buildMaxFlowReport } from '../../lib/report/advice';
 import { buildLossChart } from '../../lib/report/charts/lossChart';
 import { formatRow } from '../../lib/report/formatRow';
+import { attachUnits } from '../../lib/units/formatNumber';
 import { formatPhrase } from '../../lib/units/phrase';
 import { Card, Divider } from '../ui/Card';
 import { layout } from '../ui/layout';
@@ -38,7 +39,7 @@ export const FlowRangeCard = memo(function FlowRangeCard({
           {(chart || index > 0) && <Divider />}
           <View style={layout.tightStack}>
             <ValueRow row={formatRow(row, format)} isStrong />
-            <Caption>{formatPhrase(text, format)}</Caption>
+            <Caption>{attachUnits(formatPhrase(text, format))}</Caption>
           </View>
         </Fragment>
       ))}

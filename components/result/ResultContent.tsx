@@ -1,5 +1,5 @@
-import { memo, useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { buildSubjectReport, OUTDATED_NOTICE } from '../../lib/export/subject';
 import {
@@ -8,14 +8,12 @@ import {
   type Report,
   type ReportSource,
 } from '../../lib/report/model';
-import { SPACING } from '../../lib/theme/metrics';
-import { formatPhrase } from '../../lib/units/phrase';
 import { useDisplayFormat } from '../../providers/useDisplayFormat';
 import { EquipmentList } from '../equipment/EquipmentList';
 import { SavedEquipment } from '../equipment/SavedEquipment';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Deferred } from '../ui/Deferred';
+import { layout } from '../ui/layout';
 import { FlowRangeCard } from './FlowRangeCard';
 import { InputCards } from './InputCards';
 import { Notices } from './Notices';
@@ -23,6 +21,7 @@ import type { ReportProps, ResultControls } from './reportProps';
 import { assignSizeAdvice, hasUnstatedCause } from './sizing/sizeAdvice';
 import { SizeTable } from './sizing/SizeTable';
 import { SizingCard } from './sizing/SizingCard';
+import { SizingButton, UnchangedNote } from './sizing/SizingPrompt';
 import { SummaryCard } from './SummaryCard';
 import { CodeCards } from './system/CodeCards';
 import { PipeList } from './system/PipeList';
@@ -47,21 +46,17 @@ function PrimaryResult({ source, format, report, controls }: SectionProps): Reac
     <>
       <Notices {...actionProps} notices={notices.filter(isAboveSummary)} />
       <SummaryCard primary={report.primary} status={report.status} format={format}>
-        {controls && summaryLabel !== null && (
-          <Button
-            label={formatPhrase(summaryLabel, format)}
-            variant={sizing && sizing.outcome.kind !== 'proposed' ? 'onSummaryMuted' : 'onSummary'}
-            isGuarded
-            style={styles.sizeButton}
-            onPress={() => controls.runAction({ kind: 'size-system' })}
-          />
+        {controls && summaryLabel !== null ? (
+          <SizingButton label={summaryLabel} format={format} onAction={controls.runAction} />
+        ) : (
+          pipeCount > 1 && sizing && <UnchangedNote text={sizing.report.text} format={format} />
         )}
       </SummaryCard>
       <Notices
         {...actionProps}
         notices={notices.filter((notice) => notice.tone !== 'note' && !isAboveSummary(notice))}
       />
-      {controls && sizing && hasUnstatedCause(sizing.outcome) && (
+      {controls && sizing && pipeCount === 1 && hasUnstatedCause(sizing.outcome) && (
         <SizingCard report={sizing.report} format={format} onAction={controls.runAction} />
       )}
     </>
@@ -156,14 +151,18 @@ export const ResultContent = memo(function ResultContent({
   const source = useMemo(() => ({ document, result }), [document, result]);
   const report = useMemo(() => buildScreenReport(source, isOutdated), [source, isOutdated]);
   const props = { source, format, report, controls };
+  // Until their second render, the details can contradict the new status.
+  const hasStaleDetails = useDeferredValue(report.status.tone) !== report.status.tone;
   return (
     <>
       <PrimaryResult {...props} />
-      <Deferred>
-        <ResultDetails {...props} />
-      </Deferred>
+      <View style={[layout.stack, hasStaleDetails && styles.stale]}>
+        <Deferred>
+          <ResultDetails {...props} />
+        </Deferred>
+      </View>
     </>
   );
 });
 
-const styles = StyleSheet.create({ sizeButton: { paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({ stale: { opacity: 0.25 } });

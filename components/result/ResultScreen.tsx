@@ -6,9 +6,10 @@ import type { ReportSource } from '../../lib/report/model';
 import { useDocumentState } from '../../providers/DocumentProvider';
 import { useDisplayFormat } from '../../providers/useDisplayFormat';
 import { useRevealField } from '../calculator/useRevealField';
-import { SaveSheet } from '../history/SaveSheet';
+import { DetailsSheet } from '../history/DetailsSheet';
 import { useSaveCalculation } from '../history/useSaveCalculation';
 import { Button } from '../ui/Button';
+import { Deferred } from '../ui/Deferred';
 import { EmptyState } from '../ui/EmptyState';
 import { Overlay } from '../ui/Overlay';
 import { Screen, type ScreenScrollView } from '../ui/Screen';
@@ -50,8 +51,10 @@ function ResultView({ document, result }: ReportSource): ReactElement {
       }
     >
       <ResultContent {...source} controls={controls} />
-      <CsvButton subject={subject} />
-      <SaveSheet {...sheetProps} />
+      <Deferred>
+        <CsvButton subject={subject} />
+      </Deferred>
+      {sheetProps && <DetailsSheet {...sheetProps} />}
       {sheet !== null && (
         <Overlay>
           {sheet === 'proposal' && (

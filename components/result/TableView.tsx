@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 
 import { formatTable } from '../../lib/report/formatTable';
 import type { ReportTable } from '../../lib/report/model';
@@ -11,25 +11,33 @@ import { Caption, Text } from '../ui/Text';
 import { usePaging } from './usePaging';
 
 const INITIAL_ROW_COUNT = 20;
+/** In characters. A longer cell wraps. */
+const MAX_COLUMN_LENGTH = 16;
+const COLUMN_GAP_LENGTH = 2;
 
 interface Props {
   table: ReportTable;
   format: DisplayFormat;
-  /** The width of the first column as a multiple of the others'. */
-  firstColumnFlex?: number;
+}
+
+/** A column's relative width: the length of its longest cell or header word, and a gap. */
+function measureColumn(label: string, cells: readonly string[]): number {
+  const textLength = Math.max(...[...label.split(' '), ...cells].map(({ length }) => length));
+  return Math.min(textLength, MAX_COLUMN_LENGTH) + COLUMN_GAP_LENGTH;
 }
 
 /** A table of up to five columns. A screen reader reads each row as one item, with its headers. */
-export function TableView({ table, format, firstColumnFlex = 1 }: Props): ReactElement {
+export function TableView({ table, format }: Props): ReactElement {
   const styles = useStyles();
   const { title, columns, rows, footnotes } = formatTable(table, format);
   const { visibleItems, moreButton } = usePaging(rows, INITIAL_ROW_COUNT, 'rows');
-
-  function getCellStyle(index: number): { flex: number; textAlign: 'left' | 'right' } {
-    return index === 0
-      ? { flex: firstColumnFlex, textAlign: 'left' }
-      : { flex: 1, textAlign: 'right' };
-  }
+  const cellStyles = columns.map(({ label, unit }, index): TextStyle => ({
+    flex: measureColumn(
+      `${label} ${unit}`,
+      rows.map(({ cells }) => cells[index] ?? ''),
+    ),
+    textAlign: index === 0 ? 'left' : 'right',
+  }));
 
   function describeCells(cells: string[]): string {
     return columns
@@ -48,11 +56,7 @@ export function TableView({ table, format, firstColumnFlex = 1 }: Props): ReactE
       <View>
         <View style={[styles.row, styles.header]} aria-hidden>
           {columns.map(({ id, label, unit }, index) => (
-            <Caption
-              key={id}
-              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-              style={getCellStyle(index)}
-            >
+            <Caption key={id} maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={cellStyles[index]}>
               {unit === '' ? label : `${label}\n${unit}`}
             </Caption>
           ))}
@@ -71,7 +75,7 @@ export function TableView({ table, format, firstColumnFlex = 1 }: Props): ReactE
                 variant={index === 0 ? 'labelStrong' : 'detail'}
                 color={tone === 'danger' || tone === 'warning' ? tone : 'text'}
                 maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-                style={getCellStyle(index)}
+                style={cellStyles[index]}
               >
                 {cell}
               </Text>

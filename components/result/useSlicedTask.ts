@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 /** About half a frame at 60 Hz. */
 const SLICE_DURATION_MS = 8;
@@ -32,7 +32,8 @@ function runInSlices<Output>(
 
     if (step.value - publishedProgress >= PROGRESS_STEP) {
       publishedProgress = step.value;
-      onChange({ progress: step.value, output: null });
+      // An urgent update would restart the deferred render of the screen's lower cards.
+      startTransition(() => onChange({ progress: publishedProgress, output: null }));
     }
     timer = setTimeout(runSlice, 0);
   }

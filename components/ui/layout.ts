@@ -21,10 +21,22 @@ export const layout = StyleSheet.create({
   contentColumn: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
 });
 
+/** The width of the content column, divided by the font scale. */
+function useScaledContentWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.min(width, MAX_CONTENT_WIDTH) / fontScale;
+}
+
 const MIN_TWO_COLUMN_WIDTH = 350;
 
 /** True where two controls do not fit side by side: on a small phone, or with large text. */
 export function useIsNarrow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  return useScaledContentWidth() < MIN_TWO_COLUMN_WIDTH;
+}
+
+const MIN_TWO_TEXT_COLUMN_WIDTH = 270;
+
+/** True where large text leaves no room for a figure beside a row's text. */
+export function useIsSingleColumn(): boolean {
+  return useScaledContentWidth() < MIN_TWO_TEXT_COLUMN_WIDTH;
 }

@@ -34,3 +34,8 @@ export function getFocusedLabel(): string | undefined {
     TextInput | undefined;
   return input?.props['aria-label'];
 }
+
+/** Asserts at least one row, because a figure can be in the summary card and again under it. */
+export function expectRow(label: string | RegExp): void {
+  expect(screen.queryAllByLabelText(label)).not.toHaveLength(0);
+}

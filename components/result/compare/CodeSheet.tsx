@@ -82,7 +82,7 @@ export function CodeSheet({ source, format, onSelect, onClose }: Props): ReactEl
                 />
               ),
           )}
-          <TableView table={comparison.sizeTable} format={format} firstColumnFlex={1.8} />
+          <TableView table={comparison.sizeTable} format={format} />
         </>
       ) : (
         <ProgressBar label="Comparing" progress={progress} caption="Sizing under each code" />

@@ -6,6 +6,7 @@ import type { ReportRow, StatusReport } from '../../../lib/report/model';
 import { RADII, SPACING } from '../../../lib/theme/metrics';
 import type { DisplayFormat } from '../../../lib/units/amount';
 import { createStyleHook } from '../../ui/createStyleHook';
+import { useIsNarrow } from '../../ui/layout';
 import { MeasureText } from '../../ui/MeasureText';
 import { getRowAccessibilityProps } from '../../ui/RowList';
 import { Caption, Text } from '../../ui/Text';
@@ -31,7 +32,8 @@ export function ComparisonColumn({ column, format, isCompact }: Props): ReactEle
   const { title, isCurrent, primaryRow, status, rows } = column;
   // Columns wrap when large text would break their words.
   const minWidth = MIN_WIDTH * useWindowDimensions().fontScale;
-  const primaryVariant = isCompact ? 'keyFigure' : 'input';
+  const compactVariant = useIsNarrow() ? 'bodyStrong' : 'keyFigure';
+  const primaryVariant = isCompact ? compactVariant : 'input';
   return (
     <View
       style={[

@@ -11,7 +11,7 @@ import { useTheme } from '../../../providers/ThemeProvider';
 import { Button } from '../../ui/Button';
 import { createStyleHook } from '../../ui/createStyleHook';
 import { Icon } from '../../ui/Icon';
-import { RowContent } from '../../ui/ListRow';
+import { layout, useIsSingleColumn } from '../../ui/layout';
 import { MeasureText } from '../../ui/MeasureText';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Sheet } from '../../ui/Sheet';
@@ -40,6 +40,7 @@ interface SideProps {
 function SideTile({ title, side, format }: SideProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isStacked = useIsSingleColumn();
   const row = formatRow(side.row, format);
   const { tone } = side.status;
   const statusLabel = [formatPhrase(side.status.label, format), side.status.caveat]
@@ -53,6 +54,7 @@ function SideTile({ title, side, format }: SideProps): ReactElement {
       aria-label={`${title}: ${row.label} ${formatMeasure(row)}, ${statusLabel}`}
       style={[
         styles.tile,
+        !isStacked && layout.fill,
         { backgroundColor: tone === 'neutral' ? colors.field : colors[`${tone}Surface`] },
       ]}
     >
@@ -84,16 +86,14 @@ function ChangeList({
             aria-label={`${change.name}: ${from === null ? to : `${from} to ${to}`}. ${reason}`}
             style={styles.change}
           >
-            <RowContent
-              title={change.name}
-              subtitle={reason}
-              trailing={
-                <Text color="textSecondary" style={styles.sizes}>
-                  {from !== null && `${from} → `}
-                  <Text variant="bodyStrong">{to}</Text>
-                </Text>
-              }
-            />
+            <View style={layout.spread}>
+              <Text variant="bodyStrong">{change.name}</Text>
+              <Text color="textSecondary">
+                {from !== null && `${from} → `}
+                <Text variant="bodyStrong">{to}</Text>
+              </Text>
+            </View>
+            <Caption>{attachUnits(reason)}</Caption>
           </View>
         );
       })}
@@ -110,25 +110,23 @@ interface DetailsProps {
 
 function ProposalDetails({ report, format, onAction }: DetailsProps): ReactElement {
   const styles = useStyles();
+  const isStacked = useIsSingleColumn();
   const { text, before, after, changes, unchangedText, notices, actions } = report;
   return (
     <>
-      <View style={styles.sides}>
+      <View style={[styles.sides, !isStacked && styles.sidesRow]}>
         <SideTile title="Now" side={before} format={format} />
         {after && (
           <>
             <View style={styles.arrow}>
-              <Icon name="chevron-right" color="textSecondary" />
+              <Icon name={isStacked ? 'chevron-down' : 'chevron-right'} color="textSecondary" />
             </View>
             <SideTile title="After" side={after} format={format} />
           </>
         )}
       </View>
-      {after ? (
-        <ChangeList changes={changes} format={format} />
-      ) : (
-        <Text>{attachUnits(formatPhrase(text, format))}</Text>
-      )}
+      <Text variant={after ? 'detail' : 'body'}>{attachUnits(formatPhrase(text, format))}</Text>
+      {after && <ChangeList changes={changes} format={format} />}
       {unchangedText !== null && <Caption>{formatPhrase(unchangedText, format)}</Caption>}
       <Notices notices={notices} format={format} />
       <ActionButtons actions={actions} format={format} onAction={onAction} />
@@ -170,13 +168,13 @@ export function ProposalSheet({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  sides: { flexDirection: 'row', gap: SPACING.xs },
-  tile: { flex: 1, gap: 2, padding: SPACING.md, borderRadius: RADII.control },
-  arrow: { justifyContent: 'center' },
+  sides: { gap: SPACING.xs },
+  sidesRow: { flexDirection: 'row' },
+  tile: { gap: 2, padding: SPACING.md, borderRadius: RADII.control },
+  arrow: { alignSelf: 'center' },
   change: {
     paddingVertical: SPACING.sm + 2,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  sizes: { maxWidth: '50%', textAlign: 'right' },
 }));

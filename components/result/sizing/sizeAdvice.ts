@@ -15,11 +15,12 @@ export interface SizeAdvice {
   notices: Notice[];
 }
 
-/** Used where the report has no label, which for a proposal is only while it is being calculated. */
+/** The labels of the outcomes whose report has none. */
 const SYSTEM_LABELS = {
-  proposed: 'Size this system',
-  unchanged: 'Size this system · no changes',
-  impossible: 'Size this system · none pass',
+  pending: 'Size this system',
+  proposed: null,
+  unchanged: null,
+  impossible: 'No sizes pass · see why',
 };
 
 function isResizeAction(action: ReportAction): boolean {
@@ -33,12 +34,14 @@ export function hasUnstatedCause(outcome: SizingOutcome): boolean {
   const isOnBanner =
     finding?.cause === 'high-velocity' &&
     outcome.remedies.some((remedy) => remedy.kind === 'unlock-pipes');
-  return kind !== 'no-friction-allowance' && !isOnBanner;
+  const hasNoAdvice = kind === 'variable-flow' && outcome.remedies.length === 0;
+  return kind !== 'no-friction-allowance' && !isOnBanner && !hasNoAdvice;
 }
 
 /**
  * Assigns the proposal's button to one card. A system has it on the summary card from the first
- * render. One pipe has it on the red banner, or else on the summary card if a check fails or warns.
+ * render, until sizing finds nothing to change. One pipe has it on the red banner, or else on the
+ * summary card if a check fails or warns.
  */
 export function assignSizeAdvice(report: Report, sizing: Sizing, pipeCount: number): SizeAdvice {
   const label = sizing?.outcome.kind === 'proposed' ? sizing.report.buttonLabel : null;
@@ -56,6 +59,6 @@ export function assignSizeAdvice(report: Report, sizing: Sizing, pipeCount: numb
   });
 
   if (isSystem)
-    return { notices, summaryLabel: label ?? SYSTEM_LABELS[sizing?.outcome.kind ?? 'proposed'] };
+    return { notices, summaryLabel: label ?? SYSTEM_LABELS[sizing?.outcome.kind ?? 'pending'] };
   return { notices, summaryLabel: isOnBanner || report.status.tone === 'success' ? null : label };
 }

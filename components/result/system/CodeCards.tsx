@@ -6,15 +6,17 @@ import type { CheckReport, Report } from '../../../lib/report/model';
 import { buildPlanCheckReport } from '../../../lib/report/planCheck';
 import { buildUpcTableReport } from '../../../lib/report/upcTable';
 import type { DisplayFormat } from '../../../lib/units/amount';
+import { attachUnits } from '../../../lib/units/formatNumber';
 import { formatPhrase } from '../../../lib/units/phrase';
 import { Card, ListCard } from '../../ui/Card';
-import { IconTile, ListRow, RowContent } from '../../ui/ListRow';
+import { layout } from '../../ui/layout';
+import { IconTile, ListRow } from '../../ui/ListRow';
 import { NoticeCard } from '../../ui/NoticeCard';
-import { StatusIcon } from '../../ui/StatusBadge';
 import { Caption, Text } from '../../ui/Text';
 import { Disclosure } from '../Disclosure';
 import type { ReportProps } from '../reportProps';
 import { ReportRows } from '../SectionCard';
+import { StatusText } from '../StatusLine';
 import { TableView } from '../TableView';
 
 function UpcTableCard({ source, format }: ReportProps): ReactElement | null {
@@ -41,16 +43,11 @@ function CheckRow({ check, format }: { check: CheckReport; format: DisplayFormat
   const rule = formatPhrase(check.rule, format);
   return (
     <View accessible role="group" aria-label={`${title} check: ${outcome}. ${rule}`}>
-      <RowContent
-        title={title}
-        subtitle={rule}
-        leading={<StatusIcon tone={tone} size={18} />}
-        trailing={
-          <Text variant="captionStrong" color={tone === 'neutral' ? 'textSecondary' : tone}>
-            {outcome}
-          </Text>
-        }
-      />
+      <View style={layout.spread}>
+        <Text variant="bodyStrong">{title}</Text>
+        <StatusText tone={tone} label={outcome} />
+      </View>
+      <Caption>{attachUnits(rule)}</Caption>
     </View>
   );
 }
@@ -80,7 +77,9 @@ export const CodeCards = memo(function CodeCards({
             isInitiallyExpanded={report.connections.length > 1}
           >
             <ReportRows rows={planCheck.section.rows} format={format} />
-            {planCheck.note !== null && <Caption>{formatPhrase(planCheck.note, format)}</Caption>}
+            {planCheck.note !== null && (
+              <Caption>{attachUnits(formatPhrase(planCheck.note, format))}</Caption>
+            )}
           </Disclosure>
         )}
         {planCheck && planCheck.capacityTables.length > 0 && (
@@ -109,8 +108,9 @@ export const CodeCards = memo(function CodeCards({
         {onCompareCodes && hasFixtureDemand(source.result) && (
           <ListRow
             title="Compare codes"
-            subtitle="Demand and sizes under IPC, UPC and IAPMO"
+            subtitle="Sizes under IPC, UPC and IAPMO"
             leading={<IconTile name="columns-2" />}
+            isGuarded
             onPress={onCompareCodes}
           />
         )}

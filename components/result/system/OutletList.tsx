@@ -10,7 +10,7 @@ import { TextButton } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { createStyleHook } from '../../ui/createStyleHook';
 import { playSelectionHaptic } from '../../ui/haptics';
-import { layout, useIsNarrow } from '../../ui/layout';
+import { layout, useIsNarrow, useIsSingleColumn } from '../../ui/layout';
 import { MeasureText } from '../../ui/MeasureText';
 import { Overlay } from '../../ui/Overlay';
 import { Sheet } from '../../ui/Sheet';
@@ -62,6 +62,7 @@ function OutletRow(props: RowProps): ReactElement {
   const { id, name, sideLabel, count, flowing, marginText, tone } = connection;
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const isStacked = useIsSingleColumn();
   const pressure = flowing && createMeasure(flowing, format);
   const margin = formatPhrase(marginText, format);
   const isSelected = id === selectedId;
@@ -75,13 +76,14 @@ function OutletRow(props: RowProps): ReactElement {
         .join(', ')}
       accessibilityHint="Shows the pressure along the way to it"
       aria-current={isSelected}
+      isGuarded
       onPress={() => {
         playSelectionHaptic();
         onSelect(id);
       }}
-      style={[styles.row, isSelected && styles.selected]}
+      style={[styles.row, !isStacked && layout.row, isSelected && styles.selected]}
     >
-      <View style={layout.fill}>
+      <View style={!isStacked && layout.fill}>
         <Text variant="bodyStrong">
           {name}
           {qualifiers !== '' && <Caption>{` ${qualifiers}`}</Caption>}
@@ -100,7 +102,7 @@ function OutletRow(props: RowProps): ReactElement {
             <MeasureText
               measure={{ ...pressure, secondary: null }}
               color={tone === 'danger' ? tone : 'text'}
-              align="right"
+              align={isStacked ? 'left' : 'right'}
             />
           </View>
         </>
@@ -159,7 +161,7 @@ export function OutletList({
           />
         ))}
         {isTruncated && (
-          <TextButton label="Show all outlets" onPress={() => setIsSheetOpen(true)} />
+          <TextButton label="Show all outlets" isGuarded onPress={() => setIsSheetOpen(true)} />
         )}
       </ListCard>
       {isSheetOpen && (
@@ -182,17 +184,14 @@ export function OutletList({
 
 const useStyles = createStyleHook((colors) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
   selected: { backgroundColor: colors.primarySurface },
   margin: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  pressure: { minWidth: 72 },
+  pressure: { minWidth: 84 },
   track: {
-    width: '25%',
+    width: '22%',
     height: 8,
     justifyContent: 'center',
     borderRadius: RADII.pill,

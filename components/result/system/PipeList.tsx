@@ -5,20 +5,19 @@ import { buildPipeSection } from '../../../lib/report/inputs';
 import type { PipeReport } from '../../../lib/report/model';
 import { appendSide } from '../../../lib/report/names';
 import { buildVelocityReport, listPipeReports } from '../../../lib/report/pipeReports';
-
 import { SPACING } from '../../../lib/theme/metrics';
 import { createMeasure, formatMeasure } from '../../../lib/units/amount';
 import { formatPhrase } from '../../../lib/units/phrase';
 import { Button } from '../../ui/Button';
 import { Divider, ListCard } from '../../ui/Card';
+import { layout, useIsSingleColumn } from '../../ui/layout';
 import { MaterialRing } from '../../ui/MaterialRing';
 import { MeasureText } from '../../ui/MeasureText';
-import { StatusIcon } from '../../ui/StatusBadge';
-import { Caption } from '../../ui/Text';
 import { Disclosure } from '../Disclosure';
 import type { ReportProps, ResultControls } from '../reportProps';
 import { ReportRows } from '../SectionCard';
 import { SizeTable } from '../sizing/SizeTable';
+import { StatusText } from '../StatusLine';
 import { usePaging } from '../usePaging';
 import { VelocityGauge } from '../VelocityGauge';
 
@@ -58,6 +57,7 @@ const PipeRow = memo(function PipeRow({
   ...props
 }: Props & { pipe: PipeReport }): ReactElement {
   const { source, format } = props;
+  const isStacked = useIsSingleColumn();
   const materialId = source.result.input.pipes.find(({ id }) => id === pipe.id)?.materialId;
   const description = formatPhrase(pipe.description, format);
   const detail = formatPhrase(pipe.detail, format);
@@ -73,19 +73,9 @@ const PipeRow = memo(function PipeRow({
       detail={detail}
       leading={materialId && <MaterialRing materialId={materialId} size={28} />}
       trailing={
-        <View style={styles.figures}>
+        <View style={isStacked ? layout.spread : styles.figures}>
           <MeasureText measure={loss} align="right" />
-          {pipe.flag && (
-            <View style={styles.flag}>
-              <StatusIcon tone={pipe.flag.tone} size={13} />
-              <Caption
-                color={pipe.flag.tone === 'neutral' ? 'textSecondary' : pipe.flag.tone}
-                style={styles.flagLabel}
-              >
-                {flagLabel}
-              </Caption>
-            </View>
-          )}
+          {pipe.flag && flagLabel && <StatusText tone={pipe.flag.tone} label={flagLabel} />}
         </View>
       }
     >
@@ -111,6 +101,4 @@ export function PipeList(props: Props): ReactElement {
 const styles = StyleSheet.create({
   fullWidth: { marginHorizontal: -SPACING.lg },
   figures: { flexShrink: 1, alignItems: 'flex-end' },
-  flag: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  flagLabel: { flexShrink: 1, textAlign: 'right' },
 });

@@ -54,14 +54,12 @@ describe('FormulasScreen', () => {
     expect(termRow).toHaveStyle({ direction: 'ltr' });
   });
 
-  it('says when an equation is cut off', () => {
-    layOutEquation(256, 420);
-    expect(screen.getByText(SCROLL_HINT, { includeHiddenElements: true })).toBeOnTheScreen();
-  });
-
-  it('gives no scroll hint for an equation that fits', () => {
+  it('shows the scroll hint only while an equation is cut off', () => {
     layOutEquation(256, 256);
     expect(screen.queryByText(SCROLL_HINT, { includeHiddenElements: true })).toBeNull();
+
+    layOutEquation(256, 420);
+    expect(screen.getByText(SCROLL_HINT, { includeHiddenElements: true })).toBeOnTheScreen();
   });
 });
 

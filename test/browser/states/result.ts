@@ -45,7 +45,7 @@ export const RESULT_STATES = {
   'system-proposal': createState('house,no-ad', [calculate, openSizing], 'Apply these sizes'),
   'system-met': createState('house,no-ad', [calculate, ...applySizes], /^Met/),
   'system-outlets': createState('house,no-ad', [calculate, press('Show all outlets')], 'weakest first'),
-  'system-no-sizes': createState('short-run,no-ad', [calculate, press('Booster pump'), fill('Supply pressure', '25'), press('Not now'), openSizing], 'No sizes pass'),
+  'system-no-sizes': createState('short-run,no-ad', [calculate, press('Booster pump'), fill('Supply pressure', '25'), press('Not now'), press(/^No sizes pass/)], 'Add a booster pump'),
   'system-compare-codes': createState('house,no-ad', [calculate, press('Compare codes')], 'Use UPC'),
   'system-code-table': createState('house,no-ad', [...selectUpc, press('Capacity by size'), press('Checks')], /Table 610.4/),
   'system-apartments': createState('apartments,no-ad', [calculate], 'Outlets'),

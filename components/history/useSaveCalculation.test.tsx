@@ -155,6 +155,7 @@ describe('at the free limit', () => {
   it('keeps the text while the user leaves to delete a record', async () => {
     const { store } = await renderResult({ recordCount: 10 });
     await saveResult(DETAILS);
+    expect(screen.getByText(/Deleting one in History frees a save/)).toBeOnTheScreen();
     await pressButton('Cancel');
     expectTypedDetails();
 
