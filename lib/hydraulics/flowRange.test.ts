@@ -133,3 +133,16 @@ it('draws the loss curve from zero to the loss at the last flow', () => {
     { flowGpm: 20, pressureLossPsi: expect.closeTo(11.0706 * 2 ** 1.852, 2) },
   ]);
 });
+
+it('limits the flow of a well to that at which its sized pump reaches cut-out', () => {
+  const well = solveRun(
+    [{ materialId: 'pvc', sizeId: '1', flowGpm: 10, lengthFt: 460, riseFt: 460 }],
+    {
+      sourceKind: 'open',
+      requiredPsi: 20,
+      devices: [createPump(), createTank({ position: 'end', cutInPsi: 40, cutOutPsi: 60 })],
+    },
+  );
+
+  expect(findMaxFlow(well)).toMatchObject({ limit: 'equipment', flowGpm: expect.closeTo(10, 2) });
+});

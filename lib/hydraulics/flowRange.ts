@@ -57,9 +57,9 @@ function isOverCapacity(network: Network, device: DeviceNode): boolean {
   }
   if (device.kind !== 'pump') return false;
   if (device.curve) return device.flowGpm > device.curve.lastPointFlowGpm;
-  if (!device.tank || hasUnsetBoost(device)) return false;
+  if (!device.tank) return false;
   const reachedPsi = getInlet(network, device.tank).flowingPsi;
-  return isKnown(reachedPsi) && reachedPsi < device.tank.cutOutPsi;
+  return isKnown(reachedPsi) && exceedsLimit(device.tank.cutOutPsi, reachedPsi);
 }
 
 function isShortOfPressure({ input, pumps, nodes }: Network, node: NetworkNode): boolean {
