@@ -19,12 +19,12 @@ import {
 
 const UNIT_COLUMNS = ['cold_wsfu', 'hot_wsfu', 'total_wsfu'];
 
-function toLines(entries: unknown[][]): string[] {
+function formatLines(entries: unknown[][]): string[] {
   return [...new Set(entries.map((entry) => entry.join(' | ')))].sort();
 }
 
 function listCatalogLines(getValues: (fixture: Fixture) => unknown[] | null): string[] {
-  return toLines(
+  return formatLines(
     FIXTURES.flatMap((fixture) => {
       const values = getValues(fixture);
       return values ? [[fixture.id, ...values]] : [];
@@ -61,7 +61,7 @@ function listUnits(units: FixtureUnits | null): number[] | null {
 describe('FIXTURES', () => {
   it('has the units of IPC Table E103.3(2), and 2.5 for a hose bibb', () => {
     expect(listCatalogLines(({ ipcUnits }) => listUnits(ipcUnits))).toEqual(
-      toLines([
+      formatLines([
         ...readEntriesByIds('fixture_units.csv', UNIT_COLUMNS, IPC_UNIT_IDS),
         ['hose-bibb', 2.5, 0, 2.5],
       ]),
@@ -75,7 +75,7 @@ describe('FIXTURES', () => {
           upcUnits && [upcMinimumSizeIn, upcUnits.cold, upcUnits.hot, upcUnits.total],
       ),
     ).toEqual(
-      toLines(
+      formatLines(
         readEntriesByIds(
           'upc_fixture_units.csv',
           ['minimum_branch_size_in', ...UNIT_COLUMNS],
@@ -109,7 +109,7 @@ describe('FIXTURES', () => {
             iapmo.multiFamilyExponent,
           ],
       ),
-    ).toEqual(toLines(readEntriesByIds('iapmo_fixtures.csv', columnNames, IAPMO_IDS)));
+    ).toEqual(formatLines(readEntriesByIds('iapmo_fixtures.csv', columnNames, IAPMO_IDS)));
   });
 
   it('has the flows and pressures of IPC Table 604.3, and 3.5 gpm for a washing machine', () => {
@@ -123,7 +123,7 @@ describe('FIXTURES', () => {
         flowGpm === null ? null : [flowGpm, pressurePsi],
       ),
     ).toEqual(
-      toLines([
+      formatLines([
         ...readEntriesByPatterns(
           'fixture_pressures.csv',
           ['flow_rate_gpm', 'flow_pressure_psi'],
@@ -140,7 +140,7 @@ describe('FIXTURES', () => {
         ipcMinimumSizeIn === null ? null : [ipcMinimumSizeIn],
       ),
     ).toEqual(
-      toLines(
+      formatLines(
         readEntriesByPatterns(
           'ipc_fixture_supply_sizes.csv',
           ['minimum_size_in'],

@@ -142,7 +142,7 @@ describe('friction factor', () => {
 });
 
 describe.each(['hw', 'dw'] as const)('loss by %s', (method) => {
-  // Flow and bore are logarithmic, so that laminar and transitional cases are common.
+  // Flow and diameter are logarithmic, so that laminar and transitional cases are common.
   const pipe = fc.record({
     flowGpm: generateDecimal(-2, 4).map((exponent) => 10 ** exponent),
     diameterIn: generateDecimal(-0.6, 1.68).map((exponent) => 10 ** exponent),

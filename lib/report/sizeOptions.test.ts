@@ -3,7 +3,7 @@ import { createPump, solveRun, type RunOptions } from '../../test/support/system
 import { listSizeOptions } from '../hydraulics/sizing/sizeOptions';
 import { describeSizeOption } from './sizeOptions';
 
-function describeOneInch(options: RunOptions): string[] {
+function describeOneInchOption(options: RunOptions): string[] {
   return listSizeOptions(solveRun([{}], options), 'pipe')
     .filter(({ sizeId }) => sizeId === '1')
     .map((option) => describeSizeOption(option, 'pipe'))
@@ -12,11 +12,11 @@ function describeOneInch(options: RunOptions): string[] {
 }
 
 it('gives the velocity and the loss of another size', () => {
-  expect(describeOneInch({})).toEqual(['1″', '3.89 ft/s', 'Pressure loss', '3.02 psi']);
+  expect(describeOneInchOption({})).toEqual(['1″', '3.89 ft/s', 'Pressure loss', '3.02 psi']);
 });
 
 it('gives the head of a pump that sizes itself', () => {
   // (40 + 3.02 − 30) ÷ 0.4331
   const options = { lowestPsi: 30, requiredPsi: 40, devices: [createPump()] };
-  expect(describeOneInch(options).slice(2)).toEqual(['Pump head', '30.1 ft']);
+  expect(describeOneInchOption(options).slice(2)).toEqual(['Pump head', '30.1 ft']);
 });

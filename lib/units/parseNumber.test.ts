@@ -77,11 +77,12 @@ describe.each(['.', ','] as const)('with the decimal separator "%s"', (decimalSe
   });
 
   it('returns a finite value or a message for any text', () => {
+    expect.assertions(PROPERTY_OPTIONS.numRuns);
     const character = fc.constantFrom(...'0123456789.,/- ¾e');
     fc.assert(
       fc.property(fc.string({ unit: character, maxLength: 8 }), (text) => {
         const parsed = parseNumber(text, { decimalSeparator });
-        return 'value' in parsed ? Number.isFinite(parsed.value) : parsed.error !== '';
+        expect('value' in parsed ? Number.isFinite(parsed.value) : parsed.error !== '').toBe(true);
       }),
       PROPERTY_OPTIONS,
     );

@@ -36,7 +36,7 @@ const cases = [HOUSE, APARTMENTS, SHORT_RUN]
     return result ? [{ document, outcome: proposeSizes(result) }] : [];
   });
 
-it('gives the promised pipes and status when a proposal is applied to the document', () => {
+it('gives the proposed pipes and status when a proposal is applied to the document', () => {
   const proposals = cases.flatMap(({ document, outcome }) =>
     outcome.kind === 'proposed' ? [{ document, proposal: outcome }] : [],
   );

@@ -5,7 +5,7 @@ import { applyRemedy } from '../../lib/hydraulics/sizing/applyRemedy';
 import type { SizingProposal } from '../../lib/hydraulics/sizing/outcome';
 import { proposeSizes } from '../../lib/hydraulics/sizing/proposeSizes';
 import { generateSystem } from '../support/arbitraries';
-import { checkSystems } from '../support/checkSystems';
+import { checkResults, checkSystems, sampleResults } from '../support/checkSystems';
 import {
   getTradeSizeIn,
   isAcceptable,
@@ -18,10 +18,11 @@ import { buildSizingMilp, loadHighs, solveMilp } from '../support/highs';
 import { generateBuilding } from '../support/seededBuilding';
 import { createValve, solveSystem } from '../support/systemBuilders';
 
-const anySystem = generateSystem({ maxPipeCount: 6, maxDeviceCount: 3 });
+const results = sampleResults(generateSystem({ maxPipeCount: 6, maxDeviceCount: 3 }));
+const outcomes = new Map(results.map((result) => [result, proposeSizes(result)]));
 
-/** The edits that the screens make, written apart from the sizing code. */
-function applyByHand(input: SystemInput, { sizeIds, valves }: SizingProposal): SystemInput {
+/** The edits that the screens make, implemented independently of the sizing code. */
+function applyProposalEdits(input: SystemInput, { sizeIds, valves }: SizingProposal): SystemInput {
   const pipes = input.pipes.map((pipe) => {
     const size = findPipeSize(pipe.pipeTypeId, sizeIds[pipe.id] ?? null);
     return size ? { ...pipe, sizeId: size.id, diameterIn: size.diameterIn } : pipe;
@@ -35,14 +36,9 @@ function applyByHand(input: SystemInput, { sizeIds, valves }: SizingProposal): S
 }
 
 describe('a proposal', () => {
-  const cases: { proposal: SizingProposal; current: SystemResult }[] = [];
-  beforeAll(() => {
-    checkSystems(anySystem, (current) => {
-      const proposal = proposeSizes(current);
-      if (proposal.kind === 'proposed') cases.push({ proposal, current });
-      return [];
-    });
-  });
+  const cases = [...outcomes].flatMap(([current, proposal]) =>
+    proposal.kind === 'proposed' ? [{ proposal, current }] : [],
+  );
 
   function checkProposals(check: (proposal: SizingProposal, current: SystemResult) => void): void {
     for (const { proposal, current } of cases) check(proposal, current);
@@ -50,9 +46,9 @@ describe('a proposal', () => {
     expect(Math.min(valveCaseCount, cases.length - valveCaseCount)).toBeGreaterThan(30);
   }
 
-  it('gives the promised result when it is applied', () => {
+  it('gives its own result when it is applied', () => {
     checkProposals((proposal, { input }) => {
-      expect(solveSystem(applyByHand(input, proposal))).toEqual(proposal.result);
+      expect(solveSystem(applyProposalEdits(input, proposal))).toEqual(proposal.result);
     });
   });
 
@@ -88,9 +84,9 @@ describe('a proposal', () => {
 });
 
 it('offers only remedies after which sizing succeeds or stops at another cause', () => {
-  const counts = checkSystems(anySystem, (result) => {
-    const outcome = proposeSizes(result);
-    if (outcome.kind !== 'impossible') return [];
+  const counts = checkResults(results, (result) => {
+    const outcome = outcomes.get(result);
+    if (outcome?.kind !== 'impossible') return [];
     return outcome.remedies.map((remedy) => {
       const next = proposeSizes(solveSystem(applyRemedy(result.input, remedy)));
       expect(next.kind !== 'impossible').toBe(remedy.isSufficient);
@@ -133,7 +129,7 @@ describe('against exhaustive search', () => {
     expect(counts.impossible).toBeGreaterThan(5);
   });
 
-  it('gives up only where no larger sizes pass, with any devices', () => {
+  it('reports no solution only where no larger sizes pass, with any devices', () => {
     const checkFailure = (result: SystemResult): string => {
       const { kind } = proposeSizes(result);
       if (kind === 'impossible') expect(searchExhaustively(result, false)).toBe(Infinity);
@@ -144,9 +140,10 @@ describe('against exhaustive search', () => {
   });
 });
 
+// HiGHS stops within 0.2% of the optimum, which leaves 0.3% for the proposal.
 it('is within 0.5% of HiGHS on 100 pipes', async () => {
   const result = solveSystem(generateBuilding(2, 100));
-  const expected = solveMilp(await loadHighs(), buildSizingMilp(result)) ?? NaN;
+  const expected = solveMilp(await loadHighs(), buildSizingMilp(result), 0.002) ?? NaN;
   const proposal = proposeSizes(result) as SizingProposal;
-  expect(Math.abs(sumMaterial(proposal.result) / expected - 1)).toBeLessThan(0.005);
+  expect(Math.abs(sumMaterial(proposal.result) / expected - 1)).toBeLessThan(0.003);
 });

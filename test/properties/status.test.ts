@@ -1,7 +1,7 @@
 import type { FindingCause } from '../../lib/hydraulics/findings';
 import type { SystemResult } from '../../lib/hydraulics/result';
 import { generateSystem } from '../support/arbitraries';
-import { checkSystems } from '../support/checkSystems';
+import { checkResults, sampleResults } from '../support/checkSystems';
 import { hasEquipmentFailure, listExpectedLevels } from '../support/expectedChecks';
 import { walkPressures } from '../support/pressureWalk';
 import { getCheck } from '../support/systemBuilders';
@@ -61,20 +61,22 @@ describe.each([
   ['runs', generateSystem({ maxPipeCount: 4, maxDeviceCount: 4, isSeries: true })],
   ['trees', generateSystem({ maxPipeCount: 8, maxDeviceCount: 4 })],
 ])('%s with any mix of devices', (_title, arbitrary) => {
+  const results = sampleResults(arbitrary, RUN_COUNT);
+
   it('have the pressures of an independent walk', () => {
-    const counts = checkSystems(arbitrary, checkPressures, RUN_COUNT);
+    const counts = checkResults(results, checkPressures);
     expect(Math.min(counts.flowingPsi, counts.staticPsi)).toBeGreaterThan(600);
   });
 
   it('have the check levels of an independent walk', () => {
-    const counts = checkSystems(arbitrary, checkLevels, RUN_COUNT);
+    const counts = checkResults(results, checkLevels);
     for (const id of ['outlet-pressure', 'junction-pressure', 'static-pressure', 'pipe-rating']) {
       expect(Math.min(counts[`${id} pass`], counts[`${id} fail`])).toBeGreaterThan(25);
     }
   });
 
-  it('are never green where the walk fails or warns', () => {
-    const counts = checkSystems(arbitrary, checkStatus, RUN_COUNT);
+  it('never pass where the walk fails or warns', () => {
+    const counts = checkResults(results, checkStatus);
     expect(Math.min(counts.pass, counts.fail)).toBeGreaterThan(25);
   });
 });

@@ -191,6 +191,7 @@ const source: fc.Arbitrary<SystemInput['source']> = fc
 
 interface SystemOptions {
   maxPipeCount: number;
+  minDeviceCount?: number;
   maxDeviceCount: number;
   isSeries?: boolean;
 }
@@ -212,7 +213,10 @@ export function generateSystem(options: SystemOptions): fc.Arbitrary<SystemInput
       tempF: fc.constantFrom(40, 60, 60, 60, 110),
       fittingAllowancePercent: fc.constantFrom(0, 0, 30),
       draws: fc.array(pipeDraw, { minLength: 1, maxLength: options.maxPipeCount, size: 'max' }),
-      placed: fc.array(placedDevice, { maxLength: options.maxDeviceCount }),
+      placed: fc.array(placedDevice, {
+        minLength: options.minDeviceCount ?? 0,
+        maxLength: options.maxDeviceCount,
+      }),
     })
     .map(({ draws, placed, ...settings }) =>
       createSystem({

@@ -24,3 +24,8 @@ export function readCsvColumns(fileName: string, columnNames: readonly string[])
     columnNames.map((name) => row[name]),
   );
 }
+
+/** Each row as one string, sorted, for comparing tables whose row order differs. */
+export function sortRows(rows: unknown[][]): string[] {
+  return rows.map((row) => row.join(' | ')).sort();
+}

@@ -21,7 +21,7 @@ import { MATERIAL_IDS } from '../../lib/catalog/materials';
 import { DEMAND_METHODS } from '../../lib/demand/types';
 import { DEVICE_KINDS, SOURCE_KINDS } from '../../lib/hydraulics/input';
 
-function pick<Item>(items: readonly Item[], index: number) {
+function selectItem<Item>(items: readonly Item[], index: number) {
   return items[index % items.length];
 }
 
@@ -29,38 +29,45 @@ function pick<Item>(items: readonly Item[], index: number) {
 const EDITS = [
   (document, pipeId) => addPipeAfter(document, pipeId, createId()),
   (document, pipeId) => addPipeBeside(document, pipeId, createId()),
-  (document, pipeId, index) => moveBranch(document, pipeId, pick(document.pipes, index).id),
-  (document, pipeId, index) => reorderPipe(document, pipeId, pick([-1, 1], index)),
+  (document, pipeId, index) => moveBranch(document, pipeId, selectItem(document.pipes, index).id),
+  (document, pipeId, index) => reorderPipe(document, pipeId, selectItem([-1, 1], index)),
   duplicateBranch,
   deletePipe,
   deleteBranch,
   addHotSide,
   (document, pipeId, index) =>
-    selectMaterial(document, pipeId, pick(MATERIAL_IDS, index), pick(['us', 'si'], index)),
-  (document, pipeId, index) => selectSize(document, pipeId, pick(['auto', '1/2', '2'], index)),
+    selectMaterial(
+      document,
+      pipeId,
+      selectItem(MATERIAL_IDS, index),
+      selectItem(['us', 'si'], index),
+    ),
+  (document, pipeId, index) =>
+    selectSize(document, pipeId, selectItem(['auto', '1/2', '2'], index)),
   (document, pipeId, index) =>
     setFieldText(
       document,
       pipeId,
-      pick(['length', 'flow', 'rise', 'diameter', 'repeatCount'], index),
-      pick(['12', '', '3/4', 'abc', '2 m', '0', '3'], index),
+      selectItem(['length', 'flow', 'rise', 'diameter', 'repeatCount'], index),
+      selectItem(['12', '', '3/4', 'abc', '2 m', '0', '3'], index),
     ),
   (document, pipeId) => selectFieldUnit(document, pipeId, 'length', 'm', false),
   (document, _pipeId, index) =>
-    addDevice(document, { id: createId(), kind: pick(DEVICE_KINDS, index) }),
+    addDevice(document, { id: createId(), kind: selectItem(DEVICE_KINDS, index) }),
   (document, pipeId, index) =>
-    placeDevice(document, pick(document.devices, index)?.id, { pipeId, position: 'end' }),
-  (document, _pipeId, index) => removeDevice(document, pick(document.devices, index)?.id),
+    placeDevice(document, selectItem(document.devices, index)?.id, { pipeId, position: 'end' }),
+  (document, _pipeId, index) => removeDevice(document, selectItem(document.devices, index)?.id),
   (document, pipeId) => {
     const id = createId();
     return setFieldText(addOutlet(document, id, pipeId), id, 'fixture:bathtub-private', '1');
   },
-  (document, _pipeId, index) => updateSystem(document, { sourceKind: pick(SOURCE_KINDS, index) }),
   (document, _pipeId, index) =>
-    updateSystem(document, { demandMethod: pick(DEMAND_METHODS, index) }),
+    updateSystem(document, { sourceKind: selectItem(SOURCE_KINDS, index) }),
+  (document, _pipeId, index) =>
+    updateSystem(document, { demandMethod: selectItem(DEMAND_METHODS, index) }),
   (document, _pipeId, index) =>
     updateSystem(document, {
-      flowGoal: pick([undefined, 'open-outlet', 'required-pressure'], index),
+      flowGoal: selectItem([undefined, 'open-outlet', 'required-pressure'], index),
     }),
 ];
 
@@ -70,5 +77,5 @@ export const arbitraryEdit: fc.Arbitrary<Edit> = fc
   .map(
     ([edit, pipeIndex, index]) =>
       (document) =>
-        edit(document, pick(document.pipes, pipeIndex).id, index),
+        edit(document, selectItem(document.pipes, pipeIndex).id, index),
   );

@@ -8,14 +8,21 @@ export function isAcceptable({ status, checks }: SystemResult): boolean {
   return status.level !== 'fail' && checks.find(({ id }) => id === 'velocity')?.level === 'pass';
 }
 
+/** The product of the repeats along the path to each pipe, by index. */
+function countCopies(pipes: readonly PipeInput[]): number[] {
+  const counts = new Map<string | null, number>();
+  for (const { id, parentId, repeatCount } of pipes)
+    counts.set(id, repeatCount * (counts.get(parentId) ?? 1));
+  return [...counts.values()];
+}
+
 /** Length × diameter × repeats, in ft·in. */
 export function sumMaterial({ input, pipes }: SystemResult): number {
-  const counts = new Map<string | null, number>();
-  return input.pipes.reduce((sum, { id, parentId, repeatCount, lengthFt }, index) => {
-    const count = repeatCount * (counts.get(parentId) ?? 1);
-    counts.set(id, count);
-    return sum + lengthFt * pipes[index].diameterIn * count;
-  }, 0);
+  const copyCounts = countCopies(input.pipes);
+  return input.pipes.reduce(
+    (sum, { lengthFt }, index) => sum + lengthFt * pipes[index].diameterIn * copyCounts[index],
+    0,
+  );
 }
 
 export function isFixed({ isSizeLocked, sizeId, diameterIn }: PipeInput): boolean {
@@ -46,20 +53,27 @@ export function searchExhaustively(current: SystemResult, canShrink: boolean): n
     return { ...device, cutInPsi: solved.cutInPsi, cutOutPsi: solved.cutOutPsi };
   });
 
-  function search(pipes: PipeInput[]): number {
-    const pipe = input.pipes[pipes.length];
+  const copyCounts = countCopies(input.pipes);
+  let leastMaterial = Infinity;
+
+  // Material only grows with each pipe, so a partial selection at the best total is pruned.
+  function searchSizes(pipes: PipeInput[], material: number): void {
+    if (material >= leastMaterial) return;
+    const index = pipes.length;
+    const pipe = input.pipes[index];
     if (!pipe) {
       const outcome = calculateSystem({ ...input, pipes, devices });
-      return 'result' in outcome && isAcceptable(outcome.result)
-        ? sumMaterial(outcome.result)
-        : Infinity;
+      if ('result' in outcome && isAcceptable(outcome.result)) leastMaterial = material;
+      return;
     }
     const feed = pipes.find(({ id }) => id === pipe.parentId);
     const maxSizeIn = feed && !isFixed(feed) ? getTradeSizeIn(feed, feed.sizeId) : Infinity;
-    const materials = listAlternatives(pipe, current.pipes[pipes.length], canShrink)
-      .filter((sized) => getTradeSizeIn(sized, sized.sizeId) <= maxSizeIn)
-      .map((sized) => search([...pipes, sized]));
-    return Math.min(...materials);
+    for (const sized of listAlternatives(pipe, current.pipes[index], canShrink)) {
+      if (getTradeSizeIn(sized, sized.sizeId) > maxSizeIn) continue;
+      const diameterIn = sized.diameterIn ?? current.pipes[index].diameterIn;
+      searchSizes([...pipes, sized], material + pipe.lengthFt * diameterIn * copyCounts[index]);
+    }
   }
-  return search([]);
+  searchSizes([], 0);
+  return leastMaterial;
 }

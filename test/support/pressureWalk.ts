@@ -142,7 +142,7 @@ function passElement(state: State, element: Element, { result, unknownPsi }: Con
   const { device, pipe, solved } = element;
   const getResolved = (id: string) =>
     result.devices.find((other) => other.id === id) as unknown as Record<string, number>;
-  const subtract = (dropPsi: number) => (psi: number) => psi - dropPsi;
+  const createDrop = (dropPsi: number) => (psi: number) => psi - dropPsi;
   const hasPump = result.input.devices.some(({ kind }) => kind === 'pump');
   const tank = findTank(element.next);
   const tankStaticPsi = tank
@@ -153,15 +153,15 @@ function passElement(state: State, element: Element, { result, unknownPsi }: Con
     const risePsi = PSI_PER_FOOT * pipe.riseFt;
     return mapState(
       state,
-      subtract(risePsi + calculateFrictionPsi(pipe, solved)),
-      subtract(risePsi),
+      createDrop(risePsi + calculateFrictionPsi(pipe, solved)),
+      createDrop(risePsi),
     );
   }
   const { flowGpm } = getResolved(device.id);
   if (device.kind === 'valve') {
     const settingPsi = device.settingPsi ?? getResolved(device.id).settingPsi;
-    const limit = (psi: number) => Math.min(psi, settingPsi);
-    const reduced = mapState(state, (psi) => limit(psi) - device.falloffPsi, limit);
+    const capAtSetting = (psi: number) => Math.min(psi, settingPsi);
+    const reduced = mapState(state, (psi) => capAtSetting(psi) - device.falloffPsi, capAtSetting);
     const isPumped = hasPump || result.input.source.kind === 'open';
     return isPumped && tank
       ? { ...reduced, staticPsi: getKnownMaximum(tankStaticPsi, reduced.unboostedStaticPsi) }
@@ -180,7 +180,7 @@ function passElement(state: State, element: Element, { result, unknownPsi }: Con
     };
   }
   if (device.kind !== 'pump') {
-    return mapState(state, subtract(calculateDeviceLossPsi(device, flowGpm)), subtract(0));
+    return mapState(state, createDrop(calculateDeviceLossPsi(device, flowGpm)), createDrop(0));
   }
 
   const { curve } = device;

@@ -5,6 +5,7 @@ import type { DemandMethod } from '../../lib/demand/types';
 import { calculateSystem } from '../../lib/hydraulics/calculateSystem';
 import type { Check, CheckId, FindingCause } from '../../lib/hydraulics/findings';
 import type {
+  CurvePoint,
   DeviceKind,
   HeaterInput,
   LossInput,
@@ -64,6 +65,10 @@ export function createLoss(overrides: Partial<LossInput> = {}): LossInput {
 export function createHeater(overrides: Partial<HeaterInput> = {}): HeaterInput {
   const values = { tempF: 120, lossPsi: 0, ratedFlowGpm: null };
   return { id: 'heater', kind: 'heater', ...AT_INLET, ...values, ...overrides };
+}
+
+export function createCurve(...points: [flowGpm: number, headFt: number][]): CurvePoint[] {
+  return points.map(([flowGpm, headFt]) => ({ flowGpm, headFt }));
 }
 
 export function createPump(overrides: Partial<PumpInput> = {}): PumpInput {
@@ -172,7 +177,7 @@ const HOUSE_FIXTURE_IDS: Record<string, string> = {
   shower: 'shower-head-private',
 };
 
-/** The two-storey house of test/fixtures/example_house_*.csv, with the pipe ids of those files. */
+/** The two-story house of test/fixtures/example_house_*.csv, with the pipe ids of those files. */
 export function createExampleHouse(demandMethod: DemandMethod = 'ipc'): SystemInput {
   // prettier-ignore
   const pipes = readCsvFixture<{

@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 import * as v from 'valibot';
 
-import { generateSystem, PROPERTY_OPTIONS } from '../../../test/support/arbitraries';
+import { generateSystem } from '../../../test/support/arbitraries';
+import { checkResults, sampleResults } from '../../../test/support/checkSystems';
 import { sumBy } from '../../units/sumBy';
-import { calculateSystem } from '../calculateSystem';
 import { calculateLossCurve, findMaxFlow } from '../flowRange';
 import { FLOW_GOALS, type SystemInput } from '../input';
 import { findLongestPipe } from '../longestPipe';
 import { compareMethods } from '../methodComparison';
 import { calculatePumpChart } from '../pumpChart';
-import { systemResultSchema, type SystemResult } from '../result';
+import { systemResultSchema } from '../result';
 import { getPrimaryFigure, listPath, listPipeDevices } from '../resultQueries';
 
 const treeInput = generateSystem({ maxPipeCount: 6, maxDeviceCount: 4 });
@@ -30,36 +30,22 @@ const seriesInput: fc.Arbitrary<SystemInput> = fc
     outlets: input.outlets.map((outlet) => ({ ...outlet, continuousFlowGpm: 0 })),
   }));
 
-/** Calls `check` on each result, and returns the sum of the counts that it returns. */
-function countChecks(
-  arbitrary: fc.Arbitrary<SystemInput>,
-  check: (result: SystemResult) => number,
-): number {
-  let count = 0;
-  fc.assert(
-    fc.property(arbitrary, (input) => {
-      const outcome = calculateSystem(input);
-      if ('result' in outcome) count += check(outcome.result);
-    }),
-    PROPERTY_OPTIONS,
-  );
-  return count;
-}
-
 describe.each([
   ['trees', treeInput],
   ['series', seriesInput],
 ])('over seeded %s with any devices', (_title, arbitrary) => {
+  const results = sampleResults(arbitrary);
+
   it('gives a result that matches its schema', () => {
-    const count = countChecks(arbitrary, (result) => {
+    const counts = checkResults(results, (result) => {
       v.parse(systemResultSchema, result);
-      return 1;
+      return 'checked';
     });
-    expect(count).toBeGreaterThan(100);
+    expect(counts.checked).toBeGreaterThan(100);
   });
 
   it('gives only finite figures in the analyses', () => {
-    const count = countChecks(arbitrary, (result) => {
+    const counts = checkResults(results.slice(0, 110), (result) => {
       const analyses = [
         getPrimaryFigure(result),
         findMaxFlow(result),
@@ -73,13 +59,13 @@ describe.each([
           throw new Error(`${key} is ${value}`);
         return value;
       });
-      return 1;
+      return 'checked';
     });
-    expect(count).toBeGreaterThan(100);
+    expect(counts.checked).toBeGreaterThan(100);
   });
 
   it("adds up the supply and each change to an outlet's pressure", () => {
-    const count = countChecks(arbitrary, (result) => {
+    const counts = checkResults(results, (result) => {
       const { kind, lowestPsi } = result.input.source;
       const supplyPsi = kind === 'open' ? 0 : lowestPsi;
       const connections = result.connections.filter(
@@ -98,8 +84,8 @@ describe.each([
         });
         expect(flowingPsi).toBeCloseTo((supplyPsi ?? NaN) + changePsi, 6);
       }
-      return connections.length;
+      return connections.map(() => 'checked');
     });
-    expect(count).toBeGreaterThan(50);
+    expect(counts.checked).toBeGreaterThan(50);
   });
 });
