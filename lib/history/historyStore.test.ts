@@ -77,10 +77,10 @@ describe('save, save, edit, delete, undo, save', () => {
     it.each(stepIndexes)('leaves write %d unacknowledged and the rest intact', async (index) => {
       const { store, history, listNamesAfterRestart } = await runStepsBefore(index);
       const { setItem, removeItem } = store;
-      const stopAt = (write: () => Promise<void>) =>
+      const stallWrite = (write: () => Promise<void>) =>
         new Promise<void>(() => writtenCount > 0 && void write());
-      store.setItem = (key, value) => stopAt(() => setItem(key, value));
-      store.removeItem = (key) => stopAt(() => removeItem(key));
+      store.setItem = (key, value) => stallWrite(() => setItem(key, value));
+      store.removeItem = (key) => stallWrite(() => removeItem(key));
 
       const onOutcome = jest.fn();
       void steps[index](history).then(onOutcome);
@@ -201,18 +201,18 @@ describe('load', () => {
 
 describe('an unreadable record', () => {
   const key = getCalculationKey('bad');
-  const encodeWith = (changes: object) =>
+  const encodeRecord = (changes: object) =>
     JSON.stringify({ schemaVersion: 2, ...createTestRecord({ id: 'bad' }), ...changes });
 
   it.each([
     ['empty text', '', 'damaged'],
-    ['truncated text', encodeWith({}).slice(0, 200), 'damaged'],
+    ['truncated text', encodeRecord({}).slice(0, 200), 'damaged'],
     ['null', 'null', 'damaged'],
-    ['a newer version', encodeWith({ schemaVersion: 3 }), 'newer'],
-    ['no version', encodeWith({ schemaVersion: undefined }), 'damaged'],
-    ['no result', encodeWith({ result: null }), 'damaged'],
-    ['an invalid date', encodeWith({ createdAt: 'yesterday' }), 'damaged'],
-    ['the id of another key', encodeWith({ id: 'other' }), 'damaged'],
+    ['a newer version', encodeRecord({ schemaVersion: 3 }), 'newer'],
+    ['no version', encodeRecord({ schemaVersion: undefined }), 'damaged'],
+    ['no result', encodeRecord({ result: null }), 'damaged'],
+    ['an invalid date', encodeRecord({ createdAt: 'yesterday' }), 'damaged'],
+    ['the id of another key', encodeRecord({ id: 'other' }), 'damaged'],
   ])('with %s is listed and left unchanged', async (_title, text, cause) => {
     const store = createHistoryKeyValueStore(FIRST);
     store.items.set(key, text);
@@ -221,6 +221,12 @@ describe('an unreadable record', () => {
       unreadable: [{ key, cause }],
     });
     expect(store.items.get(key)).toBe(text);
+  });
+
+  it('reports a discard that fails', async () => {
+    const store = createMemoryStore([[key, '{']]);
+    store.failsWrite = () => true;
+    expect(await new HistoryStore(store).discardItems([key])).toBe(false);
   });
 
   it('can be discarded even though its read fails', async () => {

@@ -1,4 +1,4 @@
-import { createPump, solveRun } from '../../test/support/systemBuilders';
+import { createPump, createTank, solveRun } from '../../test/support/systemBuilders';
 import { findLongestPipe } from './longestPipe';
 
 const PRESSURES = { lowestPsi: 50, requiredPsi: 20 };
@@ -23,4 +23,14 @@ it.each([
   ['for a solved flow', [{}], { ...PRESSURES, flowGoal: 'required-pressure' as const }],
 ])('is null %s', (_title, pipes, options) => {
   expect(findLongestPipe(solveRun(pipes, options))).toBeNull();
+});
+
+// A 65 psi boost leaves 5 psi for friction before the 60 psi cut-out.
+it("stops where a typed boost no longer reaches a tank's cut-out", () => {
+  const devices = [
+    createPump({ boostPsi: 65 }),
+    createTank({ position: 'end', cutInPsi: 40, cutOutPsi: 60 }),
+  ];
+  const result = solveRun([{ lengthFt: 20 }], { sourceKind: 'open', requiredPsi: 20, devices });
+  expect(findLongestPipe(result)).toBeCloseTo((100 * 5) / 11.0706, 1);
 });

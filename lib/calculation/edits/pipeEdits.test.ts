@@ -37,6 +37,12 @@ it('drops the old material’s C value', () => {
   expect(selectMaterial(aged, 'pipe-1', 'pex', 'us').pipes[0].fields.cValue).toBeUndefined();
 });
 
+it('drops the printed rating when the type changes', () => {
+  const rated = setFieldText(ONE_PIPE, 'pipe-1', 'rating', '200');
+
+  expect(selectPipeType(rated, 'pipe-1', 'copper-type-m').pipes[0].fields.rating).toBeUndefined();
+});
+
 it('keeps the C value and type when the same material is selected again', () => {
   const aged = setFieldText(ONE_PIPE, 'pipe-1', 'cValue', '100');
 

@@ -1,7 +1,7 @@
 import { HOUSE, ONE_PIPE } from '../../../dev/samples/documents';
 import { calculateSample } from '../../../dev/samples/sampleDocument';
 import { createSeries, createTree, describeTree } from '../../../test/support/documentBuilders';
-import { findOutlet, findPipe } from '../tree';
+import { findOutlet, findPipe, listPipeDevices } from '../tree';
 import { setFieldText } from './fieldEdits';
 import { deleteBranch, deletePipe } from './removePipes';
 import { updatePipe } from './update';
@@ -23,10 +23,16 @@ describe('deletePipe', () => {
 
   it('keeps moved devices upstream of those of the next pipe', () => {
     const series = createSeries({
-      devices: [{ id: 'valve', kind: 'valve', pipeId: 'b' }, { id: 'pump', kind: 'pump', pipeId: 'a' }],
+      devices: [
+        { id: 'valve', kind: 'valve', pipeId: 'b' },
+        { id: 'pump', kind: 'pump', pipeId: 'a' },
+      ],
     });
 
-    expect(listPipeDevices(deletePipe(series, 'a'), 'b').map(({ id }) => id)).toEqual(['pump', 'valve']);
+    expect(listPipeDevices(deletePipe(series, 'a'), 'b').map(({ id }) => id)).toEqual([
+      'pump',
+      'valve',
+    ]);
   });
 
   it('moves the required pressure of the last pipe to the new end', () => {

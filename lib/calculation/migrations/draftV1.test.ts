@@ -126,9 +126,9 @@ it('orders a pump screen supply that exceeds the valve screen’s highest supply
 it('keeps a diameter of 1.025 typed on a phone with a decimal comma', () => {
   const pipe = { ...TYPED_PIPE, nominalSizeIn: null, diameter: { text: '1.025', unit: 'in' } };
 
-  expect(evaluateDocument(migrateDraft({ segments: [pipe] }, ',')).result?.pipes[0].diameterIn).toBe(
-    1.025,
-  );
+  expect(
+    evaluateDocument(migrateDraft({ segments: [pipe] }, ',')).result?.pipes[0].diameterIn,
+  ).toBe(1.025);
 });
 
 it('keeps invalid text', () => {
@@ -154,9 +154,9 @@ describe('a required pressure equal to the cut-out', () => {
 
 describe('fixture lists', () => {
   it('do not add up upstream', () => {
-    expect(listFlowsGpm(migrateDraft({ segments: [FIXTURE_PIPE, FIXTURE_PIPE, FIXTURE_PIPE] }))).toEqual(
-      [16, 16, 16],
-    );
+    expect(
+      listFlowsGpm(migrateDraft({ segments: [FIXTURE_PIPE, FIXTURE_PIPE, FIXTURE_PIPE] })),
+    ).toEqual([16, 16, 16]);
   });
 
   it('are kept on each pipe', () => {
@@ -185,7 +185,9 @@ describe('fixture lists', () => {
       demandGpm: 3,
     };
 
-    expect(listFlowsGpm(migrateDraft({ segments: [{ ...FIXTURE_PIPE, fixtureDemand }] }))).toEqual([3]);
+    expect(listFlowsGpm(migrateDraft({ segments: [{ ...FIXTURE_PIPE, fixtureDemand }] }))).toEqual([
+      3,
+    ]);
   });
 
   it.each([
@@ -194,7 +196,20 @@ describe('fixture lists', () => {
   ])('keep their %s', (oldName, name, quantity) => {
     const fixtures = { ...TYPED_PIPE.fixtures, [oldName]: quantity };
 
-    expect(migrateDraft({ segments: [{ ...TYPED_PIPE, fixtures }] }).outlets[0].fields).toEqual({ [name]: quantity });
+    expect(migrateDraft({ segments: [{ ...TYPED_PIPE, fixtures }] }).outlets[0].fields).toEqual({
+      [name]: quantity,
+    });
+  });
+
+  it.each([
+    ['supply column', { supplyKind: 'hot' }, { supplyKind: 'hot' }],
+    ['flushometer flag', { hasExtraFlushometers: true }, { hasFlushometers: true }],
+  ])('keep their %s', (_title, changes, expectedOutlet) => {
+    const fixtures = { ...FIXTURE_PIPE.fixtures, ...changes };
+
+    expect(migrateDraft({ segments: [{ ...TYPED_PIPE, fixtures }] }).outlets[0]).toMatchObject(
+      expectedOutlet,
+    );
   });
 
   it('do not replace a flow that was typed over them', () => {

@@ -8,17 +8,21 @@ const OLD_RECORDS = Object.entries(STORAGE_V1).flatMap(([key, value]) =>
 );
 const [ONE_PIPE, SHORT_RUN, , WELL] = OLD_RECORDS;
 
-function migrate(oldRecord) {
+function migrateRecord(oldRecord) {
   const outcome = decodeJson(CALCULATION_FORMAT, oldRecord);
   if (outcome.status !== 'read')
     throw new Error(`Expected status read, received ${outcome.status}`);
   return outcome.value;
 }
 
+function editPipe(changes) {
+  return { ...ONE_PIPE, segments: [{ ...ONE_PIPE.segments[0], ...changes }] };
+}
+
 describe.each(OLD_RECORDS.map((record) => [record.name ?? 'unnamed', record]))(
   'the record %s',
   (_name, oldRecord) => {
-    const record = migrate(oldRecord);
+    const record = migrateRecord(oldRecord);
 
     it('keeps its id, name, notes and dates', () => {
       const { id, name, notes, createdAt, updatedAt } = oldRecord;
@@ -57,15 +61,66 @@ describe.each(OLD_RECORDS.map((record) => [record.name ?? 'unnamed', record]))(
   },
 );
 
+it.each([
+  ['a drop', { elevationRiseFt: -12 }, { riseFt: -12 }],
+  ['a C value', { cValue: 110 }, { cValue: 110 }],
+  ['an extra length', { extraLengthFt: 15 }, { extraLengthFt: 15 }],
+])('keeps %s in the document', (_title, changes, expectedPipe) => {
+  const { document } = migrateRecord(editPipe(changes));
+
+  expect(evaluateDocument(document).result?.input.pipes).toMatchObject([expectedPipe]);
+});
+
 it('marks a shortfall in the summary', () => {
-  expect(migrate(SHORT_RUN).summary).toMatchObject({
+  expect(migrateRecord(SHORT_RUN).summary).toMatchObject({
     status: { level: 'fail', causes: ['outlet-short'] },
     figure: { kind: 'outlet-pressure', value: expect.closeTo(15.08, 2) },
   });
 });
 
+// 45 psi less the saved drop of 29.92, against 20 required.
+it('gives the margin of the saved pressure', () => {
+  expect(migrateRecord(SHORT_RUN).result.connections[0].marginPsi).toBeCloseTo(-4.92, 2);
+});
+
+// 0 psi plus the saved boost of 270.16, less the saved drop of 210.16.
+it('adds the saved boost to the pressure', () => {
+  expect(migrateRecord(WELL).result.connections[0].flowingPsi).toBeCloseTo(60, 6);
+});
+
+it.each([
+  ['erosion', 'warn', editPipe({ velocityLimitFps: 5, notesFlags: ['erosion'] })],
+  ['high-velocity', 'fail', editPipe({ velocityFps: 9, highVelocity: true })],
+  ['negative-pressure', 'fail', { ...ONE_PIPE, supplyPressurePsi: 5 }],
+  [
+    'high-static-pressure',
+    'fail',
+    {
+      ...ONE_PIPE,
+      supplyPressurePsi: 90,
+      maxStaticPressurePsi: 90,
+      notesFlags: ['high-static-pressure'],
+    },
+  ],
+  ['valve-no-setting', 'fail', WELL],
+  [
+    'tank-short-cycle',
+    'fail',
+    {
+      ...WELL,
+      equipment: {
+        ...WELL.equipment,
+        valve: undefined,
+        tank: { ...WELL.equipment.tank, neededDrawdownGal: 30 },
+      },
+    },
+  ],
+])('keeps the saved finding %s as a %s', (cause, level, oldRecord) => {
+  expect(migrateRecord(oldRecord).summary.status).toMatchObject({ level, causes: [cause] });
+});
+
 it('keeps the saved pump, tank and valve figures', () => {
-  expect(migrate(WELL).result.devices).toMatchObject([
+  expect(migrateRecord(WELL).result.devices).toMatchObject([
     { kind: 'pump', headFt: expect.closeTo(623.8, 1), motorHp: 3 },
     { kind: 'tank', existingDrawdownGal: expect.closeTo(25.1, 1) },
     { kind: 'valve', minSettingPsi: 280.2, maxSettingPsi: 80 },
@@ -73,7 +128,7 @@ it('keeps the saved pump, tank and valve figures', () => {
 });
 
 describe('a record whose valve was left out of the budget', () => {
-  const record = migrate({
+  const record = migrateRecord({
     ...ONE_PIPE,
     supplyPressurePsi: 130,
     requiredPressurePsi: 20,
@@ -110,7 +165,7 @@ describe('a record whose valve was left out of the budget', () => {
 it.each([ONE_PIPE, SHORT_RUN])(
   'does not mark a record as outdated when today’s outcome is the same',
   (oldRecord) => {
-    expect(migrate(oldRecord).summary.isOutdated).toBeUndefined();
+    expect(migrateRecord(oldRecord).summary.isOutdated).toBeUndefined();
   },
 );
 

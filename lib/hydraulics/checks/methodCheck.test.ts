@@ -18,6 +18,11 @@ it('warns that cast iron is 4.23 psi short by Darcy-Weisbach', () => {
   });
 });
 
+it('includes the equivalent length in the friction by the other method', () => {
+  const pipe = { ...CAST_IRON, lengthFt: 200, extraLengthFt: 300 };
+  expect(solveRun([pipe], PRESSURES).status.value).toBeCloseTo(20 - 4.23, 2);
+});
+
 it("reports the selected method's pressure after trying the other", () => {
   // 10.44 × 500 × 60^1.852 / (130^1.852 × 2^4.8655) = 42.77 ft.
   expect(getPipe(solveRun([CAST_IRON], PRESSURES)).flowingPsi).toBeCloseTo(40 - 42.77 * 0.4331, 2);

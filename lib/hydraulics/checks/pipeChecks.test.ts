@@ -41,6 +41,18 @@ describe('velocity', () => {
     },
   );
 
+  it('fails above 8 ft/s where a lower limit only warns', () => {
+    expect(solveRun([createFlow(9)], { tempF: 120 }).status.level).toBe('fail');
+  });
+
+  it('applies the hot design limit to a hot supply without a heater', () => {
+    const options = { tempF: 120, coldVelocityLimitFps: 7, hotVelocityLimitFps: 4 };
+    expect(solveRun([{ materialId: 'pex', ...createFlow(6) }], options).status).toMatchObject({
+      causes: ['design-velocity'],
+      limit: 4,
+    });
+  });
+
   it('erodes under Darcy-Weisbach too', () => {
     expect(solveRun([createFlow(6)], { method: 'dw', tempF: 130 }).status.causes).toEqual([
       'erosion',

@@ -1,4 +1,5 @@
 import {
+  createCurve,
   createHeater,
   createLoss,
   createPump,
@@ -6,12 +7,8 @@ import {
   getPipe,
   solveRun,
 } from '../../../test/support/systemBuilders';
-import type { CurvePoint, PipeInput, SystemInput } from '../input';
+import type { PipeInput, SystemInput } from '../input';
 import type { SystemResult } from '../result';
-
-function createCurve(...points: [flowGpm: number, headFt: number][]): CurvePoint[] {
-  return points.map(([flowGpm, headFt]) => ({ flowGpm, headFt }));
-}
 
 describe('a loop', () => {
   const LOOP_PIPE = { sizeId: '1', flowGpm: 8, lengthFt: 275, riseFt: 30 };
@@ -36,6 +33,12 @@ describe('a loop', () => {
       headFt: expect.closeTo(22.7, 1),
       motorHp: null,
     });
+  });
+
+  // 2.1655 psi is 5 ft of head.
+  it("subtracts another pump's boost from the head of an unset one", () => {
+    const result = solveLoop([createPump(), createPump({ id: 'second', boostPsi: 2.1655 })]);
+    expect(getDevice(result, 'pump').headFt).toBeCloseTo(12.7 - 5, 1);
   });
 
   it('fails a circulator whose head is too low', () => {

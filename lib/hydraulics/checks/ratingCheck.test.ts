@@ -35,6 +35,19 @@ it.each([
   );
 });
 
+it('reads the static pressure at the low end of a rise', () => {
+  expect(
+    listRatingCauses([{ materialId: 'pex', riseFt: 50 }], { lowestPsi: 100, highestPsi: 165 }),
+  ).toEqual(['over-rating']);
+});
+
+it('derates a typed rating to the temperature', () => {
+  const result = solveRun([{ materialId: 'pex', ratingPsi: 320 }], { highestPsi: 201, tempF: 180 });
+  expect(getCheck(result, 'pipe-rating')?.findings).toMatchObject([
+    { cause: 'over-rating', limit: expect.closeTo(320 * (100 / 160), 6) },
+  ]);
+});
+
 it('reads the pressure at the low end of a drop', () => {
   expect(
     listRatingCauses([{ materialId: 'pex', lengthFt: 400, riseFt: -370 }], { sourceKind: 'open' }),
@@ -61,6 +74,10 @@ it.each([
   expect(listRatingCauses([{ pipeTypeId: 'hdpe-sidr', ratingPsi }], { highestPsi: 60 })).toEqual(
     expectedCauses,
   );
+});
+
+it('applies a typed rating to metal', () => {
+  expect(listRatingCauses([{ ratingPsi: 50 }], { highestPsi: 60 })).toEqual(['over-rating']);
 });
 
 it('does not apply to metal without a typed rating', () => {

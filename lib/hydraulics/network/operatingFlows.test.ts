@@ -1,4 +1,5 @@
 import {
+  createCurve,
   createLoss,
   createOutlet,
   createPipe,
@@ -12,12 +13,8 @@ import {
   solveRun,
   solveSystem,
 } from '../../../test/support/systemBuilders';
-import type { CurvePoint, PipeInput, TankInput } from '../input';
+import type { PipeInput, TankInput } from '../input';
 import type { SystemResult } from '../result';
-
-function createCurve(...points: [flowGpm: number, headFt: number][]): CurvePoint[] {
-  return points.map(([flowGpm, headFt]) => ({ flowGpm, headFt }));
-}
 
 const WELL_CURVE = createCurve([0, 380], [10, 275], [14, 174]);
 const DROP_PIPE = {
@@ -60,6 +57,18 @@ describe('finding the flow', () => {
     });
     expect(getPipe(result).flowGpm).toBeCloseTo(10 * (5 / 11.0706) ** (1 / 1.852), 3);
     expect(result.status).toMatchObject({ level: 'pass', isPressureMet: true });
+  });
+
+  it('solves for the highest required pressure of several outlets', () => {
+    const outlets = [20, 10].map((requiredPsi) =>
+      createOutlet({ id: `${requiredPsi}`, requiredPsi }),
+    );
+    const result = solveRun([{ flowGpm: null }], {
+      lowestPsi: 20 + 11.0706,
+      flowGoal: 'required-pressure',
+      outlets,
+    });
+    expect(getPipe(result).flowGpm).toBeCloseTo(10, 3);
   });
 
   it("lets a meter's loss follow the flow", () => {
