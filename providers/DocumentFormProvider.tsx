@@ -8,16 +8,26 @@ import { useDocumentActions } from './DocumentProvider';
 import { createRequiredContext } from './requiredContext';
 
 /** Text by field key. The document holds the values, and the form decides when errors show. */
-export type FormValues = Record<string, string>;
+type FormValues = Record<string, string>;
+
+interface FocusRequest {
+  key: string;
+  delayMs: number;
+}
 
 interface DocumentForm {
   control: Control<FormValues>;
-  /** The key of the field that takes focus as soon as it is on the focused screen. */
-  focusRequest: StoreApi<string | null>;
-  focusField(ownerId: string, name: string): void;
+  /** The field that takes focus once it is mounted on the focused screen. */
+  focusRequest: StoreApi<FocusRequest | null>;
+  /** Set `isNavigating` when the field's screen is being opened. */
+  focusField(ownerId: string, name: string, options?: { isNavigating: boolean }): void;
   /** Shows the errors that `isIncluded` accepts, and returns them in outline order. */
   submit(isIncluded?: (error: FieldError) => boolean): Promise<FieldError[]>;
 }
+
+/** iOS ignores `focus()` during a screen transition. */
+const TRANSITION_MS = 350;
+const FOCUS_TIMEOUT_MS = 3000;
 
 const [DocumentFormContext, useDocumentForm] =
   createRequiredContext<DocumentForm>('DocumentFormProvider');
@@ -33,10 +43,23 @@ function createFormErrors(errors: readonly FieldError[]): FieldErrors<FormValues
   );
 }
 
+/** Clears a request that no field consumes, which would otherwise focus it on a later visit. */
+function expireFocusRequests(focusRequest: DocumentForm['focusRequest']): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = focusRequest.subscribe((request) => {
+    clearTimeout(timer);
+    if (request) timer = setTimeout(() => focusRequest.setState(null, true), FOCUS_TIMEOUT_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
+
 /** An error shows when its field is left or submitted, and then follows every edit. */
 export function DocumentFormProvider({ children }: PropsWithChildren): ReactElement {
   const { getState, subscribe, finishTyping } = useDocumentActions();
-  const [focusRequest] = useState(() => createStore<string | null>(() => null));
+  const [focusRequest] = useState(() => createStore<FocusRequest | null>(() => null));
   const resolver: Resolver<FormValues> = () => ({
     values: {},
     errors: createFormErrors(getState().evaluation.errors),
@@ -57,11 +80,16 @@ export function DocumentFormProvider({ children }: PropsWithChildren): ReactElem
     [subscribe, trigger, getFieldState],
   );
 
+  useEffect(() => expireFocusRequests(focusRequest), [focusRequest]);
+
   const value = useMemo<DocumentForm>(
     () => ({
       control,
       focusRequest,
-      focusField: (ownerId, name) => focusRequest.setState(getFieldKey(ownerId, name), true),
+      focusField(ownerId, name, options) {
+        const delayMs = options?.isNavigating ? TRANSITION_MS : 0;
+        focusRequest.setState({ key: getFieldKey(ownerId, name), delayMs }, true);
+      },
       async submit(isIncluded = () => true) {
         finishTyping();
         const errors = getState().evaluation.errors.filter(isIncluded);

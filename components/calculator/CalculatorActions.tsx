@@ -33,7 +33,7 @@ export function CalculatorActions({ items }: Props): ReactElement {
   const canUndo = useDocumentState(({ past }) => past.length > 0);
   const canRedo = useDocumentState(({ future }) => future.length > 0);
   const isEmpty = useDocument(isDocumentEmpty);
-  // With more pipes, Clear is in the menu, so that a building is not one stray tap from empty.
+  // With more pipes, Clear is in the menu, which prevents an accidental tap on it.
   const hasClearButton = useDocument(({ pipes }) => pipes.length === 1) && !isEmpty;
   const openTemplates = (): void => navigation.navigate('Templates');
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);

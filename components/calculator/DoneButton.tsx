@@ -12,7 +12,7 @@ interface Props {
   isOnScreen: (location: FieldLocation, error: FieldError) => boolean;
 }
 
-/** Closes the screen, unless one of its fields holds invalid text. Empty fields can wait. */
+/** Closes the screen, unless one of its fields holds invalid text. Empty fields do not block it. */
 export function DoneButton({ isOnScreen }: Props): ReactElement {
   const closeScreen = useCloseScreen();
   const { getState } = useDocumentActions();

@@ -11,13 +11,20 @@ interface Props extends PropsWithChildren {
   /** The accessible name of `children`, which are read as one element. */
   label: string;
   button: ReactNode;
+  /** Reserves the height of three lines, so that `button` does not move when the third appears. */
+  hasThirdLine?: boolean;
 }
 
 /** Figures that follow each edit, beside the screen's main button. */
-export function LiveFooter({ label, button, children }: Props): ReactElement {
+export function LiveFooter({ label, button, hasThirdLine, children }: Props): ReactElement {
   return (
     <View style={layout.spread}>
-      <View style={styles.figures} accessible role="group" aria-label={label}>
+      <View
+        style={[styles.figures, hasThirdLine && styles.threeLines]}
+        accessible
+        role="group"
+        aria-label={label}
+      >
         {children}
       </View>
       <View style={styles.button}>{button}</View>
@@ -47,7 +54,8 @@ export function StatusLine({ tone, text, isLarge }: StatusLineProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  figures: { flexBasis: 128, flexGrow: 1, flexShrink: 1 },
-  button: { minWidth: 124, flexGrow: 1 },
+  figures: { flexBasis: 152, flexGrow: 1, flexShrink: 1 },
+  threeLines: { minHeight: 64, justifyContent: 'center' },
+  button: { minWidth: 116, flexGrow: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

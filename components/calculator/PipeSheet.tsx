@@ -1,14 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { PipeDocument, SystemDocument } from '../../lib/calculation/document';
 import { listHotPipeIds, listPipesInOrder } from '../../lib/calculation/tree';
 import { appendSide, getPipeName, getSourceName } from '../../lib/report/names';
-import { RADII, SPACING } from '../../lib/theme/metrics';
-import { createStyleHook } from '../ui/createStyleHook';
-import { playSelectionHaptic } from '../ui/haptics';
-import { Icon, type IconName } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { Icon } from '../ui/Icon';
+import { OptionList, type ListOption } from '../ui/OptionSheet';
 import { Overlay } from '../ui/Overlay';
 import { Sheet } from '../ui/Sheet';
 import { Caption } from '../ui/Text';
@@ -27,12 +23,7 @@ interface Props {
   onClose: () => void;
 }
 
-interface PipeOption {
-  id: string | null;
-  icon: IconName;
-  title: string;
-  subtitle: string;
-}
+type PipeOption = ListOption<string | null>;
 
 const MIN_SEARCHABLE_COUNT = 20;
 /** A sheet is not virtualized, so a longer list is narrowed by search instead. */
@@ -48,16 +39,21 @@ function listOptions({ document, pipes, nullOption }: Props): PipeOption[] {
   }
   const options = pipes.map((pipe): PipeOption => ({
     id: pipe.id,
-    icon: hotIds.has(pipe.id) ? 'flame' : 'corner-down-right',
+    leading: hotIds.has(pipe.id) ? (
+      <Icon name="flame" color="accent" />
+    ) : (
+      <Icon name="corner-down-right" />
+    ),
     title: namesById.get(pipe.id) ?? '',
     subtitle: `From ${namesById.get(pipe.parentId)}`,
   }));
-  return nullOption ? [{ id: null, icon: 'droplets', ...nullOption }, ...options] : options;
+  return nullOption
+    ? [{ id: null, leading: <Icon name="droplets" />, ...nullOption }, ...options]
+    : options;
 }
 
 function PipeOptions(props: Props): ReactElement {
-  const { title, caption, selectedId, onSelect, onClose } = props;
-  const styles = useStyles();
+  const { title, caption, onClose } = props;
   const [options] = useState(() => listOptions(props));
   const [query, setQuery] = useState('');
   const words = query.toLowerCase().split(/\s+/);
@@ -83,25 +79,7 @@ function PipeOptions(props: Props): ReactElement {
         />
       )}
       {matches.length === 0 && <Caption>No pipe has that name.</Caption>}
-      <View role="radiogroup" aria-label={title} style={styles.list}>
-        {matches.slice(0, MAX_SHOWN_COUNT).map(({ id, icon, ...content }) => (
-          <ListRow
-            key={id}
-            {...content}
-            role="radio"
-            aria-checked={id === selectedId}
-            leading={<Icon name={icon} color={icon === 'flame' ? 'accent' : 'primary'} />}
-            trailing={id === selectedId && <Icon name="check" />}
-            isGuarded
-            style={[styles.row, id === selectedId && styles.selected]}
-            onPress={() => {
-              playSelectionHaptic();
-              onClose();
-              onSelect(id);
-            }}
-          />
-        ))}
-      </View>
+      <OptionList {...props} options={matches.slice(0, MAX_SHOWN_COUNT)} />
     </Sheet>
   );
 }
@@ -114,14 +92,3 @@ export function PipeSheet(props: Props): ReactElement {
     </Overlay>
   );
 }
-
-const useStyles = createStyleHook((colors) => ({
-  list: { marginHorizontal: -SPACING.md },
-  row: {
-    minHeight: 56,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.control,
-  },
-  selected: { backgroundColor: colors.primarySurface },
-}));

@@ -39,6 +39,7 @@ export function StatusFooter({ button }: { button: ReactNode }): ReactElement {
     <LiveFooter
       label={`Status: ${[statusText, caveat, captionText].filter(Boolean).join(', ')}`}
       button={button}
+      hasThirdLine
     >
       <Caption numberOfLines={2}>{captionText}</Caption>
       <StatusLine tone={tone} text={statusText} isLarge />

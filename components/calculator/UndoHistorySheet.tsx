@@ -19,7 +19,7 @@ export function UndoHistorySheet({ onClose }: { onClose: () => void }): ReactEle
     title: string,
     subtitle: string,
     icon: IconName,
-    act: () => void,
+    onPress: () => void,
   ): ReactElement {
     return (
       <ListRow
@@ -32,7 +32,7 @@ export function UndoHistorySheet({ onClose }: { onClose: () => void }): ReactEle
         style={styles.row}
         onPress={() => {
           onClose();
-          act();
+          onPress();
         }}
       />
     );

@@ -13,29 +13,35 @@ export function useCalculate(): () => void {
   const navigation = useAppNavigation();
   const showToast = useShowToast();
   const revealField = useRevealField();
-  const { getState } = useDocumentActions();
+  const { getState, finishTyping } = useDocumentActions();
   const { submit, focusField } = useDocumentForm();
 
-  async function calculate(): Promise<void> {
-    const errors = await submit();
+  async function submitDocument(): Promise<void> {
+    finishTyping();
+    const { document, errors } = getState().evaluation;
+    const [firstError] = errors;
+    const opensLengths =
+      firstError !== undefined &&
+      isMissingLength(firstError) &&
+      document.pipes.length > 1 &&
+      errors.filter(isMissingLength).length > 1;
+    // The Lengths screen asks for these values, so it does not open with each one marked invalid.
+    await submit((error) => !opensLengths || !isMissingLength(error));
     // The first tap of a double tap has already navigated.
     if (!navigation.isFocused()) return;
-    const [firstError] = errors;
     if (!firstError) {
       Keyboard.dismiss();
       return navigation.navigate('Result');
     }
 
-    playErrorHaptic();
-    const hasSeveralLengths =
-      getState().document.pipes.length > 1 && errors.filter(isMissingLength).length > 1;
-    if (hasSeveralLengths && isMissingLength(firstError)) {
+    if (opensLengths) {
       navigation.navigate('Lengths');
-      return focusField(firstError.ownerId, firstError.name);
+      return focusField(firstError.ownerId, firstError.name, { isNavigating: true });
     }
+    playErrorHaptic();
     revealField(firstError.ownerId, firstError.name);
     if (!isTextField(firstError)) showToast(firstError.message);
   }
 
-  return () => void calculate();
+  return () => void submitDocument();
 }

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import type { Evaluation } from '../../lib/calculation/evaluateDocument';
 import { useDocumentActions } from '../../providers/DocumentProvider';
 
-/** The evaluation, frozen while another screen covers this one, so that typing there costs nothing here. */
+/** The evaluation, updated only while this screen is focused, so that a covered screen does not render. */
 export function useFocusedEvaluation(): Evaluation {
   const { getState, subscribe } = useDocumentActions();
   const [evaluation, setEvaluation] = useState(() => getState().evaluation);

@@ -35,7 +35,8 @@ export function useRevealField(): (ownerId: string, name: FieldTarget['name']) =
   return useCallback(
     (ownerId, name) => {
       openLocation(navigation, locateField(getState().document, { ownerId, name }));
-      if (isTextField({ ownerId, name })) focusField(ownerId, name);
+      if (isTextField({ ownerId, name }))
+        focusField(ownerId, name, { isNavigating: !navigation.isFocused() });
     },
     [navigation, getState, focusField],
   );

@@ -11,7 +11,7 @@ import { useFieldBinding } from './useFieldBinding';
 
 type BoundProps = 'quantity' | 'units' | 'onChangeText' | 'onChangeUnit' | 'label' | 'ref';
 
-export interface DocumentFieldProps extends FieldReference, Omit<QuantityFieldProps, BoundProps> {
+interface Props extends FieldReference, Omit<QuantityFieldProps, BoundProps> {
   /** Replaces the label of the field's definition. */
   label?: string;
   /** The value in use while the field is empty, in base units. */
@@ -26,7 +26,7 @@ export function DocumentField({
   placeholderValue = null,
   error,
   ...props
-}: DocumentFieldProps): ReactElement {
+}: Props): ReactElement {
   const { typeField, selectUnit, leaveField } = useDocumentActions();
   const quantity = useDocument(useShallow((document) => getFieldQuantity(document, ownerId, name)));
   const decimalSeparator = useDocument((document) => document.decimalSeparator);

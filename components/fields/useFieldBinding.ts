@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useRef, useState, type RefObject } from 'react';
+import { useContext, useEffect, useRef, type RefObject } from 'react';
 import { useController } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
@@ -16,9 +16,6 @@ interface FieldBinding {
   validateText: (text: string) => void;
 }
 
-/** iOS ignores focus while a screen is being pushed. */
-const TRANSITION_MS = 350;
-
 /** Connects an input to the form's errors and focus requests. */
 export function useFieldBinding(ownerId: string, name: string): FieldBinding {
   const key = getFieldKey(ownerId, name);
@@ -26,21 +23,20 @@ export function useFieldBinding(ownerId: string, name: string): FieldBinding {
   const { finishTyping } = useDocumentActions();
   const { control, focusRequest } = useDocumentForm();
   const { field, fieldState } = useController({ control, name: key });
-  const isRequested = useStore(focusRequest, (requestedKey) => requestedKey === key);
+  const request = useStore(focusRequest, (current) => (current?.key === key ? current : null));
   const ref = useRef<TextInput>(null);
-  const [delayMs] = useState(isRequested ? TRANSITION_MS : 0);
 
   // Focusing also scrolls the field and its error clear of the keyboard.
   useEffect(() => {
-    if (!isRequested) return undefined;
+    if (!request) return undefined;
     const timer = setTimeout(() => {
       // The same field can be mounted on a covered screen too.
       if (navigation?.isFocused() === false) return;
       ref.current?.focus();
       focusRequest.setState(null, true);
-    }, delayMs);
+    }, request.delayMs);
     return () => clearTimeout(timer);
-  }, [isRequested, delayMs, navigation, focusRequest]);
+  }, [request, navigation, focusRequest]);
 
   return {
     ref,

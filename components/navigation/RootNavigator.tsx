@@ -66,15 +66,10 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Group screenOptions={{ headerRight: () => <UndoButton /> }}>
           <Stack.Screen name="Pipe" component={PipeScreen} />
-          <Stack.Screen
-            name="Outlet"
-            component={OutletScreen}
-            options={{ title: 'From fixtures' }}
-          />
+          <Stack.Screen name="Outlet" component={OutletScreen} />
           <Stack.Screen name="Fittings" component={FittingsScreen} />
           <Stack.Screen name="Supply" component={SupplyScreen} />
-        </Stack.Group>
-        <Stack.Group screenOptions={{ headerRight: () => <UndoButton /> }}>
+          <Stack.Screen name="Lengths" component={LengthsScreen} />
           <Stack.Screen name="Result" component={ResultScreen} />
           <Stack.Screen name="Devices" component={DevicesScreen} options={{ title: 'Equipment' }} />
           <Stack.Screen name="Device" component={DeviceScreen} />
@@ -106,7 +101,6 @@ export function RootNavigator(): ReactElement {
           component={TemplatesScreen}
           options={{ title: 'New system' }}
         />
-        <Stack.Screen name="Lengths" component={LengthsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -9,7 +9,7 @@ export type TabParams = {
   Settings: undefined;
 };
 
-/** Screens that edit or show the calculator's form take no parameters: they read it directly. */
+/** Parameters are ids, never values: each screen reads the document or the record itself. */
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Pipe: { pipeId: string };

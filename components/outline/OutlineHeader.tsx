@@ -43,7 +43,7 @@ interface Props {
   format: DisplayFormat;
 }
 
-/** The way to the Lengths screen while any are missing, and the source's row. */
+/** A row that opens Lengths while any length is missing, and the source's row. */
 export function OutlineHeader({ evaluation: { document, errors }, format }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { system } = document;

@@ -6,6 +6,7 @@ import type { Measure } from '../../lib/units/amount';
 import { attachUnits } from '../../lib/units/formatNumber';
 import { StatusLine } from '../calculator/LiveFooter';
 import { createStyleHook } from '../ui/createStyleHook';
+import { useIsSingleColumn } from '../ui/layout';
 import { MeasureText } from '../ui/MeasureText';
 import { StatusIcon, type StatusTone } from '../ui/StatusBadge';
 import { Caption, Text } from '../ui/Text';
@@ -17,12 +18,17 @@ export interface RowNote {
   text: string;
 }
 
+interface RowTag {
+  text: string;
+  spokenText: string;
+}
+
 interface Props {
   shape: RailShape;
   title: string;
-  /** Shown after the title, smaller: "hot", "6 copies". */
-  tags?: readonly string[];
-  /** The row's position in the tree, which the rail shows only to the eye. */
+  /** Shown after the title, smaller. */
+  tags?: readonly RowTag[];
+  /** The row's position in the tree, for screen readers, which skip the rail. */
   spokenPosition?: string;
   detail: string;
   figure: Measure | null;
@@ -39,19 +45,23 @@ function Note({ tone, text }: RowNote): ReactElement {
   return tone === 'neutral' ? <Caption>{text}</Caption> : <StatusLine tone={tone} text={text} />;
 }
 
+function createName({ title, tags = [] }: Props): string {
+  return [title, ...tags.map(({ spokenText }) => spokenText)].join(', ');
+}
+
+/** Prevents a line break before a separator and inside "up 12 ft". */
+function attachWords(detail: string): string {
+  return attachUnits(detail)
+    .replace(/ (?=·)/g, '\u00a0')
+    .replace(/\b(up|down) /g, '$1\u00a0');
+}
+
 /** The visible text in its order, so that voice control matches it, then what only the rail shows. */
-function createLabel({
-  title,
-  tags = [],
-  spokenPosition,
-  detail,
-  figure,
-  status,
-  foldNote,
-}: Props): string {
+function createLabel(props: Props): string {
+  const { spokenPosition, detail, figure, status, foldNote } = props;
   const figureText = figure && `${figure.value} ${figure.unit}`;
   const lines = figure ? [figureText, detail, status?.text] : [status?.text, detail];
-  const parts = [title, ...tags, ...lines, foldNote?.text, spokenPosition];
+  const parts = [createName(props), ...lines, foldNote?.text, spokenPosition];
   return parts.filter(Boolean).join(', ').replaceAll(' · ', ', ');
 }
 
@@ -70,6 +80,7 @@ export function OutlineRow(props: Props): ReactElement {
     isLast,
   } = props;
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumn();
   const isMet = status?.tone === 'success';
   const isFolded = shape.foldState === 'folded';
 
@@ -82,14 +93,14 @@ export function OutlineRow(props: Props): ReactElement {
         status?.tone === 'danger' && styles.failing,
       ]}
     >
-      <Touchable label={createLabel(props)} onPress={props.onPress} style={styles.target}>
+      <Touchable label={createLabel(props)} isGuarded onPress={props.onPress} style={styles.target}>
         <Rail shape={shape} />
         <View style={styles.content}>
-          <View style={styles.heading}>
-            <Text variant="bodyStrong" style={styles.title}>
+          <View style={!isSingleColumn && styles.heading}>
+            <Text variant="bodyStrong" style={!isSingleColumn && styles.title}>
               {title}
-              {tags.map((tag) => (
-                <Caption key={tag} style={styles.tag}>{`  ${tag}`}</Caption>
+              {tags.map(({ text }) => (
+                <Caption key={text} style={styles.tag}>{`\u00a0\u00a0${text}`}</Caption>
               ))}
             </Text>
             {figure && (
@@ -104,14 +115,14 @@ export function OutlineRow(props: Props): ReactElement {
             )}
             {!figure && status && <Note {...status} />}
           </View>
-          <Caption>{attachUnits(detail)}</Caption>
+          <Caption>{attachWords(detail)}</Caption>
           {figure && status && !isMet && <Note {...status} />}
           {foldNote && <Note {...foldNote} />}
         </View>
       </Touchable>
       {shape.foldState !== 'none' && (
         <Touchable
-          label={`${isFolded ? 'Unfold' : 'Fold'} ${[title, ...tags].join(', ')}`}
+          label={`${isFolded ? 'Unfold' : 'Fold'} ${createName(props)}`}
           aria-expanded={!isFolded}
           onPress={props.onToggleFold}
           style={[styles.foldTarget, { width: getLaneX(shape.lane) + MIN_TOUCH_SIZE / 2 }]}

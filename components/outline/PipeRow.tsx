@@ -35,7 +35,7 @@ function createShape(
   { pipesById }: OutlineContext,
 ): RailShape {
   const isFeedHot = (feedId: string | null): boolean => pipesById.get(feedId)?.isEndHot ?? false;
-  // A meter or a filter gives way to equipment that changes the pressure or the temperature.
+  // A pump, valve, tank or heater takes precedence over a loss device.
   const device = item.devices.find(({ kind }) => kind !== 'loss') ?? item.devices[0];
   const foldState = node.isFolded ? 'folded' : 'unfolded';
   return {
@@ -64,8 +64,8 @@ export const PipeRow = memo(function PipeRow(props: Props): ReactElement | null 
   });
   const copyCount = readField(document, pipe, 'repeatCount') ?? 1;
   const tags = [
-    ...(isHot && appendSide(name, 'hot') !== name ? ['hot'] : []),
-    ...(copyCount > 1 ? [`${copyCount} copies`] : []),
+    ...(isHot && appendSide(name, 'hot') !== name ? [{ text: 'hot', spokenText: 'hot' }] : []),
+    ...(copyCount > 1 ? [{ text: `×${copyCount}`, spokenText: `${copyCount} copies` }] : []),
   ];
   const feed = `from ${pipesById.get(node.parentId)?.name ?? getSourceName(document.system.sourceKind)}`;
   // Pipes of several depths share the last lane, where the rail cannot show which feeds which.

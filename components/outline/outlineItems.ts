@@ -21,7 +21,7 @@ import { phrase, type Phrase } from '../../lib/units/phrase';
 import { describePipeErrors, getPipeStatus, type PipeStatus } from '../calculator/pipeStatus';
 import { describeRise, joinParts, readAmount, readSizedPipe } from '../calculator/summaries';
 
-/** What the outline knows of one pipe, whatever is folded. */
+/** The outline's data for one pipe, independent of folding. */
 export interface OutlinePipe {
   pipe: PipeDocument;
   /** The position in depth-first order. */
@@ -55,13 +55,13 @@ export function listOutlinePipes({
   pipeFlows,
 }: Evaluation): OutlinePipe[] {
   const hotIds = listHotPipeIds(document);
-  const byPipe = <Item extends { pipeId: string | null }>(
+  const groupByPipe = <Item extends { pipeId: string | null }>(
     items: readonly Item[],
   ): Map<string | null, Item[]> => groupBy(items, (item) => item.pipeId);
-  const devicesById = byPipe(sortByPosition(document.devices));
-  const errorsById = byPipe(errors);
-  const findingsById = byPipe(result?.checks.flatMap(({ findings }) => findings) ?? []);
-  const connectionsById = byPipe(result?.connections ?? []);
+  const devicesById = groupByPipe(sortByPosition(document.devices));
+  const errorsById = groupByPipe(errors);
+  const findingsById = groupByPipe(result?.checks.flatMap(({ findings }) => findings) ?? []);
+  const connectionsById = groupByPipe(result?.connections ?? []);
   const outletPipeIds = new Set(
     document.outlets
       .filter((outlet) => !outlet.isReference && hasOutletLoad(outlet))
@@ -96,11 +96,12 @@ export function describeOutlinePipe(
 ): Phrase {
   const size = readSizedPipe(document, pipe, flow);
   const material = formatMaterialName(pipe.materialId);
-  const hasSize = size.diameterIn !== null || pipe.sizeId === AUTO_SIZE_ID;
+  const hasSize = size.diameterIn !== null;
   const deviceNames = devices.map((device) => getDeviceName(device, document.system.sourceKind));
   return (
     joinParts([
       hasSize ? phrase`${describeSize(size)} ${material}` : material,
+      !hasSize && pipe.sizeId === AUTO_SIZE_ID && 'Auto size',
       readAmount(document, pipe, 'length', 'length'),
       describeRise(document, pipe),
       flow && createAmount('demand', flow.flowGpm),
@@ -109,7 +110,7 @@ export function describeOutlinePipe(
   );
 }
 
-/** What a folded row hides, so that folding never hides a problem. */
+/** Counts `hiddenPipes`, and those of them that have an error, a failure or a warning. */
 export function describeFoldedPipes(hiddenPipes: readonly OutlinePipe[]): PipeStatus {
   const countTone = (tone: PipeStatus['tone']): number =>
     hiddenPipes.filter(({ status }) => status?.tone === tone).length;

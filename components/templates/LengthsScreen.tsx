@@ -51,7 +51,7 @@ function LengthsFooter({ onCalculate }: { onCalculate: () => void }): ReactEleme
   return (
     <LiveFooter
       label={`Lengths: ${text}`}
-      button={<Button label="Calculate" onPress={onCalculate} />}
+      button={<Button label="Calculate" isGuarded onPress={onCalculate} />}
     >
       <Caption>Lengths</Caption>
       <Text variant="heading">{text}</Text>
@@ -91,7 +91,7 @@ export function LengthsScreen({
     [rows, focusRow],
   );
 
-  async function calculate(): Promise<void> {
+  async function submitLengths(): Promise<void> {
     const [error] = await submit();
     if (!navigation.isFocused()) return;
     if (!error) {
@@ -119,7 +119,7 @@ export function LengthsScreen({
     );
 
   return (
-    <Screen footer={<LengthsFooter onCalculate={() => void calculate()} />}>
+    <Screen footer={<LengthsFooter onCalculate={() => void submitLengths()} />}>
       <SupplyCard onSubmit={() => focusRow(0)} />
       {renderRows(0, splitIndex)}
       <CopyColdButton />

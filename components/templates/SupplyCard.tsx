@@ -8,12 +8,12 @@ import { Card } from '../ui/Card';
 import { FieldPair } from '../ui/FieldPair';
 import { Label } from '../ui/Text';
 
-/** What a template leaves to the user besides its lengths. `onSubmit` moves on to the first pipe. */
+/** The inputs, other than lengths, that a template does not set. `onSubmit` moves on to the first pipe. */
 export function SupplyCard({ onSubmit }: { onSubmit: () => void }): ReactElement {
   const isMain = useDocument(({ system }) => system.sourceKind === 'main');
   const meter = useDocument(({ devices }) => devices.find((device) => device.meterSizeIn));
   return (
-    <Card isCompact>
+    <Card isCompact title={isMain ? 'Supply' : undefined}>
       {isMain && (
         <FieldPair>
           <DocumentField

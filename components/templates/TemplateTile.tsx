@@ -5,6 +5,7 @@ import { TEMPLATES, type TemplateKind } from '../../lib/calculation/templates/te
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { createStyleHook } from '../ui/createStyleHook';
 import { Icon, type IconName } from '../ui/Icon';
+import { layout, useIsSingleColumn } from '../ui/layout';
 import { Caption, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -23,6 +24,7 @@ interface Props {
 
 export function TemplateTile({ kind, isSelected, onSelect }: Props): ReactElement {
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumn();
   const { title, subtitle } = TEMPLATES[kind];
   return (
     <Touchable
@@ -31,13 +33,15 @@ export function TemplateTile({ kind, isSelected, onSelect }: Props): ReactElemen
       accessibilityHint={subtitle}
       aria-checked={isSelected}
       onPress={onSelect}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      style={[styles.tile, isSingleColumn && styles.wideTile, isSelected && styles.selectedTile]}
     >
       <View style={[styles.icon, isSelected && styles.selectedIcon]}>
         <Icon name={ICONS[kind]} color={isSelected ? 'onPrimary' : 'primary'} />
       </View>
-      <Text variant="bodyStrong">{title}</Text>
-      <Caption>{subtitle}</Caption>
+      <View style={layout.shrink}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Caption>{subtitle}</Caption>
+      </View>
     </Touchable>
   );
 }
@@ -47,17 +51,18 @@ const useStyles = createStyleHook((colors) => ({
     flexBasis: '40%',
     flexGrow: 1,
     justifyContent: 'flex-start',
+    gap: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADII.card,
     borderWidth: 2,
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  wideTile: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   selectedTile: { borderColor: colors.primary },
   icon: {
     width: 40,
     height: 40,
-    marginBottom: SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.control,

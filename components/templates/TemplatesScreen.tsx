@@ -66,7 +66,7 @@ export function TemplatesScreen(): ReactElement {
       footer={
         <LiveFooter
           label={`${summary}. Lengths next`}
-          button={<Button label="Create" isDisabled={!isValid} onPress={createSystem} />}
+          button={<Button label="Create" isDisabled={!isValid} isGuarded onPress={createSystem} />}
         >
           <Caption>{summary}</Caption>
           <Text variant="heading">Lengths next</Text>

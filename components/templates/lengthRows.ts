@@ -2,7 +2,7 @@ import type { SystemDocument } from '../../lib/calculation/document';
 import { listUnmeasuredPipes } from '../../lib/calculation/templates/missingLengths';
 import { listHotPipeIds, listPipesInOrder } from '../../lib/calculation/tree';
 import { getPipeName, getSourceName, readName } from '../../lib/report/names';
-import { findRiseHelp, getRiseLabel } from '../calculator/pipe/wellWords';
+import { findRiseHelp, isDropPipe } from '../calculator/pipe/riseLabels';
 import type { LengthRowData } from './LengthRow';
 
 /** In outline order: every pipe, or only those that lack a length or a required rise. */
@@ -23,7 +23,8 @@ export function listLengthRows(
     feedName: getName(pipe.parentId),
     isHot: hotPipeIds.has(pipe.id),
     isRiseRequired: pipe.isRiseRequired === true,
-    riseLabel: getRiseLabel(document, pipe),
-    riseHelperText: findRiseHelp(document, pipe),
+    isInWell: isDropPipe(document, pipe),
+    riseHelperText:
+      pipe.isRiseRequired || pipe.parentId === null ? findRiseHelp(document, pipe) : undefined,
   }));
 }

@@ -16,7 +16,6 @@ const VARIANTS = {
   dangerSecondary: { fill: 'dangerSurface', content: 'danger' },
   onDanger: { fill: 'onDangerFill', content: 'dangerFill' },
   onSummary: { fill: 'onSummary', content: 'summarySurface' },
-  onSummaryMuted: { fill: 'summaryBorder', content: 'onSummary' },
   disabled: { fill: 'field', content: 'textSecondary' },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
 

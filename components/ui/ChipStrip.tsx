@@ -1,21 +1,16 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 
-import type { MaterialId } from '../../lib/catalog/materials';
 import { RADII, SPACING } from '../../lib/theme/metrics';
 import { createStyleHook } from './createStyleHook';
 import { playSelectionHaptic } from './haptics';
-import { Icon } from './Icon';
-import { MaterialRing } from './MaterialRing';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface ChipOption<Value> {
+interface ChipOption<Value> {
   value: Value;
   label: string;
   hint?: string;
-  materialId?: MaterialId;
-  hasError?: boolean;
 }
 
 interface ChipProps extends Omit<ChipOption<never>, 'value'> {
@@ -25,15 +20,7 @@ interface ChipProps extends Omit<ChipOption<never>, 'value'> {
   onReveal: (frame: LayoutRectangle) => void;
 }
 
-function Chip({
-  label,
-  hint,
-  materialId,
-  hasError,
-  isSelected,
-  onSelect,
-  onReveal,
-}: ChipProps): ReactElement {
+function Chip({ label, hint, isSelected, onSelect, onReveal }: ChipProps): ReactElement {
   const styles = useStyles();
   const frame = useRef<LayoutRectangle>(null);
   useEffect(() => {
@@ -44,7 +31,7 @@ function Chip({
     <Touchable
       role="radio"
       label={label}
-      accessibilityHint={hasError ? 'Has an error' : hint}
+      accessibilityHint={hint}
       aria-checked={isSelected}
       style={[styles.chip, isSelected && styles.selected]}
       onPress={() => {
@@ -56,17 +43,9 @@ function Chip({
         if (isSelected) onReveal(nativeEvent.layout);
       }}
     >
-      {materialId && (
-        <View style={styles.ring}>
-          <MaterialRing materialId={materialId} size={16} />
-        </View>
-      )}
       <Text variant="bodyMedium" color={isSelected ? 'onPrimary' : 'text'}>
         {label}
       </Text>
-      {hasError && (
-        <Icon name="circle-alert" color={isSelected ? 'onPrimary' : 'danger'} size={16} />
-      )}
     </Touchable>
   );
 }
@@ -121,16 +100,13 @@ const useStyles = createStyleHook((colors) => ({
   strip: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   chip: {
     minWidth: 54,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  // Keeps a blue ring visible on the selected chip.
-  ring: { padding: 1.5, borderRadius: RADII.pill, backgroundColor: colors.surface },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -72,8 +72,10 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import CircleGauge from 'lucide-react-native/icons/circle-gauge';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
 
 import type { ColorName } from '../../lib/theme/colors';
+import { LIMITED_FONT_SCALE } from '../../lib/theme/metrics';
 import { useTheme } from '../../providers/ThemeProvider';
 
 // Imported one by one, because the package's index would add every icon to the bundle.
@@ -161,7 +163,7 @@ interface Props {
   size?: number;
 }
 
-/** Decorative: the control or text beside an icon carries its meaning. */
+/** Decorative: the control or text beside an icon carries its meaning. Grows with the text size. */
 export const Icon = memo(function Icon({
   name,
   color = 'primary',
@@ -169,5 +171,6 @@ export const Icon = memo(function Icon({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const LucideIcon = ICONS[name];
-  return <LucideIcon color={colors[color]} size={size} aria-hidden />;
+  const scale = Math.min(Math.max(PixelRatio.getFontScale(), 1), LIMITED_FONT_SCALE);
+  return <LucideIcon color={colors[color]} size={size * scale} aria-hidden />;
 });

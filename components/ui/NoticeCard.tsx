@@ -62,7 +62,7 @@ export function NoticeCard({ tone, title, body, action, secondaryAction }: Props
   );
 }
 
-/** A notice about something that has just happened. */
+/** A `NoticeCard` whose title is announced to screen readers. */
 export function StatusNotice(props: Props): ReactElement {
   return (
     <Announcement message={props.title}>

@@ -10,16 +10,24 @@ import { ListRow } from './ListRow';
 import { Overlay } from './Overlay';
 import { Sheet } from './Sheet';
 
+export interface ListOption<Id> {
+  id: Id;
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+}
+
 interface Props<Id> {
   title: string;
-  options: readonly { id: Id; title: string; subtitle?: string; leading?: ReactNode }[];
-  selectedId: Id | null;
+  options: readonly ListOption<Id>[];
+  /** Undefined selects no option, also where null is an option's id. */
+  selectedId: Id | null | undefined;
   onSelect: (id: Id) => void;
   onClose: () => void;
 }
 
-/** A list from which one tap selects and closes. */
-export function OptionSheet<Id extends string>({
+/** The rows of a sheet. One tap calls `onClose` and then `onSelect`. */
+export function OptionList<Id extends string | null>({
   title,
   options,
   selectedId,
@@ -28,26 +36,33 @@ export function OptionSheet<Id extends string>({
 }: Props<Id>): ReactElement {
   const styles = useStyles();
   return (
+    <View role="radiogroup" aria-label={title} style={styles.list}>
+      {options.map(({ id, ...content }) => (
+        <ListRow
+          key={id}
+          {...content}
+          role="radio"
+          aria-checked={id === selectedId}
+          trailing={id === selectedId && <Icon name="check" />}
+          isGuarded
+          style={[styles.row, id === selectedId && styles.selected]}
+          onPress={() => {
+            playSelectionHaptic();
+            onClose();
+            onSelect(id);
+            announce(`${content.title} selected`);
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function OptionSheet<Id extends string>(props: Props<Id>): ReactElement {
+  return (
     <Overlay>
-      <Sheet title={title} onClose={onClose}>
-        <View role="radiogroup" aria-label={title} style={styles.list}>
-          {options.map(({ id, ...content }) => (
-            <ListRow
-              key={id}
-              {...content}
-              role="radio"
-              aria-checked={id === selectedId}
-              trailing={id === selectedId && <Icon name="check" />}
-              style={[styles.row, id === selectedId && styles.selected]}
-              onPress={() => {
-                playSelectionHaptic();
-                onSelect(id);
-                onClose();
-                announce(`${content.title} selected`);
-              }}
-            />
-          ))}
-        </View>
+      <Sheet title={props.title} onClose={props.onClose}>
+        <OptionList {...props} />
       </Sheet>
     </Overlay>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../lib/theme/metrics';
 import { formatMeasure, type Measure } from '../../lib/units/amount';
+import { useIsSingleColumn } from './layout';
 import { MeasureText } from './MeasureText';
 import { Text } from './Text';
 
@@ -28,14 +29,19 @@ export function ValueRow({
   leading?: ReactNode;
   isStrong?: boolean;
 }): ReactElement {
+  const isStacked = useIsSingleColumn();
   return (
-    <View style={styles.row} {...getRowAccessibilityProps(row)}>
+    <View style={[styles.row, isStacked && styles.stackedRow]} {...getRowAccessibilityProps(row)}>
       {leading}
       <Text color={isStrong ? 'text' : 'textSecondary'} style={styles.label}>
         {row.label}
       </Text>
-      <View style={styles.value}>
-        <MeasureText measure={row} variant={isStrong ? 'bodyStrong' : 'bodyMedium'} align="right" />
+      <View style={isStacked ? styles.stackedValue : styles.value}>
+        <MeasureText
+          measure={row}
+          variant={isStrong ? 'bodyStrong' : 'bodyMedium'}
+          align={isStacked ? 'left' : 'right'}
+        />
       </View>
     </View>
   );
@@ -54,6 +60,8 @@ export function RowList({ rows }: { rows: readonly ValueRowData[] }): ReactEleme
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  stackedRow: { flexWrap: 'wrap', rowGap: 0 },
+  stackedValue: { width: '100%' },
   label: { flex: 1 },
   value: { maxWidth: '62%' },
 });

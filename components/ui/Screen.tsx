@@ -23,7 +23,7 @@ import { IconButton } from './Button';
 import { createStyleHook } from './createStyleHook';
 import { FRACTION_KEYS_HEIGHT, FractionKeyHost, FractionKeys } from './FractionKeys';
 import { layout } from './layout';
-import { Text } from './Text';
+import { LimitedFontScaleContext, Text } from './Text';
 
 export type ScreenScrollView = KeyboardAwareScrollViewRef;
 
@@ -82,7 +82,7 @@ export function Screen({
           <Text variant="title" role="heading">
             {title}
           </Text>
-          {titleAccessory}
+          <LimitedFontScaleContext value>{titleAccessory}</LimitedFontScaleContext>
         </View>
       )}
       <FractionKeyHost>
@@ -123,7 +123,9 @@ export function Screen({
             style={[layout.contentColumn, styles.footerRow]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
-            <View style={layout.fill}>{footer}</View>
+            <View style={layout.fill}>
+              <LimitedFontScaleContext value>{footer}</LimitedFontScaleContext>
+            </View>
             <HideKeyboardButton />
           </View>
         </KeyboardStickyView>

@@ -6,7 +6,7 @@ import { ChipStrip } from './ChipStrip';
 import { createStyleHook } from './createStyleHook';
 import { playSelectionHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
-import { layout } from './layout';
+import { layout, useIsNarrow, useIsSingleColumn } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,9 +27,14 @@ interface Props<Value> {
   isOnBackground?: boolean;
 }
 
-const MAX_SEGMENT_COUNT = 5;
+function useMaxSegmentCount(): number {
+  const isNarrow = useIsNarrow();
+  const isSingleColumn = useIsSingleColumn();
+  if (isSingleColumn) return 3;
+  return isNarrow ? 4 : 5;
+}
 
-/** With more than `MAX_SEGMENT_COUNT` options it renders a `ChipStrip`, which scrolls. */
+/** With more options than fit, it renders a `ChipStrip`, which scrolls. */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -38,7 +43,8 @@ export function SegmentedControl<Value>({
   isOnBackground,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
-  if (options.length > MAX_SEGMENT_COUNT) {
+  const maxSegmentCount = useMaxSegmentCount();
+  if (options.length > maxSegmentCount) {
     const chips = options.map((option) => ({ hint: label, ...option }));
     return <ChipStrip label={label} options={chips} value={value} onChange={onChange} />;
   }

@@ -32,7 +32,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { RADII, SPACING } from '../../lib/theme/metrics';
+import { LIMITED_FONT_SCALE, RADII, SPACING } from '../../lib/theme/metrics';
 import { IconButton } from './Button';
 import { createStyleHook } from './createStyleHook';
 import { FractionKeyHost, FractionKeys } from './FractionKeys';
@@ -73,7 +73,16 @@ export function SheetTitle(props: ComponentProps<typeof Text>): ReactElement {
     }, TRANSITION_MS);
     return () => clearTimeout(timer);
   }, []);
-  return <Text ref={heading} accessible variant="input" role="heading" {...props} />;
+  return (
+    <Text
+      ref={heading}
+      accessible
+      variant="input"
+      role="heading"
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      {...props}
+    />
+  );
 }
 
 /** A bottom sheet. Render it, or the component that holds its state, inside an `Overlay`. */

@@ -10,7 +10,7 @@ import { layout } from './layout';
 import { Caption, Text } from './Text';
 import { Input } from './TextField';
 
-export interface StepperRowProps {
+interface Props {
   label: string;
   caption?: string;
   /** The count as typed. */
@@ -42,7 +42,7 @@ export function StepperRow({
   onBlur,
   error,
   ref,
-}: StepperRowProps): ReactElement {
+}: Props): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const labelId = useId();
@@ -54,12 +54,16 @@ export function StepperRow({
     <View style={styles.row}>
       <View style={layout.spread}>
         <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
-          <Text nativeID={labelId} variant={count > minCount ? 'bodyStrong' : 'body'}>
-            {label}
-          </Text>
+          <Text nativeID={labelId}>{label}</Text>
           {caption !== undefined && <Caption>{caption}</Caption>}
         </View>
-        <View style={[styles.stepper, count > minCount && styles.counted]}>
+        <View
+          style={[
+            styles.stepper,
+            text !== '' && styles.counted,
+            error !== undefined && styles.invalid,
+          ]}
+        >
           <IconButton
             label={`Remove one ${label}`}
             icon="minus"
@@ -98,5 +102,6 @@ const useStyles = createStyleHook((colors) => ({
   row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm + 2 },
   labels: { flexGrow: 1, flexShrink: 1 },
   stepper: { flexDirection: 'row', borderRadius: RADII.control, backgroundColor: colors.field },
+  invalid: { backgroundColor: colors.dangerSurface },
   counted: { backgroundColor: colors.primarySurface },
 }));

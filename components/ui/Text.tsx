@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { createContext, useContext, type ReactElement, type Ref } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../lib/theme/colors';
@@ -11,13 +11,17 @@ interface Props extends TextProps {
   ref?: Ref<NativeText>;
 }
 
+/** True inside a pinned bar, which at full text size would leave no room for the content. */
+export const LimitedFontScaleContext = createContext(false);
+
 export function Text({ variant = 'body', color = 'text', style, ...props }: Props): ReactElement {
   const { colors } = useTheme();
   const typography = TYPOGRAPHY[variant];
-  const isLarge = typography.fontSize >= TYPOGRAPHY.title.fontSize;
+  const isLimited =
+    useContext(LimitedFontScaleContext) || typography.fontSize >= TYPOGRAPHY.title.fontSize;
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? LIMITED_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={isLimited ? LIMITED_FONT_SCALE : undefined}
       style={[typography, { color: colors[color] }, style]}
       {...props}
     />

@@ -1,5 +1,5 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { PixelRatio, Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADII, SPACING, TYPOGRAPHY, type TextVariant } from '../../lib/theme/metrics';
 import { useTheme } from '../../providers/ThemeProvider';
@@ -8,7 +8,7 @@ import { FieldErrorText } from './FieldErrorText';
 import { layout, useIsNarrow } from './layout';
 import { Caption, Label } from './Text';
 
-export interface InputProps extends TextInputProps {
+interface InputProps extends TextInputProps {
   /** The accessible name. */
   label: string;
   /** The `nativeID` of the visible label. TalkBack ignores `aria-label` once the input has text. */
@@ -58,6 +58,8 @@ export interface TextFieldProps extends InputProps {
   isInline?: boolean;
 }
 
+const INLINE_FRAME_WIDTH = 172;
+
 export function TextField({
   error,
   helperText,
@@ -85,7 +87,7 @@ export function TextField({
         <View
           style={[
             styles.frame,
-            isBeside && styles.inlineFrame,
+            isBeside && { width: INLINE_FRAME_WIDTH * PixelRatio.getFontScale() },
             isFocused && styles.focused,
             error !== undefined && styles.invalid,
           ]}
@@ -127,10 +129,14 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.field,
     backgroundColor: colors.field,
   },
-  inlineFrame: { width: 172 },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
-  framedInput: { flex: 1, minHeight: 46, paddingHorizontal: SPACING.md },
+  framedInput: {
+    flex: 1,
+    minHeight: 46,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
   inputBeforeSuffix: { paddingRight: 0 },
   multiline: {
     minHeight: 88,

@@ -48,3 +48,7 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   measure: () => ({ x: 0, y: 0, width: 0, height: 0, pageX: 0, pageY: 0 }),
 }));
+
+// The preset's window has a font scale of 2, which selects the layouts for large text.
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useDocument } from '../../../providers/DocumentProvider';
 import { DocumentField } from '../../fields/DocumentField';
@@ -10,21 +10,18 @@ import { DoneButton } from '../DoneButton';
 import { PipeFooter } from '../pipe/PipeFooter';
 import { RatingCard } from '../pipe/RatingCard';
 import { DirectionControl, RiseField, RiseHelp } from '../pipe/RiseField';
+import { usePipeTitle } from '../usePipeTitle';
 import { WithPipe } from '../WithPipe';
 import { FittingList } from './FittingList';
 import { OldPipeCard } from './OldPipeCard';
 
 /** For a single pipe this screen also holds the rise and the rating, which `Pipe` holds otherwise. */
 export function FittingsScreen({
-  navigation,
   route,
 }: NativeStackScreenProps<StackParams, 'Fittings'>): ReactElement {
   const { pipeId } = route.params;
   const isSinglePipe = useDocument(({ pipes }) => pipes.length === 1);
-  useLayoutEffect(
-    () => navigation.setOptions({ title: isSinglePipe ? 'Fittings and rise' : 'Fittings' }),
-    [navigation, isSinglePipe],
-  );
+  usePipeTitle(pipeId, 'Fittings', 'Fittings and rise');
   const doneButton = (
     <DoneButton
       isOnScreen={({ screen }, error) => screen === 'Fittings' && error.ownerId === pipeId}
@@ -38,7 +35,7 @@ export function FittingsScreen({
           <Card isCompact>
             <DirectionControl pipeId={pipeId} />
             <RiseField pipeId={pipeId} isInline />
-            <RiseHelp pipeId={pipeId} hasDefault />
+            <RiseHelp pipeId={pipeId} />
           </Card>
         )}
         <FittingList pipeId={pipeId} />

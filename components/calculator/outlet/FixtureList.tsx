@@ -86,7 +86,7 @@ export function FixtureList({ outletId, prepareLoad }: OutletProps): ReactElemen
     return (outlet?.hotPipeId === undefined && outlet?.supplyKind) || 'total';
   });
   const countedIds = useFixtureIds(outletId);
-  // A counted fixture is listed in every group, so that nothing counts unseen. `keptIds` holds its
+  // A counted fixture is listed in every group, so that no count is hidden. `keptIds` holds its
   // row until the group changes, so that the next row does not move under a repeated tap on minus.
   const [{ group, keptIds }, setView] = useState({
     group: 'common' as FixtureGroup,

@@ -16,6 +16,7 @@ import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { DemandMethodControl } from '../DemandMethodControl';
 import { RequiredPressureField } from '../RequiredPressureField';
+import { usePipeTitle } from '../usePipeTitle';
 import { WithPipe } from '../WithPipe';
 import { ConnectionCard } from './ConnectionCard';
 import { DemandFooter } from './DemandFooter';
@@ -110,6 +111,7 @@ export function OutletScreen({
   route,
 }: NativeStackScreenProps<StackParams, 'Outlet'>): ReactElement {
   const { pipeId, outletId } = route.params;
+  usePipeTitle(pipeId, 'Fixtures', 'From fixtures');
   return (
     <WithPipe pipeId={pipeId}>
       <OutletContent key={`${pipeId}/${outletId}`} {...route.params} />

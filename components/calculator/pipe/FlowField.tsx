@@ -14,7 +14,7 @@ import { usePipeFlowValue } from '../usePipeValue';
 
 const stopFindingFlow: Edit = (document) => selectFlowGoal(document, undefined);
 
-/** Says where the flow comes from when it is not simply what is typed. */
+/** The helper text that names the flow's source. Null for a typed flow that replaces no demand. */
 function describeFlowSource({ document, pipeFlows }: Evaluation, pipeId: string): Phrase | null {
   const pipe = findPipe(document, pipeId);
   const flow = pipeFlows.find(({ id }) => id === pipeId);

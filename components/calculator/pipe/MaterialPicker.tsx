@@ -9,6 +9,7 @@ import type { NumberLocale } from '../../../lib/units/numberLocale';
 import { useDocumentActions } from '../../../providers/DocumentProvider';
 import { useShowToast } from '../../../providers/ToastProvider';
 import { Icon } from '../../ui/Icon';
+import { useIsNarrow } from '../../ui/layout';
 import { RowContent } from '../../ui/ListRow';
 import { MaterialRing } from '../../ui/MaterialRing';
 import { OptionSheet } from '../../ui/OptionSheet';
@@ -37,6 +38,7 @@ interface Props {
 
 export function MaterialPicker({ pipeId, isCompact }: Props): ReactElement | null {
   const format = useCalculationFormat();
+  const isNarrow = useIsNarrow();
   const showToast = useShowToast();
   const { editDocument } = useDocumentActions();
   const materialId = usePipeValue(pipeId, (pipe) => pipe.materialId);
@@ -68,7 +70,7 @@ export function MaterialPicker({ pipeId, isCompact }: Props): ReactElement | nul
       >
         <RowContent
           title={material.label}
-          subtitle={isCompact && !overrideText ? shortSubtitle : subtitle}
+          subtitle={(isCompact || isNarrow) && !overrideText ? shortSubtitle : subtitle}
           subtitleColor={overrideText ? 'accent' : undefined}
           leading={<MaterialRing materialId={materialId} size={40} />}
           trailing={<Icon name="chevrons-up-down" color="textSecondary" />}

@@ -47,7 +47,11 @@ export function PipeFooter({
   const label = [flowText, pressure && `${pressure.value} ${unit}`, statusText, waitingText];
 
   return (
-    <LiveFooter label={`This pipe: ${label.filter(Boolean).join(', ')}`} button={button}>
+    <LiveFooter
+      label={`This pipe: ${label.filter(Boolean).join(', ')}`}
+      button={button}
+      hasThirdLine
+    >
       {flowText && <Caption>{flowText}</Caption>}
       {pressure && (
         <View style={layout.row}>

@@ -61,7 +61,7 @@ function OutletRow({ pipeId, outletId }: { pipeId: string; outletId: string }): 
   );
 }
 
-/** What adds up in a pipe that feeds others. */
+/** The summed demand of the pipe's descendants. */
 function DownstreamDemand({ pipeId }: { pipeId: string }): ReactElement {
   const format = useCalculationFormat();
   const text = usePipeFlowValue(
@@ -91,10 +91,10 @@ export function PipeLoadCard({ pipeId }: { pipeId: string }): ReactElement {
   );
   const isFlowRequested = useStore(
     useDocumentForm().focusRequest,
-    (key) => key === getFieldKey(pipeId, 'flow'),
+    (request) => request?.key === getFieldKey(pipeId, 'flow'),
   );
   const [isTyped, setIsTyped] = useState(() => !hasAnyLoad(getState().document));
-  // The field stays once it is shown, so that it does not vanish when its text is deleted.
+  // The field stays once it is shown, so that it is not unmounted when its text is deleted.
   if (!isTyped && (hasTypedFlow || isFlowRequested)) setIsTyped(true);
 
   // Counting fixtures on the Outlet screen clears the typed flow.

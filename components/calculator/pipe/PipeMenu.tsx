@@ -22,7 +22,7 @@ function getMoveLabels(document: SystemDocument, pipeId: string): [string, strin
     : ['Move toward the source', 'Move toward the fixture'];
 }
 
-/** Says so when a device has no other pipe to move to, since its loss then leaves the result. */
+/** The subtitle of Delete, which counts the devices that `deletePipe` cannot move to another pipe. */
 function describeDeletion(
   document: SystemDocument,
   pipeId: string,

@@ -39,7 +39,7 @@ export function PipePartsCard({ pipeId }: { pipeId: string }): ReactElement {
   );
 }
 
-/** What the pipe stands for in the building. */
+/** The pipe's repeat count, and its `isService` and `isDwelling` flags. */
 export function PipeRoleCard({ pipeId }: { pipeId: string }): ReactElement {
   const { editDocument } = useDocumentActions();
   const isIapmo = useDocument(({ system }) => system.demandMethod === 'iapmo');

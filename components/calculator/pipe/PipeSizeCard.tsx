@@ -10,7 +10,7 @@ import { DocumentField } from '../../fields/DocumentField';
 import { Card } from '../../ui/Card';
 import { FieldPair } from '../../ui/FieldPair';
 import { Icon } from '../../ui/Icon';
-import { layout } from '../../ui/layout';
+import { layout, useIsNarrow } from '../../ui/layout';
 import { Label, Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { usePipeFlowValue, usePipeValue } from '../usePipeValue';
@@ -19,10 +19,16 @@ import { MaterialPicker } from './MaterialPicker';
 import { DirectionControl, RiseField, RiseHelp } from './RiseField';
 import { SizePicker } from './SizePicker';
 import { TradeSizeHint } from './TradeSizeHint';
-import { isDropPipe } from './wellWords';
+import { isDropPipe } from './riseLabels';
 
 /** Locks the size against Size this system. On Auto it first takes the size that Auto picked. */
-function KeepSizeToggle({ pipeId }: { pipeId: string }): ReactElement | null {
+function KeepSizeToggle({
+  pipeId,
+  isRow,
+}: {
+  pipeId: string;
+  isRow?: boolean;
+}): ReactElement | null {
   const { editDocument } = useDocumentActions();
   const sizeId = usePipeValue(pipeId, (pipe) => pipe.sizeId);
   const isLocked = usePipeValue(pipeId, (pipe) => pipe.isSizeLocked) ?? false;
@@ -42,14 +48,14 @@ function KeepSizeToggle({ pipeId }: { pipeId: string }): ReactElement | null {
       aria-checked={isLocked}
       accessibilityHint="Sizing leaves this pipe as it is"
       onPress={toggleLock}
-      style={styles.toggle}
+      style={isRow ? [layout.row, styles.rowToggle] : styles.toggle}
     >
       <Icon
         name={isLocked ? 'lock' : 'lock-open'}
         size={18}
         color={isLocked ? 'accent' : 'primary'}
       />
-      <Text variant="captionStrong" color={isLocked ? 'accent' : 'primary'}>
+      <Text variant={isRow ? 'label' : 'captionStrong'} color={isLocked ? 'accent' : 'primary'}>
         {isLocked ? 'Size kept' : 'Keep size'}
       </Text>
     </Touchable>
@@ -58,6 +64,7 @@ function KeepSizeToggle({ pipeId }: { pipeId: string }): ReactElement | null {
 
 /** Material, size, length and rise, on the Pipe screen. */
 export function PipeSizeCard({ pipeId }: { pipeId: string }): ReactElement {
+  const isNarrow = useIsNarrow();
   const isInWell = usePipeValue(pipeId, (pipe, document) => isDropPipe(document, pipe));
   return (
     <Card isCompact>
@@ -65,9 +72,10 @@ export function PipeSizeCard({ pipeId }: { pipeId: string }): ReactElement {
         <View style={layout.fill}>
           <MaterialPicker pipeId={pipeId} isCompact />
         </View>
-        <KeepSizeToggle pipeId={pipeId} />
+        {!isNarrow && <KeepSizeToggle pipeId={pipeId} />}
       </View>
       <SizePicker pipeId={pipeId} hasAutoChip />
+      {isNarrow && <KeepSizeToggle pipeId={pipeId} isRow />}
       <FieldPair>
         <DiameterField pipeId={pipeId} />
         <DocumentField
@@ -94,6 +102,7 @@ export function PipeSizeCard({ pipeId }: { pipeId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   toggle: { alignItems: 'center', minWidth: 64, paddingLeft: SPACING.xs },
+  rowToggle: { alignSelf: 'flex-start' },
   // Centers the control on the taller field beside it.
   direction: { paddingVertical: 3 },
 });

@@ -6,26 +6,30 @@ import { DocumentField } from '../../fields/DocumentField';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Caption } from '../../ui/Text';
 import { usePipeValue } from '../usePipeValue';
-import { findRiseHelp, getRiseLabel } from './wellWords';
+import { findRiseHelp, getRiseLabel } from './riseLabels';
 
 const DIRECTION_OPTIONS = [
   { value: false, label: 'Rise' },
   { value: true, label: 'Drop' },
 ];
 
+export function useSetDirection(pipeId: string): (isDrop: boolean) => void {
+  const { editDocument } = useDocumentActions();
+  return (isDrop) =>
+    editDocument(isDrop ? 'Change to a drop' : 'Change to a rise', (document) =>
+      updatePipe(document, pipeId, { isDrop }),
+    );
+}
+
 /** The decimal pad of iOS has no minus key, so the direction is a choice. */
 export function DirectionControl({ pipeId }: { pipeId: string }): ReactElement {
-  const { editDocument } = useDocumentActions();
+  const setDirection = useSetDirection(pipeId);
   return (
     <SegmentedControl
       label="Rise or drop"
       options={DIRECTION_OPTIONS}
       value={usePipeValue(pipeId, (pipe) => pipe.isDrop) ?? false}
-      onChange={(isDrop) =>
-        editDocument(isDrop ? 'Change to a drop' : 'Change to a rise', (document) =>
-          updatePipe(document, pipeId, { isDrop }),
-        )
-      }
+      onChange={setDirection}
     />
   );
 }
@@ -50,16 +54,11 @@ export function RiseField({
   );
 }
 
-export function RiseHelp({
-  pipeId,
-  hasDefault,
-}: {
-  pipeId: string;
-  hasDefault?: boolean;
-}): ReactElement | null {
+export function RiseHelp({ pipeId }: { pipeId: string }): ReactElement | null {
   const text = usePipeValue(pipeId, (pipe, document) => {
     const defaultText = `How much ${pipe.isDrop ? 'lower' : 'higher'} this pipe ends than it starts.`;
-    return findRiseHelp(document, pipe) ?? (hasDefault ? defaultText : undefined);
+    const isSinglePipeOnMain = document.pipes.length === 1 && document.system.sourceKind === 'main';
+    return isSinglePipeOnMain ? defaultText : findRiseHelp(document, pipe);
   });
   return text === undefined ? null : <Caption>{text}</Caption>;
 }

@@ -32,7 +32,7 @@ function describeFittingsAndRise(document: SystemDocument): Phrase | null {
   ]);
 }
 
-/** What only the Pipe screen shows, such as the marks left by a larger system. */
+/** The settings that only the Pipe screen edits, such as flags kept from a larger system. */
 function describeDetails(document: SystemDocument): Phrase | null {
   const { name, fields, isService, isSizeLocked } = getFirstPipe(document);
   const listCount = document.outlets.filter(hasOutletLoad).length;
@@ -45,7 +45,7 @@ function describeDetails(document: SystemDocument): Phrase | null {
   ]);
 }
 
-/** The optional parts of a single pipe, and the ways to a larger system. */
+/** The optional parts of a single pipe, and the rows that add pipes. */
 export function OptionsCard({ pipeId }: { pipeId: string }): ReactElement {
   const navigation = useAppNavigation();
   const { addAfter } = useAddPipe('push');

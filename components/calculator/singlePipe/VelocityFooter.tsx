@@ -22,7 +22,11 @@ export function VelocityFooter(): ReactElement {
 
   if (!flow || flow.velocityFps === null) {
     return (
-      <LiveFooter label="Velocity: enter a flow and a size" button={<CalculateButton />}>
+      <LiveFooter
+        label="Velocity: enter a flow and a size"
+        button={<CalculateButton />}
+        hasThirdLine
+      >
         <Caption>Velocity</Caption>
         <MeasureText measure={NO_VELOCITY} variant="input" color="textSecondary" />
       </LiveFooter>
@@ -45,6 +49,7 @@ export function VelocityFooter(): ReactElement {
     <LiveFooter
       label={`Velocity: ${label.filter(Boolean).join(', ')}`}
       button={<CalculateButton />}
+      hasThirdLine
     >
       {status ? (
         <StatusLine tone={status.tone} text={statusText ?? ''} />

@@ -50,7 +50,7 @@ function VelocityLimitCard(): ReactElement {
   );
 }
 
-/** Settings that most single pipes do without. A collapsible one opens once any of them is set. */
+/** Optional system settings. With `isCollapsible` they are collapsed until pressed or set. */
 export function DesignSettings({ isCollapsible }: { isCollapsible: boolean }): ReactElement {
   const isLoop = useDocument(({ system }) => system.sourceKind === 'loop');
   const hasValue = useDocument(({ system: { fields } }) =>

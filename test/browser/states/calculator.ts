@@ -31,7 +31,7 @@ export const CALCULATOR_STATES = {
   'outline-two-pipes': createState('short-run', [], 'Pipe 2'),
   'outline-house': createState('house', [], 'Master bath'),
   'outline-missing-length': createState('one-pipe', [press(/^Add another pipe/), press('Add beside'), press('Done')], 'Enter lengths'),
-  'outline-apartments': createState('apartments', [], 'copies'),
+  'outline-apartments': createState('apartments', [], '×3'),
   'outline-large': createState('large-system', [], 'Supply'),
   'outline-folded': createState('large-system', [openMenu, pressInSheet('Fold branches')], 'pipes folded'),
   'outline-menu': createState('house', [openMenu], 'Undo history'),

@@ -1,4 +1,6 @@
 import type { PipeDocument, SystemDocument } from '../../../lib/calculation/document';
+import { hasOutletLoad } from '../../../lib/calculation/fieldValues';
+import { listPipeOutlets } from '../../../lib/calculation/tree';
 
 /** The first of several pipes, rising from a submersible pump to the well head. */
 export function isDropPipe(document: SystemDocument, pipe: PipeDocument): boolean {
@@ -18,11 +20,19 @@ export function getRiseLabel(document: SystemDocument, pipe: PipeDocument): stri
   return pipe.isDrop ? 'Drop' : 'Rise';
 }
 
-/** Where the rise is measured from, if that is not simply the start of the pipe. */
+/** Where the rise is measured from or to, if that is not an end of the pipe itself. */
 export function findRiseHelp(document: SystemDocument, pipe: PipeDocument): string | undefined {
   const { sourceKind } = document.system;
   if (sourceKind === 'loop') return 'In a closed loop the rises cancel out.';
-  if (sourceKind !== 'open' || pipe.parentId !== null) return undefined;
+  if (sourceKind === 'open' && pipe.parentId === null) return getSurfaceHelp(document, pipe);
+  if (listPipeOutlets(document, pipe.id).some(hasOutletLoad))
+    return 'Measure the height to the highest fixture, such as a shower head.';
+  return pipe.parentId === null
+    ? 'Measure the height from where the supply pressure was read.'
+    : undefined;
+}
+
+function getSurfaceHelp(document: SystemDocument, pipe: PipeDocument): string {
   if (isDropPipe(document, pipe))
     return 'The drop pipe runs from the pump to the well head. The pumping water level is how far below the well head the water stands while the pump runs.';
   return pipe.isDrop
