@@ -14,6 +14,7 @@ import {
   SHORT_RUN,
   WELL,
 } from './samples/documents';
+import { HIGH_SUCTION, HOT_LOOP, OVER_RATING, SIPHON } from './samples/limitCases';
 
 /** How the fakes behave and what storage holds at launch. */
 export interface Scenario {
@@ -51,6 +52,10 @@ export const SCENARIOS: Record<string, Scenario> = {
   'pump-curve': { draft: PUMP_CURVE },
   'gravity-line': { draft: GRAVITY_LINE },
   loop: { draft: LOOP },
+  'hot-loop': { draft: HOT_LOOP },
+  'over-rating': { draft: OVER_RATING },
+  siphon: { draft: SIPHON },
+  'high-suction': { draft: HIGH_SUCTION },
   house: { draft: HOUSE },
   apartments: { draft: APARTMENTS },
   'large-system': { draft: createLargeSystem(500) },

@@ -25,7 +25,7 @@ function UnreadableNotice({ unreadable }: Pick<HistoryContent, 'unreadable'>): R
   const advice = unreadable.some(({ cause }) => cause === 'newer')
     ? 'Update Truebore to open work from a newer version.'
     : 'An update may be able to open what is stored.';
-  const deleteAction = { label: 'Delete', onPress: () => setIsConfirming(true) };
+  const deleteAction = { label: 'Delete', isGuarded: true, onPress: () => setIsConfirming(true) };
 
   async function discardItems(): Promise<void> {
     setIsConfirming(false);
@@ -82,6 +82,7 @@ function PreservedDraftNotice({ draft }: { draft: StoredText }): ReactElement {
       action={{ label: 'Load', onPress: loadDraft }}
       secondaryAction={{
         label: 'Delete',
+        isGuarded: true,
         onPress: () => removeWithUndo(title, store.removeItems([draft.key])),
       }}
     />

@@ -56,12 +56,14 @@ export function ProjectFooter({ project, calculationIds }: Props): ReactElement 
         icon="send"
         variant="secondary"
         isBusy={isSharing}
+        isGuarded
         onPress={sendProject}
       />
       <Button
         label="Export PDF"
         icon="file-text"
         isBusy={isExporting}
+        isGuarded
         onPress={exportProject}
         style={layout.fill}
       />

@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { SCENARIOS } from '../../dev/scenarios';
 import { renderResult } from '../../test/support/screenSetups';
 import {
-  buyPro,
   doublePressButton,
   getButton,
   pressButton,

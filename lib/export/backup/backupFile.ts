@@ -70,7 +70,7 @@ export function encodeBackup({
   return `{${members.join(',\n')}}\n`;
 }
 
-export function decodeBackup(text: string): { backup: Backup } | { problem: FileProblem } {
+function decodeBackup(text: string): { backup: Backup } | { problem: FileProblem } {
   // `trim` also removes a byte order mark.
   const trimmedText = text.trim();
   if (trimmedText === '') return { problem: 'empty' };
