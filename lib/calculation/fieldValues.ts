@@ -90,11 +90,6 @@ export function readPipeSize({ pipeTypeId, sizeId, fields }: PipeDocument): Pipe
   return parseTradeSize(fields.diameter?.text ?? '', pipeTypeId)?.size ?? undefined;
 }
 
-/** Null on Auto, and while the diameter is empty or invalid. */
-export function readDiameterIn(document: SystemDocument, pipe: PipeDocument): number | null {
-  return readPipeSize(pipe)?.diameterIn ?? readField(document, pipe, 'diameter');
-}
-
 /** 1 while the field is empty or invalid. */
 export function readRepeatCount(document: SystemDocument, pipe: PipeDocument): number {
   return readField(document, pipe, 'repeatCount') ?? 1;

@@ -2,7 +2,7 @@ import { findPipeSize, listPipeSizes, type PipeSize } from '../catalog/pipeSizes
 import { exceedsLimit } from '../units/compare';
 import type { ResolvedSize } from './equivalentLength';
 import { MIN_PROPOSED_SIZE_IN } from './limits';
-import { calculateVelocityFps, isRoughnessWithinBore } from './pipeLoss';
+import { calculateVelocityFps, isRoughnessWithinRadius } from './pipeLoss';
 
 /** A typed diameter counts as a trade size when it is at least this share of that size's. */
 const MIN_DIAMETER_SHARE = 0.9;
@@ -38,7 +38,7 @@ export function selectAutoSize(
       ({ nominalSizeIn, diameterIn }) =>
         nominalSizeIn >= Math.max(minimumSizeIn, MIN_PROPOSED_SIZE_IN) &&
         !exceedsLimit(calculateVelocityFps(flowGpm, diameterIn), velocityLimitFps) &&
-        isRoughnessWithinBore(roughnessMm, diameterIn),
+        isRoughnessWithinRadius(roughnessMm, diameterIn),
     ) ?? sizes.at(-1);
   if (!size) throw new RangeError(`pipeTypeId ${pipeTypeId} has no sizes`);
   return size;

@@ -105,6 +105,6 @@ export function calculatePipeLoss(input: PipeLossInput): PipeLoss {
 }
 
 /** The roughness model holds only while the roughness is less than the pipe's internal radius. */
-export function isRoughnessWithinBore(roughnessMm: number, diameterIn: number): boolean {
+export function isRoughnessWithinRadius(roughnessMm: number, diameterIn: number): boolean {
   return roughnessMm < (diameterIn * MM_PER_INCH) / 2;
 }

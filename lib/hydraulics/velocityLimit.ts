@@ -4,8 +4,6 @@ import type { SystemInput } from './input';
 import { MAX_VELOCITY_FPS } from './pipeLoss';
 
 /** `erosion`: above a limit that is lower than 8 ft/s, whichever rule set it. */
-export type VelocityStatus = 'ok' | 'erosion' | 'high';
-
 export interface VelocityLimit {
   limitFps: number;
   /** The finding of a pipe that exceeds `limitFps`. */
@@ -55,9 +53,4 @@ export function getVelocityLimit(
   }
   const designFps = isHot || isHotWater ? system.hotVelocityLimitFps : system.coldVelocityLimitFps;
   return lowerLimit(limit, designFps, 'design-velocity');
-}
-
-export function getVelocityStatus(velocityFps: number, limitFps: number): VelocityStatus {
-  if (exceedsLimit(velocityFps, MAX_VELOCITY_FPS)) return 'high';
-  return exceedsLimit(velocityFps, limitFps) ? 'erosion' : 'ok';
 }

@@ -1,6 +1,6 @@
 import { MATERIALS } from '../../catalog/materials';
 import type { PipeInput } from '../../hydraulics/input';
-import { isRoughnessWithinBore } from '../../hydraulics/pipeLoss';
+import { isRoughnessWithinRadius } from '../../hydraulics/pipeLoss';
 import { exceedsLimit } from '../../units/compare';
 import { AUTO_SIZE_ID, type PipeDocument } from '../document';
 import { findMissingSizeMessage } from '../edits/pipeEdits';
@@ -56,7 +56,7 @@ function readRoughnessMm(reader: PipeReader, diameterIn: number | null): number 
   const ownMm = MATERIALS[reader.owner.materialId].roughnessMm;
   const roughnessMm = readOverride(reader, 'roughness', ownMm);
   const isCheckable = diameterIn !== null && reader.areValid('roughness', 'diameter');
-  if (isCheckable && !isRoughnessWithinBore(roughnessMm ?? ownMm, diameterIn))
+  if (isCheckable && !isRoughnessWithinRadius(roughnessMm ?? ownMm, diameterIn))
     reader.addError('roughness', 'Enter less than the radius of the pipe.');
   return roughnessMm;
 }

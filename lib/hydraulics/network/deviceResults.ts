@@ -2,7 +2,7 @@ import { findMeter } from '../../catalog/meters';
 import { PSI_PER_FOOT_OF_HEAD } from '../../catalog/water';
 import { exceedsLimit, roundDown, roundUp } from '../../units/compare';
 import { getMinJunctionPsi, MAX_STATIC_PRESSURE_PSI } from '../limits';
-import { calculateDrawdownFraction } from '../pressureTank';
+import { calculateDrawdownFraction, calculateTankDrawdownGal } from '../pressureTank';
 import { calculatePumpPower, MIN_MOTOR_HP } from '../pumpPower';
 import type { DeviceResult, OperatingPoint, PumpResult, TankResult, ValveResult } from '../result';
 import { findBoostRequirement, getPrechargePsi, MIN_SETTING_PSI } from './deviceSettings';
@@ -121,7 +121,8 @@ function createValveResult(network: Network, valve: ValveNode): ValveResult {
 function createTankResult(network: Network, tank: TankNode): TankResult {
   const { input, pump, cutInPsi, cutOutPsi } = tank;
   const prechargePsi = getPrechargePsi(input, cutInPsi);
-  const drawdownFraction = calculateDrawdownFraction({ prechargePsi, cutInPsi, cutOutPsi });
+  const pressures = { prechargePsi, cutInPsi, cutOutPsi };
+  const drawdownFraction = calculateDrawdownFraction(pressures);
   const peakDemandGpm = findPeakDemandGpm(network, tank);
   // A curve's flow counts even beside a lower typed one, since it is what fills the tank.
   const pumpFlowGpm = Math.max(tank.flowGpm, tank.curveFlowGpm ?? 0) || (peakDemandGpm ?? 0);
@@ -141,7 +142,10 @@ function createTankResult(network: Network, tank: TankNode): TankResult {
     drawdownFraction,
     requiredDrawdownGal,
     minVolumeGal: requiredDrawdownGal / drawdownFraction,
-    existingDrawdownGal: input.volumeGal === null ? null : input.volumeGal * drawdownFraction,
+    existingDrawdownGal:
+      input.volumeGal === null
+        ? null
+        : calculateTankDrawdownGal({ ...pressures, tankVolumeGal: input.volumeGal }),
   };
 }
 

@@ -3,7 +3,7 @@ import { findMaxFixtureUnits } from '../../demand/demandCurves';
 import type { DemandMethod } from '../../demand/types';
 import { roundDown } from '../../units/compare';
 import { MIN_PROPOSED_SIZE_IN } from '../limits';
-import { calculatePipeLoss, calculateVelocityFps, isRoughnessWithinBore } from '../pipeLoss';
+import { calculatePipeLoss, calculateVelocityFps, isRoughnessWithinRadius } from '../pipeLoss';
 import type { PipeResult } from '../result';
 import type { PipeNode } from '../sizing/systemTree';
 import type { CapacityRow, CapacityTable } from './types';
@@ -45,7 +45,7 @@ function listTableSizes(group: Group): PipeSize[] {
   return listPipeSizes(group[0].input.pipeTypeId).filter(
     ({ nominalSizeIn, diameterIn }, index, sizes) =>
       nominalSizeIn >= MIN_PROPOSED_SIZE_IN &&
-      isRoughnessWithinBore(roughnessMm, diameterIn) &&
+      isRoughnessWithinRadius(roughnessMm, diameterIn) &&
       (nominalSizeIn <= MIN_LAST_SIZE_IN ||
         (sizes[index - 1]?.diameterIn ?? 0) <= largestDiameterIn),
   );

@@ -2,7 +2,7 @@ import { findPipeSize, listPipeSizes, type PipeSize } from '../../catalog/pipeSi
 import { exceedsLimit } from '../../units/compare';
 import type { DeviceInput } from '../input';
 import { MIN_PROPOSED_SIZE_IN } from '../limits';
-import { calculateVelocityFps, isRoughnessWithinBore } from '../pipeLoss';
+import { calculateVelocityFps, isRoughnessWithinRadius } from '../pipeLoss';
 import {
   collectUpstream,
   findUpstreamDevice,
@@ -82,7 +82,7 @@ function listNodeSizes(node: PipeNode, canShrink: boolean): PermittedSize[] {
     diameterIn >= minDiameterIn &&
     nominalSizeIn >= result.minimumSizeIn &&
     (nominalSizeIn >= MIN_PROPOSED_SIZE_IN || id === result.sizeId) &&
-    isRoughnessWithinBore(result.roughnessMm, diameterIn) &&
+    isRoughnessWithinRadius(result.roughnessMm, diameterIn) &&
     isWithinVelocityLimit(node, diameterIn);
   return listPipeSizes(input.pipeTypeId)
     .filter(isPermitted)

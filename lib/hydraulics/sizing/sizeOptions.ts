@@ -1,6 +1,6 @@
 import { listPipeSizes } from '../../catalog/pipeSizes';
 import { MIN_PROPOSED_SIZE_IN } from '../limits';
-import { isRoughnessWithinBore } from '../pipeLoss';
+import { isRoughnessWithinRadius } from '../pipeLoss';
 import type { PipeResult, SystemResult } from '../result';
 import { meetsSizingRules } from './blockingFindings';
 import { applySizes, solveInput } from './inputEdits';
@@ -31,7 +31,7 @@ export function listSizeOptions(result: SystemResult, pipeId: string): SizeOptio
     ({ id, nominalSizeIn, diameterIn }) =>
       (nominalSizeIn >= MIN_PROPOSED_SIZE_IN || id === current.sizeId) &&
       (pipeTypeId !== null || diameterIn >= current.diameterIn) &&
-      isRoughnessWithinBore(current.roughnessMm, diameterIn),
+      isRoughnessWithinRadius(current.roughnessMm, diameterIn),
   );
   const smallerCount = sizes.filter(({ diameterIn }) => diameterIn < current.diameterIn).length;
   const startIndex = Math.max(0, Math.min(smallerCount - 1, sizes.length - NEARBY_SIZE_COUNT));
