@@ -18,7 +18,7 @@ interface Props extends PropsWithChildren {
 /** Figures that follow each edit, beside the screen's main button. */
 export function LiveFooter({ label, button, hasThirdLine, children }: Props): ReactElement {
   return (
-    <View style={layout.spread}>
+    <View style={styles.footer}>
       <View
         style={[styles.figures, hasThirdLine && styles.threeLines]}
         accessible
@@ -54,8 +54,10 @@ export function StatusLine({ tone, text, isLarge }: StatusLineProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  // It does not wrap, because a second row above the keyboard would cover the focused field.
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   figures: { flexBasis: 152, flexGrow: 1, flexShrink: 1 },
   threeLines: { minHeight: 64, justifyContent: 'center' },
-  button: { minWidth: 116, flexGrow: 1 },
+  button: { minWidth: 116, maxWidth: '60%', flexGrow: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -30,7 +30,7 @@ export function RequiredPressureField({ pipeId, outletId: requestedId }: Props):
   const defaultHelperText =
     fixturePsi === null
       ? 'At the fixture, while it runs.'
-      : 'Left empty, it is the most that these fixtures need.';
+      : 'Empty uses the most that these fixtures need.';
 
   return (
     <>

@@ -1,5 +1,6 @@
 import {
   createBottomTabNavigator,
+  type BottomTabBarButtonProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
@@ -11,10 +12,29 @@ import { CalculatorScreen } from '../calculator/CalculatorScreen';
 import { HistoryScreen } from '../history/HistoryScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { Icon, type IconName } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 import type { TabParams } from './routes';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 const TAB_BAR_HEIGHT = 56;
+
+/** Guarded, because the tab bar appears under the second tap of a double tap on Done. */
+function TabButton(props: BottomTabBarButtonProps): ReactElement {
+  return (
+    <Touchable
+      label={props['aria-label'] ?? ''}
+      role={props.role}
+      aria-selected={props['aria-selected']}
+      accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
+      accessibilityShowsLargeContentViewer
+      isGuarded
+      onPress={props.onPress}
+      style={props.style}
+    >
+      {props.children}
+    </Touchable>
+  );
+}
 
 function createTabOptions(label: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -32,6 +52,7 @@ export function TabNavigator(): ReactElement {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
         tabBarAllowFontScaling: false,

@@ -38,7 +38,7 @@ it('reads a row as its name, pressure, size, status and feed', async () => {
   );
 });
 
-it('folds a branch without hiding that it holds a problem', async () => {
+it('counts the failing pipes of a folded branch', async () => {
   await renderApp({ draft: HOUSE });
   await pressButton('Fold Cold trunk');
 
@@ -80,6 +80,7 @@ it('leads from Calculate to the Lengths screen while several are missing', async
   await advanceTime(1000);
   expect(screen.getAllByLabelText('Length')).toHaveLength(2);
   expect(getFocusedLabel()).toBe('Length');
+  expect(screen.queryByText(/^Enter a value/)).toBeNull();
 });
 
 describe('with 500 pipes', () => {

@@ -24,6 +24,7 @@ import { Screen } from '../ui/Screen';
 import { OutlineHeader } from './OutlineHeader';
 import { listOutlinePipes } from './outlineItems';
 import { PipeRow, type OutlineContext } from './PipeRow';
+import { useScrollToAddedPipe } from './useScrollToAddedPipe';
 
 const NO_IDS: ReadonlySet<string> = new Set();
 
@@ -46,6 +47,7 @@ export function Outline(): ReactElement {
   }, [evaluation, format]);
   const orderedPipes = useMemo(() => context.pipes.map(({ pipe }) => pipe), [context]);
   const nodes = useMemo(() => layOutPipes(orderedPipes, foldedIds), [orderedPipes, foldedIds]);
+  const listRef = useScrollToAddedPipe(orderedPipes, nodes);
 
   const openPipe = useCallback(
     (pipeId: string) => navigation.navigate('Pipe', { pipeId }),
@@ -69,7 +71,7 @@ export function Outline(): ReactElement {
     const addedCount = getState().document.pipes.length - document.pipes.length;
     showToast(
       addedCount > 0
-        ? `Added ${formatCount(addedCount, 'pipe')}. Check their lengths.`
+        ? `Added ${formatCount(addedCount, 'pipe')}. Check the hot side’s lengths.`
         : 'Connected the fixtures to the hot pipes',
     );
   }
@@ -107,6 +109,7 @@ export function Outline(): ReactElement {
       isScrollable={false}
     >
       <FlashList
+        ref={listRef}
         data={nodes}
         keyExtractor={(node) => node.pipeId}
         renderItem={({ item, index }) => (

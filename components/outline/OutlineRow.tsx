@@ -18,16 +18,11 @@ export interface RowNote {
   text: string;
 }
 
-interface RowTag {
-  text: string;
-  spokenText: string;
-}
-
 interface Props {
   shape: RailShape;
   title: string;
-  /** Shown after the title, smaller. */
-  tags?: readonly RowTag[];
+  /** Shown after the title, smaller: "hot", "×6". */
+  tags?: readonly string[];
   /** The row's position in the tree, for screen readers, which skip the rail. */
   spokenPosition?: string;
   detail: string;
@@ -46,7 +41,7 @@ function Note({ tone, text }: RowNote): ReactElement {
 }
 
 function createName({ title, tags = [] }: Props): string {
-  return [title, ...tags.map(({ spokenText }) => spokenText)].join(', ');
+  return [title, ...tags].join(', ');
 }
 
 /** Prevents a line break before a separator and inside "up 12 ft". */
@@ -99,8 +94,8 @@ export function OutlineRow(props: Props): ReactElement {
           <View style={!isSingleColumn && styles.heading}>
             <Text variant="bodyStrong" style={!isSingleColumn && styles.title}>
               {title}
-              {tags.map(({ text }) => (
-                <Caption key={text} style={styles.tag}>{`\u00a0\u00a0${text}`}</Caption>
+              {tags.map((tag) => (
+                <Caption key={tag} style={styles.tag}>{`\u00a0\u00a0${tag}`}</Caption>
               ))}
             </Text>
             {figure && (

@@ -64,8 +64,8 @@ export const PipeRow = memo(function PipeRow(props: Props): ReactElement | null 
   });
   const copyCount = readField(document, pipe, 'repeatCount') ?? 1;
   const tags = [
-    ...(isHot && appendSide(name, 'hot') !== name ? [{ text: 'hot', spokenText: 'hot' }] : []),
-    ...(copyCount > 1 ? [{ text: `×${copyCount}`, spokenText: `${copyCount} copies` }] : []),
+    ...(isHot && appendSide(name, 'hot') !== name ? ['hot'] : []),
+    ...(copyCount > 1 ? [`×${copyCount}`] : []),
   ];
   const feed = `from ${pipesById.get(node.parentId)?.name ?? getSourceName(document.system.sourceKind)}`;
   // Pipes of several depths share the last lane, where the rail cannot show which feeds which.

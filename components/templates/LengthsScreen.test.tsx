@@ -62,16 +62,17 @@ it('leads to the first empty field on Calculate', async () => {
   expect(screen.getByText('Enter the rise, or 0 if this pipe is level.')).toBeOnTheScreen();
 });
 
-it('opens Result once every length is typed', async () => {
+it('opens Result once every length is typed, with a rise changed to a drop', async () => {
   await openLengths();
   await typeAndSubmit('Service', 'Length', '60');
   await typeAndSubmit('Riser', 'Length', '40');
-  await typeAndSubmit('Riser', 'Rise', '10');
+  await pressButton('Drop');
+  await typeAndSubmit('Riser', 'Drop', '10');
 
   await pressButton('Calculate');
 
-  // 60 psi, less 11.07 of friction in 100 ft and 4.33 for the rise.
-  expect(screen.getAllByText(/44\.60/)[0]).toBeOnTheScreen();
+  // 60 psi, less 11.07 of friction in 100 ft, plus 4.33 for the drop.
+  expect(screen.getAllByText(/53\.26/)[0]).toBeOnTheScreen();
 });
 
 it('lists measured pipes too from the outline’s menu', async () => {

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SYSTEM_ID } from '../../lib/calculation/document';
@@ -11,10 +11,15 @@ import {
 } from '../../lib/calculation/templates/missingLengths';
 import { formatCount } from '../../lib/units/formatNumber';
 import { useDocumentForm } from '../../providers/DocumentFormProvider';
-import { useDocumentActions, useDocumentState } from '../../providers/DocumentProvider';
+import {
+  useDocument,
+  useDocumentActions,
+  useDocumentState,
+} from '../../providers/DocumentProvider';
 import { LiveFooter } from '../calculator/LiveFooter';
 import { useCalculate } from '../calculator/useCalculate';
 import { useAppNavigation, type StackParams } from '../navigation/routes';
+import { useCloseWhen } from '../navigation/useCloseWhen';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { playErrorHaptic } from '../ui/haptics';
@@ -26,6 +31,8 @@ import { SupplyCard } from './SupplyCard';
 
 /** Rows are mounted this many at a time, so that a long list opens quickly. */
 const PAGE_ROW_COUNT = 20;
+/** The rows of the first render. The rest of the page follows in a deferred one. */
+const INITIAL_ROW_COUNT = 4;
 const SUPPLY_FIELD_NAMES = ['lowestPressure', 'highestPressure', 'fittingAllowance'];
 
 function CopyColdButton(): ReactElement | null {
@@ -71,6 +78,14 @@ export function LengthsScreen({
     listLengthRows(getState().document, route.params?.includesMeasured === true),
   );
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
+  const shownRowCount = useDeferredValue(rowCount, INITIAL_ROW_COUNT);
+  // Undo can remove the listed pipes.
+  useCloseWhen(
+    useDocument(({ pipes }) => {
+      const pipeIds = new Set(pipes.map(({ id }) => id));
+      return rows.some(({ pipeId }) => !pipeIds.has(pipeId));
+    }),
+  );
 
   const focusRow = useCallback(
     (index: number, name: FieldError['name'] = 'length') => {
@@ -106,7 +121,7 @@ export function LengthsScreen({
     playErrorHaptic();
   }
 
-  const shownRows = rows.slice(0, rowCount);
+  const shownRows = rows.slice(0, shownRowCount);
   const firstHotIndex = shownRows.findIndex(({ isHot }) => isHot);
   const splitIndex = firstHotIndex === -1 ? shownRows.length : firstHotIndex;
   const renderRows = (start: number, end?: number): ReactElement | false =>

@@ -36,7 +36,7 @@ export function SupplyCard({ onSubmit }: { onSubmit: () => void }): ReactElement
         name="fittingAllowance"
         isInline
         placeholder="0"
-        helperText="Adds this share of each length for elbows, tees and valves."
+        helperText="Added to each length for elbows, tees and valves."
         hasNextField
         onSubmitEditing={onSubmit}
       />

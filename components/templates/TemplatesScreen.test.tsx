@@ -6,7 +6,6 @@ import {
   fillFields,
   getButton,
   getField,
-  navigateBack,
   pressButton,
   selectOption,
 } from '../../test/support/userActions';
@@ -33,11 +32,10 @@ it('does not create a system from an invalid count', async () => {
   expect(getButton('Create')).toBeDisabled();
 });
 
-it('is reversed by one Undo after a double tap on Create', async () => {
+it('is reversed by one Undo, which closes Lengths, after a double tap on Create', async () => {
   await openTemplates();
   await selectOption('Gravity tank');
   await doublePressButton('Create');
-  await navigateBack();
 
   await pressButton('Undo');
 

@@ -51,11 +51,11 @@ export function PipeRoleCard({ pipeId }: { pipeId: string }): ReactElement {
         ownerId={pipeId}
         name="repeatCount"
         label="Copies"
-        caption="Identical branches, entered once"
+        caption="Identical branches"
       />
       <SwitchRow
         title="Building service"
-        subtitle="Checked against the code’s smallest service size"
+        subtitle="Checks the code’s minimum service size"
         value={isService}
         onChange={(value) =>
           editDocument('Change Building service', (document) =>

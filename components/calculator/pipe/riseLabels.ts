@@ -26,10 +26,8 @@ export function findRiseHelp(document: SystemDocument, pipe: PipeDocument): stri
   if (sourceKind === 'loop') return 'In a closed loop the rises cancel out.';
   if (sourceKind === 'open' && pipe.parentId === null) return getSurfaceHelp(document, pipe);
   if (listPipeOutlets(document, pipe.id).some(hasOutletLoad))
-    return 'Measure the height to the highest fixture, such as a shower head.';
-  return pipe.parentId === null
-    ? 'Measure the height from where the supply pressure was read.'
-    : undefined;
+    return 'Height is to the highest fixture or shower head.';
+  return pipe.parentId === null ? 'Height is from where the pressure was read.' : undefined;
 }
 
 function getSurfaceHelp(document: SystemDocument, pipe: PipeDocument): string {

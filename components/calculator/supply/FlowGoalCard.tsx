@@ -35,7 +35,7 @@ export function FlowGoalCard({ endPipeId }: { endPipeId: string | null }): React
     <Card isCompact>
       <SwitchRow
         title="Find the flow"
-        subtitle="What this supply delivers, in place of a typed flow"
+        subtitle="Calculates what this supply delivers"
         isInset
         value={flowGoal !== undefined}
         onChange={(isOn) => selectGoal(isOn ? defaultGoal : undefined)}

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { HOUSE, ONE_PIPE } from '../../../dev/samples/documents';
+import { ONE_PIPE } from '../../../dev/samples/documents';
 import { createSampleDocument } from '../../../dev/samples/sampleDocument';
 import { SYSTEM_ID } from '../../../lib/calculation/document';
 import { setFieldValue } from '../../../lib/calculation/edits/fieldEdits';
 import { SETTINGS } from '../../../lib/settings/settings';
 import { loadValue } from '../../../lib/storage/storedValue';
+import { createTree } from '../../../test/support/documentBuilders';
 import { renderApp } from '../../../test/support/renderApp';
 import { renderResult } from '../../../test/support/screenSetups';
 import {
@@ -68,8 +69,8 @@ it('finds the flow in place of a typed one, until a flow is typed again', async 
   expect(screen.getByLabelText(/^Velocity: 4\.13 ft\/s/)).toBeOnTheScreen();
 });
 
-it('says why a system with branches cannot be a loop', async () => {
-  await renderSupply(HOUSE);
+it('shows an error when a system with branches is set to a loop', async () => {
+  await renderSupply(createTree());
   await selectOption('Closed loop');
 
   expect(screen.getByText(/A loop is one circuit/)).toBeOnTheScreen();
@@ -84,7 +85,7 @@ it('warns above a design velocity limit', async () => {
 });
 
 it('stores the demand method as the default', async () => {
-  const { store } = await renderSupply(HOUSE);
+  const { store } = await renderSupply(createTree());
   await selectOption('UPC');
 
   expect((await loadValue(store, SETTINGS)).value.demandMethod).toBe('upc');

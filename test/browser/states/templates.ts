@@ -1,7 +1,10 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../lib/theme/metrics';
 import { calculate, createState, fill, press, select, type Step } from '../steps';
 
 const openTemplates = press('Start from a template');
 const create = press('Create');
+/** Calculate appears where Create was, and ignores the second tap of a double tap. */
+const waitForPressGuard: Step = (page) => page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
 const typeColdLengths: Step = async (page) => {
   const fields = page.getByRole('textbox', { name: 'Length', exact: true });
   for (let index = 0; index < 10; index += 1) await fields.nth(index).fill('12');
@@ -16,5 +19,5 @@ export const TEMPLATE_STATES = {
   'lengths-well': createState('', [openTemplates, select('Well'), create], 'Pumping water level'),
   'lengths-gravity': createState('', [openTemplates, select('Gravity tank'), create], 'measured from the water'),
   'lengths-copy-cold': createState('', [openTemplates, create, typeColdLengths], 'Use the cold lengths'),
-  'lengths-errors': createState('', [openTemplates, create, calculate], 'Enter a value from 1'),
+  'lengths-errors': createState('', [openTemplates, create, waitForPressGuard, calculate], 'Enter a value from 1'),
 };
