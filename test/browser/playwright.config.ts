@@ -8,7 +8,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: '../../test-results',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   // A toast lasts 5 s, which a busy machine can overrun.
   retries: process.env.CI ? 1 : 0,
   // The first page load waits for Metro to build the bundle.
