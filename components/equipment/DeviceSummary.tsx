@@ -83,7 +83,7 @@ export function DeviceSummary({ state, prompt }: Props): ReactElement {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  summary: { flexGrow: 1, justifyContent: 'center' },
+  summary: { flexGrow: 1 },
   prompt: {
     flexGrow: 1,
     alignItems: 'center',

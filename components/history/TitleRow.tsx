@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../lib/theme/metrics';
+import { attachUnits } from '../../lib/units/formatNumber';
 import { layout } from '../ui/layout';
 import { Caption, Text } from '../ui/Text';
 
@@ -18,7 +19,7 @@ export function TitleRow({ title, caption, children }: Props): ReactElement {
         <Text variant="keyFigure" role="heading">
           {title}
         </Text>
-        <Caption>{caption}</Caption>
+        <Caption>{attachUnits(caption)}</Caption>
       </View>
       {children}
     </View>

@@ -2,11 +2,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../lib/theme/metrics';
-import { attachUnits } from '../../lib/units/formatNumber';
 import { Icon } from '../ui/Icon';
 import { layout, useIsSingleColumn } from '../ui/layout';
 import { RowContent } from '../ui/ListRow';
-import { Caption } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 interface Props {
@@ -15,7 +13,7 @@ interface Props {
   /** The accessible name. Defaults to the title and subtitle. */
   label?: string;
   /** A full-width line under the title row. */
-  detail?: string;
+  detail?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   isInitiallyExpanded?: boolean;
@@ -56,7 +54,7 @@ export function Disclosure({
           }
         />
         {isStacked && trailing}
-        {detail !== undefined && <Caption>{attachUnits(detail)}</Caption>}
+        {detail}
       </Touchable>
       {isExpanded && <View style={[layout.stack, styles.content]}>{children}</View>}
     </View>

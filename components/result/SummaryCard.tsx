@@ -9,7 +9,7 @@ import { attachUnits } from '../../lib/units/formatNumber';
 import { formatPhrase } from '../../lib/units/phrase';
 import { createStyleHook } from '../ui/createStyleHook';
 import { Icon } from '../ui/Icon';
-import { layout } from '../ui/layout';
+import { layout, useIsNarrow } from '../ui/layout';
 import { MeasureText } from '../ui/MeasureText';
 import { getRowAccessibilityProps } from '../ui/RowList';
 import { StatusBadge } from '../ui/StatusBadge';
@@ -22,12 +22,16 @@ interface Props extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
+/** On a narrow screen, a longer value at the next larger size pushes its unit to a second line. */
+const MAX_NARROW_VALUE_LENGTH = 9;
+
 const MEASURE_COLORS = { color: 'onSummary', unitColor: 'onSummarySecondary' } as const;
 
 /** The navy card with a screen's primary figure and status. `children` are its last row. */
 export function SummaryCard({ primary, status, format, style, children }: Props): ReactElement {
   const styles = useStyles();
   const row = formatRow(primary.row, format);
+  const isLong = useIsNarrow() && row.value.length > MAX_NARROW_VALUE_LENGTH;
   const keyRows = primary.keyRows.map((keyRow) => formatRow(keyRow, format));
   return (
     <View style={[styles.card, style]}>
@@ -38,7 +42,7 @@ export function SummaryCard({ primary, status, format, style, children }: Props)
         {status && <StatusBadge tone={status.tone} label={formatPhrase(status.label, format)} />}
       </View>
       <View {...getRowAccessibilityProps(row)}>
-        <MeasureText measure={row} variant="result" {...MEASURE_COLORS} />
+        <MeasureText measure={row} variant={isLong ? 'title' : 'result'} {...MEASURE_COLORS} />
       </View>
       <Text variant="detail" color="onSummarySecondary">
         {attachUnits(formatPhrase(primary.caption, format))}

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../lib/theme/metrics';
 import { findField, openApp, openTab, pressButton, selectOption, swipeRow } from './actions';
 
 export type Step = (page: Page) => Promise<unknown>;
@@ -26,8 +27,12 @@ export function press(name: string | RegExp): Step {
   return (page) => pressButton(page, name);
 }
 
+/** Waits first, since a sheet's button can be at the position of the control that opened it. */
 export function pressInSheet(name: string | RegExp): Step {
-  return (page) => page.getByRole('dialog').getByRole('button', { name }).first().click();
+  return async (page) => {
+    await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+    await page.getByRole('dialog').getByRole('button', { name }).first().click();
+  };
 }
 
 export function select(name: string): Step {

@@ -7,12 +7,14 @@ import { appendSide } from '../../../lib/report/names';
 import { buildVelocityReport, listPipeReports } from '../../../lib/report/pipeReports';
 import { SPACING } from '../../../lib/theme/metrics';
 import { createMeasure, formatMeasure } from '../../../lib/units/amount';
+import { attachUnits } from '../../../lib/units/formatNumber';
 import { formatPhrase } from '../../../lib/units/phrase';
 import { Button } from '../../ui/Button';
 import { Divider, ListCard } from '../../ui/Card';
-import { layout, useIsSingleColumn } from '../../ui/layout';
+import { layout } from '../../ui/layout';
 import { MaterialRing } from '../../ui/MaterialRing';
 import { MeasureText } from '../../ui/MeasureText';
+import { Caption } from '../../ui/Text';
 import { Disclosure } from '../Disclosure';
 import type { ReportProps, ResultControls } from '../reportProps';
 import { ReportRows } from '../SectionCard';
@@ -57,7 +59,6 @@ const PipeRow = memo(function PipeRow({
   ...props
 }: Props & { pipe: PipeReport }): ReactElement {
   const { source, format } = props;
-  const isStacked = useIsSingleColumn();
   const materialId = source.result.input.pipes.find(({ id }) => id === pipe.id)?.materialId;
   const description = formatPhrase(pipe.description, format);
   const detail = formatPhrase(pipe.detail, format);
@@ -70,14 +71,14 @@ const PipeRow = memo(function PipeRow({
       label={[name, description, formatMeasure(loss), flagLabel, detail].filter(Boolean).join(', ')}
       title={name}
       subtitle={description}
-      detail={detail}
-      leading={materialId && <MaterialRing materialId={materialId} size={28} />}
-      trailing={
-        <View style={isStacked ? layout.spread : styles.figures}>
-          <MeasureText measure={loss} align="right" />
+      detail={
+        <View style={layout.spread}>
+          <Caption>{attachUnits(detail)}</Caption>
           {pipe.flag && flagLabel && <StatusText tone={pipe.flag.tone} label={flagLabel} />}
         </View>
       }
+      leading={materialId && <MaterialRing materialId={materialId} size={28} />}
+      trailing={<MeasureText measure={loss} />}
     >
       <PipeDetails {...props} pipeId={pipe.id} />
     </Disclosure>
@@ -100,5 +101,4 @@ export function PipeList(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fullWidth: { marginHorizontal: -SPACING.lg },
-  figures: { flexShrink: 1, alignItems: 'flex-end' },
 });

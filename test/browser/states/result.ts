@@ -26,7 +26,7 @@ export const RESULT_STATES = {
   'result-si': createState('one-pipe,no-ad,si', [calculate], '76.33'),
   'result-compare': createState('one-pipe,no-ad', [fill('Water temperature', '160'), calculate, press('Compare method')], 'safe one for sizing'),
   'result-pressure-short': createState('short-run,no-ad', [calculate], /psi.* short/),
-  'result-pressure-met': createState('short-run,no-ad', [calculate, ...applySizes], /^Met/),
+  'result-pressure-met': createState('short-run,no-ad', [calculate, ...applySizes], /to\sspare$/),
   'result-pipe-expanded': createState('short-run,no-ad', [calculate, press(/^Pipe 2/)], 'Other sizes'),
   'result-extreme': createState('extreme,no-ad', [calculate], 'What to change'),
   'result-no-sizes-one-pipe': createState('well,no-ad', [calculate], 'No pipe size can fix this'),
@@ -48,7 +48,7 @@ export const RESULT_STATES = {
 
   'system-failing': createState('house,no-ad', [calculate], /changes$/),
   'system-proposal': createState('house,no-ad', [calculate, openSizing], 'Apply these sizes'),
-  'system-met': createState('house,no-ad', [calculate, ...applySizes], /^Met/),
+  'system-met': createState('house,no-ad', [calculate, ...applySizes], '12 of 12 are met'),
   'system-outlets': createState('house,no-ad', [calculate, press('Show all outlets')], 'weakest first'),
   'system-no-sizes': createState('short-run,no-ad', [calculate, press('Booster pump'), fill('Supply pressure', '25'), press('Not now'), press(/^No sizes pass/)], 'Add a booster pump'),
   'system-compare-codes': createState('house,no-ad', [calculate, press('Compare codes')], 'Use UPC'),
