@@ -68,7 +68,7 @@ const PipeRow = memo(function PipeRow({
 
   return (
     <Disclosure
-      label={[name, description, formatMeasure(loss), flagLabel, detail].filter(Boolean).join(', ')}
+      label={[name, description, formatMeasure(loss), detail, flagLabel].filter(Boolean).join(', ')}
       title={name}
       subtitle={description}
       detail={
