@@ -2,11 +2,12 @@ import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../components/App';
 import type { FakeBilling } from '../../dev/fakes/fakeBilling';
+import { createFakeFiles, type FakeFiles } from '../../dev/fakes/fakeFiles';
 import type { MemoryStore } from '../../dev/fakes/memoryStore';
 import type { Scenario } from '../../dev/scenarios';
 import { createScenarioServices } from '../../dev/scenarioServices';
 import { createScenarioStore } from '../../dev/scenarioStore';
-import type { PdfDocument } from '../../lib/pdf/pdfDocument';
+import type { PdfDocument } from '../../lib/export/pdf/pdfDocument';
 import type { Services } from '../../providers/ServicesProvider';
 
 /** Replaces the services that the scenario would create. */
@@ -20,6 +21,8 @@ export interface RenderedApp {
   store: MemoryStore;
   /** Every document passed to the default `exportPdf`, in order. */
   exportedPdfs: PdfDocument[];
+  /** The default `shareFile` and `pickFile`. */
+  files: FakeFiles;
   /**
    * Force-quits and relaunches on the same store. With no argument the services are kept too;
    * `scenario` creates new ones, and its storage fields are ignored.
@@ -39,9 +42,10 @@ export async function renderApp(
 ): Promise<RenderedApp> {
   jest.useFakeTimers({ now: Date.now(), doNotFake: ['nextTick', 'performance'] });
   const store = overrides.keyValueStore ?? createScenarioStore(scenario);
+  const files = createFakeFiles();
   const exportedPdfs: PdfDocument[] = [];
   const exportPdf = async (pdf: PdfDocument): Promise<void> => void exportedPdfs.push(pdf);
-  const services = { ...createScenarioServices(scenario, store, exportPdf), ...overrides };
+  const services = { ...createScenarioServices(scenario, store, exportPdf, files), ...overrides };
 
   async function launchApp(): Promise<void> {
     render(<App services={services} />);
@@ -53,6 +57,7 @@ export async function renderApp(
     services,
     store,
     exportedPdfs,
+    files,
     async restart(nextScenario) {
       screen.unmount();
       if (nextScenario) return renderApp(nextScenario, { keyValueStore: store });
