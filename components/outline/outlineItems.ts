@@ -6,17 +6,13 @@ import {
 } from '../../lib/calculation/document';
 import type { Evaluation, PipeFlow } from '../../lib/calculation/evaluateDocument';
 import { hasOutletLoad } from '../../lib/calculation/fieldValues';
-import {
-  groupBy,
-  listHotPipeIds,
-  listPipesInOrder,
-  sortByPosition,
-} from '../../lib/calculation/tree';
+import { listHotPipeIds, listPipesInOrder, sortByPosition } from '../../lib/calculation/tree';
 import { formatMaterialName } from '../../lib/catalog/pipeNames';
 import { describeSize } from '../../lib/report/descriptions';
 import { getDeviceName, getPipeName } from '../../lib/report/names';
 import { createAmount, type Amount } from '../../lib/units/amount';
 import { formatCount } from '../../lib/units/formatNumber';
+import { groupBy } from '../../lib/units/groupBy';
 import { phrase, type Phrase } from '../../lib/units/phrase';
 import { describePipeErrors, getPipeStatus, type PipeStatus } from '../calculator/pipeStatus';
 import { describeRise, joinParts, readAmount, readSizedPipe } from '../calculator/summaries';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { groupBy } from '../../lib/calculation/tree';
 import type { UncheckedReport } from '../../lib/report/model';
 import { SPACING } from '../../lib/theme/metrics';
 import type { DisplayFormat } from '../../lib/units/amount';
+import { groupBy } from '../../lib/units/groupBy';
 import { formatPhrase } from '../../lib/units/phrase';
 import { ListCard } from '../ui/Card';
 import { ListRow, RowContent } from '../ui/ListRow';

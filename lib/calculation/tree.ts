@@ -1,3 +1,4 @@
+import { groupBy } from '../units/groupBy';
 import {
   SYSTEM_ID,
   type DeviceDocument,
@@ -31,19 +32,6 @@ export function listChildren({ pipes }: SystemDocument, parentId: string | null)
 /** The children of each pipe by its id. The key null holds the pipes that start at the source. */
 export function groupChildren(pipes: readonly PipeDocument[]): Map<string | null, PipeDocument[]> {
   return groupBy(pipes, (pipe) => pipe.parentId);
-}
-
-export function groupBy<Item, Key>(
-  items: readonly Item[],
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item));
-    if (group) group.push(item);
-    else groups.set(getKey(item), [item]);
-  }
-  return groups;
 }
 
 function listDescendants({ pipes }: SystemDocument, parentId: string | null): PipeDocument[] {

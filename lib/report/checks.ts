@@ -1,8 +1,8 @@
-import { groupBy } from '../calculation/tree';
 import type { Check, CheckId, CheckLevel, Finding } from '../hydraulics/findings';
 import { MAX_STATIC_PRESSURE_PSI } from '../hydraulics/limits';
 import { MAX_VELOCITY_FPS } from '../hydraulics/pipeLoss';
 import { createAmount } from '../units/amount';
+import { groupBy } from '../units/groupBy';
 import { phrase, type Phrase } from '../units/phrase';
 import { CODE_SECTIONS } from './citations';
 import { getConnectionReference } from './connections';

@@ -5,6 +5,7 @@ import type {
   SizingOutcome,
   SizingProposal,
 } from '../hydraulics/sizing/outcome';
+import { isSelfSizingPump } from '../hydraulics/sizing/systemTree';
 import { createAmount } from '../units/amount';
 import { formatCount } from '../units/formatNumber';
 import { phrase, type Phrase } from '../units/phrase';
@@ -16,13 +17,7 @@ import { listNotices } from './notices/notices';
 import { createPrimaryRow } from './primary';
 import { describeRemedy, describeSizingCause } from './sizingFailure';
 import { describeStatus } from './status';
-import {
-  getIndexedPipe,
-  indexSystem,
-  isSelfSizingPump,
-  type IndexedPipe,
-  type SystemIndex,
-} from './systemIndex';
+import { getIndexedPipe, indexSystem, type IndexedPipe, type SystemIndex } from './systemIndex';
 import { capitalizeText, createComparison, createSetting, joinNames, joinSentences } from './text';
 
 export interface ProposalSide {

@@ -1,12 +1,12 @@
 import type { SystemResult } from '../hydraulics/result';
 import { getPrimaryFigure } from '../hydraulics/resultQueries';
 import type { SizeOption } from '../hydraulics/sizing/sizeOptions';
+import { isSelfSizingPump } from '../hydraulics/sizing/systemTree';
 import { createAmount, type Amount } from '../units/amount';
 import { getSizeLabel } from './descriptions';
 import type { StatusReport } from './model';
 import { describePrimaryFigure } from './primary';
 import { describeStatus } from './status';
-import { isSelfSizingPump } from './systemIndex';
 
 export interface SizeOptionReport {
   sizeId: string;

@@ -1,8 +1,8 @@
-import { groupBy } from '../calculation/tree';
 import type { Finding } from '../hydraulics/findings';
 import type { DeviceInput, OutletInput, PipeInput, SystemInput } from '../hydraulics/input';
 import type { DeviceResult, PipeResult, SystemResult } from '../hydraulics/result';
 import { listFindings } from '../hydraulics/resultQueries';
+import { groupBy } from '../units/groupBy';
 import { appendSide, getDeviceName, getPipeName, readName } from './names';
 
 export interface IndexedPipe {
@@ -150,10 +150,6 @@ export function listPathSteps(index: SystemIndex, pipeId: string | null): PathSt
 /** True for a pump, a valve or a tank, which set a pressure. Other devices only lose it. */
 export function isEquipment({ kind }: DeviceInput): boolean {
   return kind === 'pump' || kind === 'valve' || kind === 'tank';
-}
-
-export function isSelfSizingPump(device: DeviceInput): boolean {
-  return device.kind === 'pump' && device.boostPsi === null && device.curve === null;
 }
 
 /** The flowing pressure at the source. Null where it is not given, and in a loop. */

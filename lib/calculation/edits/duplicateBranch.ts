@@ -1,6 +1,7 @@
+import { groupBy } from '../../units/groupBy';
 import { createId } from '../createDocument';
 import type { OutletDocument, PipeDocument, SystemDocument } from '../document';
-import { findPipe, groupBy, groupChildren, listBranch, listPipesInOrder } from '../tree';
+import { findPipe, groupChildren, listBranch, listPipesInOrder } from '../tree';
 import { insertAfter, moveOutlets } from './update';
 
 /** "Bath" becomes "Bath 2", and "Floor 2" becomes "Floor 3", skipping names in use. */

@@ -1,3 +1,4 @@
+import { groupBy } from '../../units/groupBy';
 import { DEFAULT_EFFICIENCY_PERCENT } from '../defaults';
 import type { DeviceInput, PumpInput, SourceInput, SystemInput } from '../input';
 import { attachConnections } from './connections';
@@ -52,14 +53,6 @@ function listDevicesWithImpliedPump(input: SystemInput): readonly DeviceInput[] 
   return [...devices.slice(0, index), pump, ...devices.slice(index)];
 }
 
-function groupByPipeId(devices: readonly DeviceInput[]): Map<string, DeviceInput[]> {
-  const groups = new Map<string, DeviceInput[]>();
-  for (const device of devices) {
-    groups.set(device.pipeId, [...(groups.get(device.pipeId) ?? []), device]);
-  }
-  return groups;
-}
-
 /** The water after those of `devices` that are heaters at `position`, or at any position. */
 function heatWater(
   water: Water,
@@ -107,7 +100,7 @@ function appendDevices(
 
 function appendPipes(network: Network): void {
   const { input, pipes, pipesById } = network;
-  const devicesByPipeId = groupByPipeId(listDevicesWithImpliedPump(input));
+  const devicesByPipeId = groupBy(listDevicesWithImpliedPump(input), ({ pipeId }) => pipeId);
   const coldWater = { isHot: false, tempF: input.tempF };
   // Every pipe of a loop is downstream of its heater.
   const sourceWater =

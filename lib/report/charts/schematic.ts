@@ -1,8 +1,8 @@
-import { groupBy } from '../../calculation/tree';
 import { findFixture, usesSupply } from '../../catalog/fixtures';
 import type { Finding } from '../../hydraulics/findings';
 import type { DeviceKind } from '../../hydraulics/input';
 import { createAmount, type Amount } from '../../units/amount';
+import { groupBy } from '../../units/groupBy';
 import { phrase, type Phrase } from '../../units/phrase';
 
 import type { ConnectionResult, SystemResult } from '../../hydraulics/result';

@@ -1,5 +1,5 @@
-import { groupBy } from '../../calculation/tree';
 import type { Finding, FindingCause } from '../../hydraulics/findings';
+import { groupBy } from '../../units/groupBy';
 import type { DeviceReportKind, EquipmentReport, ReportSource } from '../model';
 import { describeFindings } from '../notices/notices';
 import { createFlag } from '../pipeReports';

@@ -1,8 +1,8 @@
-import { groupBy } from '../../calculation/tree';
 import { formatPipeTypeName } from '../../catalog/pipeNames';
 import { findNominalMatch } from '../../catalog/tradeSizes';
 import type { Finding, FindingCause } from '../../hydraulics/findings';
 import { createAmount } from '../../units/amount';
+import { groupBy } from '../../units/groupBy';
 import { phrase } from '../../units/phrase';
 import type { Notice, NoticeTone } from '../model';
 import type { SystemIndex } from '../systemIndex';
