@@ -35,6 +35,8 @@ async function saveResult(page: Page, name: string) {
   await findField(page, 'Name').fill(name);
   await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
   await findButton(page, 'Saved').waitFor();
+  // The footer lies under the sheet's Save, so a press there within 400 ms counts as a double tap.
+  await page.waitForTimeout(400);
 }
 
 async function addEquipment(page: Page, title: string, buttonName: string) {
